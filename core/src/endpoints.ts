@@ -1,0 +1,32 @@
+import { accountEndpoints, authEndpoints, membershipEndpoints } from './accounts/endpoints';
+import { alertEndpoints } from './alerts/endpoints';
+import { commandEndpoints } from './commands/endpoints';
+import { controllerEndpoints } from './controllers/endpoints';
+import { deviceEndpoints } from './devices/endpoints';
+import { groupEndpoints } from './groups/endpoints';
+import { inputEndpoints } from './inputs/endpoints';
+import { liveEndpoints } from './live/endpoints';
+import { locationEndpoints } from './locations/endpoints';
+import { protocolEndpoints } from './protocol/endpoints';
+import { ruleEndpoints } from './rules/endpoints';
+import { scheduleEndpoints } from './schedules/endpoints';
+import { sensorEndpoints } from './sensors/endpoints';
+
+/** Every call of the HTTP API. */
+export const api = {
+  account: accountEndpoints,
+  alerts: alertEndpoints,
+  auth: authEndpoints,
+  commands: commandEndpoints,
+  controllers: controllerEndpoints,
+  devices: deviceEndpoints,
+  groups: groupEndpoints,
+  inputs: inputEndpoints,
+  live: liveEndpoints,
+  locations: locationEndpoints,
+  memberships: membershipEndpoints,
+  protocol: protocolEndpoints,
+  rules: ruleEndpoints,
+  schedules: scheduleEndpoints,
+  sensors: sensorEndpoints,
+} as const;

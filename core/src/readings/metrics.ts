@@ -1,0 +1,28 @@
+import { MINUTE_MS } from '../time/durations';
+
+export const AIR_METRICS = ['co2', 'temp', 'rh', 'pm25', 'tvoc'] as const;
+export type AirMetric = (typeof AIR_METRICS)[number];
+
+export const METER_METRICS = [
+  'kW',
+  'kWh',
+  'kWhExport',
+  'voltageL1',
+  'voltageL2',
+  'voltageL3',
+  'currentL1',
+  'currentL2',
+  'currentL3',
+  'kWL1',
+  'kWL2',
+  'kWL3',
+  'powerFactor',
+  'frequencyHz',
+] as const;
+export type MeterMetric = (typeof METER_METRICS)[number];
+
+export const METRICS = [...METER_METRICS, ...AIR_METRICS, 'state', 'level'] as const;
+export type Metric = (typeof METRICS)[number];
+
+/** A reading holds this long at most; a longer step between readings is a gap. */
+export const MAX_READING_AGE_MS = 65 * MINUTE_MS;
