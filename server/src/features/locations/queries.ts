@@ -1,0 +1,46 @@
+import { DEFAULT_HOURS, type Location, type LocationInput } from '@watthall/core/locations/schemas';
+
+import { queryRow, queryRows, type Database } from '../../lib/database';
+
+const DEFAULT_OUTDOOR_CO2_PPM = 400;
+
+const LOCATION_COLUMNS = `id, org_id as "orgId", name, address, lat, lng, time_zone as "timeZone",
+  floor_area_m2 as "floorAreaM2", outdoor_co2_ppm as "outdoorCo2Ppm",
+  building_key as "buildingKey", hours, closed_days as "closedDays"`;
+
+export function insertLocation(
+  database: Database,
+  orgId: string,
+  input: LocationInput,
+): Promise<Location> {
+  return queryRow<Location>(
+    database,
+    `insert into locations (org_id, name, address, lat, lng, time_zone, floor_area_m2, outdoor_co2_ppm, hours)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9) returning ${LOCATION_COLUMNS}`,
+    [
+      orgId,
+      input.name,
+      input.address,
+      input.lat,
+      input.lng,
+      input.timeZone,
+      input.floorAreaM2,
+      input.outdoorCo2Ppm ?? DEFAULT_OUTDOOR_CO2_PPM,
+      JSON.stringify(DEFAULT_HOURS),
+    ],
+  );
+}
+
+export function getLocation(database: Database, locationId: string): Promise<Location> {
+  return queryRow<Location>(database, `select ${LOCATION_COLUMNS} from locations where id = $1`, [
+    locationId,
+  ]);
+}
+
+export function listLocations(database: Database, locationIds: string[]): Promise<Location[]> {
+  return queryRows<Location>(
+    database,
+    `select ${LOCATION_COLUMNS} from locations where id = any($1) order by lower(name), id`,
+    [locationIds],
+  );
+}

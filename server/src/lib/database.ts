@@ -1,0 +1,81 @@
+import { createHash } from 'node:crypto';
+
+import pg from 'pg';
+
+/** The pool, or the client of a transaction. */
+export type Database = pg.Pool | pg.PoolClient;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function createPool(databaseUrl: string, maxConnections = 10): pg.Pool {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  types.setTypeParser(pg.types.builtins.DATE, String);
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: maxConnections,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    types,
+  });
+  // A lost connection rejects the query in progress, and the pool replaces the client.
+  // Without these listeners the accompanying `error` event would end the process.
+  const ignoreError = () => {};
+  pool.on('error', ignoreError);
+  pool.on('connect', (client) => client.on('error', ignoreError));
+  return pool;
+}
+
+export async function queryRows<Row extends pg.QueryResultRow>(
+  database: Database,
+  statement: string | pg.QueryConfig,
+  values: unknown[] = [],
+): Promise<Row[]> {
+  return (await database.query<Row>(statement, values)).rows;
+}
+
+/** For a statement that always returns a row, such as `insert … returning`. */
+export async function queryRow<Row extends pg.QueryResultRow>(
+  database: Database,
+  statement: string | pg.QueryConfig,
+  values: unknown[] = [],
+): Promise<Row> {
+  const [row] = await queryRows<Row>(database, statement, values);
+  if (!row) throw new Error('Expected the statement to return a row, but it returned none');
+  return row;
+}
+
+/** Names a statement on a hot path, so that each connection parses and plans it once. */
+export function prepareStatement(text: string): pg.QueryConfig {
+  return { name: createHash('sha1').update(text).digest('hex'), text };
+}
+
+export async function runInTransaction<Result>(
+  pool: pg.Pool,
+  callback: (client: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query('begin');
+    const result = await callback(client);
+    await client.query('commit');
+    client.release();
+    return result;
+  } catch (error) {
+    await client.query('rollback').then(
+      () => client.release(),
+      (rollbackError: Error) => client.release(rollbackError),
+    );
+    throw error;
+  }
+}
+
+/** Makes transactions that use the same `key` run one after another. */
+export async function acquireTransactionLock(client: pg.PoolClient, key: string): Promise<void> {
+  await client.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [key]);
+}
+
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === constraintName;
+}
