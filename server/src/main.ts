@@ -47,7 +47,7 @@ async function runServer(): Promise<void> {
     },
   });
   const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, server.app);
-  await once(httpServer.listen(settings.PORT), 'listening');
+  await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
   logger.info({ port: settings.PORT }, 'Listening');
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);

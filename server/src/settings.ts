@@ -17,6 +17,7 @@ export const serverSettingsSchema = z.object({
   SESSION_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
+  HOST: z.string().optional(),
   TRUST_PROXY: trustProxySchema.optional(),
   RETURN_URLS: urlListSchema.default([]),
 });
