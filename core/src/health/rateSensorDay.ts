@@ -1,0 +1,93 @@
+import { AIR_METRICS, type AirMetric } from '../readings/metrics';
+import { roundFigure } from '../reports/arithmetic';
+import { QUARTER_HOUR_MS, SECOND_MS } from '../time/durations';
+import type { HealthDurations } from './durations';
+import { BANDS, getLimit, rateValue, type Limit } from './limits';
+import { STANDARDS, type LimitWindow } from './standards';
+
+const QUARTER_HOUR_SECONDS = QUARTER_HOUR_MS / SECOND_MS;
+const QUARTERS_PER_WINDOW: Record<LimitWindow, number> = { quarter: 1, hour: 4, day: Infinity };
+
+/** Each array has one element for each quarter-hour of the local day. */
+export interface QuarterHourMeans {
+  means: ArrayLike<number | null>;
+  coveredSeconds: ArrayLike<number>;
+}
+
+export interface SensorDay {
+  /** Only the metrics with measured time on this day. */
+  metrics: Partial<Record<AirMetric, QuarterHourMeans>>;
+  /** The open time in each quarter-hour. */
+  openSeconds: number[];
+  outdoorCo2Ppm: number;
+}
+
+/** For each quarter-hour, its measured open time and its index in BANDS. */
+interface RatedQuarters {
+  seconds: number[];
+  bandIndexes: number[];
+}
+
+function rateQuarters(
+  quarters: QuarterHourMeans,
+  openSeconds: number[],
+  limit: Limit,
+): RatedQuarters {
+  const seconds = openSeconds.map(
+    (open, index) => (quarters.coveredSeconds[index] * open) / QUARTER_HOUR_SECONDS,
+  );
+  const bandIndexes = seconds.map(() => 0);
+  const windowLength = QUARTERS_PER_WINDOW[limit.window];
+  for (let start = 0; start < seconds.length; start += windowLength) {
+    const end = Math.min(start + windowLength, seconds.length);
+    let windowSeconds = 0;
+    let weightedSum = 0;
+    for (let index = start; index < end; index += 1) {
+      if (seconds[index] === 0) continue;
+      windowSeconds += seconds[index];
+      weightedSum += seconds[index] * (quarters.means[index] ?? 0);
+    }
+    if (windowSeconds === 0) continue;
+    // Without rounding, a constant value that equals a bound could be rated above it.
+    const band = rateValue(roundFigure(weightedSum / windowSeconds), limit);
+    bandIndexes.fill(BANDS.indexOf(band), start, end);
+  }
+  return { seconds, bandIndexes };
+}
+
+/** Each quarter-hour gets the worst band and the longest time of the metrics measured in it. */
+function rateOverall(metrics: RatedQuarters[]): RatedQuarters | null {
+  if (metrics.length === 0) return null;
+  const seconds = metrics[0].seconds.map(() => 0);
+  const bandIndexes = seconds.map(() => 0);
+  for (const metric of metrics) {
+    for (let index = 0; index < seconds.length; index += 1) {
+      if (metric.seconds[index] === 0) continue;
+      seconds[index] = Math.max(seconds[index], metric.seconds[index]);
+      bandIndexes[index] = Math.max(bandIndexes[index], metric.bandIndexes[index]);
+    }
+  }
+  return { seconds, bandIndexes };
+}
+
+function sumSecondsByBand(rated: RatedQuarters | null): HealthDurations {
+  if (!rated) return BANDS.map(() => null);
+  const sums = BANDS.map(() => 0);
+  for (let index = 0; index < rated.seconds.length; index += 1) {
+    sums[rated.bandIndexes[index]] += rated.seconds[index];
+  }
+  return sums;
+}
+
+/** Rates one sensor's local day against every standard. */
+export function rateSensorDay({ metrics, openSeconds, outdoorCo2Ppm }: SensorDay): HealthDurations {
+  return STANDARDS.flatMap((standard) => {
+    const ratedMetrics = AIR_METRICS.map((metric) => {
+      const quarters = metrics[metric];
+      const limit = getLimit(standard, metric, outdoorCo2Ppm);
+      return quarters && limit ? rateQuarters(quarters, openSeconds, limit) : null;
+    });
+    const overall = rateOverall(ratedMetrics.filter((rated) => rated !== null));
+    return [overall, ...ratedMetrics].flatMap(sumSecondsByBand);
+  });
+}
