@@ -1,8 +1,10 @@
 import { accountEndpoints, authEndpoints, membershipEndpoints } from './accounts/endpoints';
 import { alertEndpoints } from './alerts/endpoints';
+import { billEndpoints } from './bills/endpoints';
 import { commandEndpoints } from './commands/endpoints';
 import { controllerEndpoints } from './controllers/endpoints';
 import { deviceEndpoints } from './devices/endpoints';
+import { energyMixEndpoints } from './energyMix/endpoints';
 import { groupEndpoints } from './groups/endpoints';
 import { inputEndpoints } from './inputs/endpoints';
 import { liveEndpoints } from './live/endpoints';
@@ -11,15 +13,18 @@ import { protocolEndpoints } from './protocol/endpoints';
 import { ruleEndpoints } from './rules/endpoints';
 import { scheduleEndpoints } from './schedules/endpoints';
 import { sensorEndpoints } from './sensors/endpoints';
+import { socialEndpoints } from './social/endpoints';
 
 /** Every call of the HTTP API. */
 export const api = {
   account: accountEndpoints,
   alerts: alertEndpoints,
   auth: authEndpoints,
+  bills: billEndpoints,
   commands: commandEndpoints,
   controllers: controllerEndpoints,
   devices: deviceEndpoints,
+  energyMix: energyMixEndpoints,
   groups: groupEndpoints,
   inputs: inputEndpoints,
   live: liveEndpoints,
@@ -29,4 +34,5 @@ export const api = {
   rules: ruleEndpoints,
   schedules: scheduleEndpoints,
   sensors: sensorEndpoints,
+  social: socialEndpoints,
 } as const;

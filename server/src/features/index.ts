@@ -1,8 +1,10 @@
 import type { Job } from '../lib/jobs';
 import type { Route } from '../lib/routes';
 import { accountRoutes } from './accounts/routes';
+import { energyMixRoutes } from './energyMix/routes';
 import { deleteExpiredCredentialsJob } from './signIn/jobs';
 import { signInRoutes } from './signIn/routes';
+import { socialRoutes } from './social/routes';
 import { teamRoutes } from './team/routes';
 
 export const routes: Route[] = [
@@ -10,6 +12,8 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...signInRoutes,
   ...teamRoutes,
+  ...energyMixRoutes,
+  ...socialRoutes,
 ];
 
 export const jobs: Job[] = [

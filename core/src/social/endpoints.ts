@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+import type { EndpointTable } from '../api/endpoint';
+import { socialRecordSchema, socialYearInputSchema, socialYearSchema } from './schemas';
+
+const path = '/api/locations/:id/social';
+const response = z.array(socialRecordSchema);
+
+export const socialEndpoints = {
+  /** Without `year`, the records of all years. */
+  list: {
+    method: 'get',
+    path,
+    access: 'viewer',
+    query: z.object({ year: z.coerce.number<number>().pipe(socialYearSchema).optional() }),
+    response,
+  },
+  /** Replaces the records of `year`. */
+  save: { method: 'put', path, access: 'operator', body: socialYearInputSchema, response },
+} as const satisfies EndpointTable;

@@ -1,0 +1,45 @@
+import type { SocialRecord, SocialYearInput } from '@watthall/core/social/schemas';
+import type pg from 'pg';
+
+import {
+  acquireTransactionLock,
+  queryRows,
+  runInTransaction,
+  type Database,
+} from '../../lib/database';
+
+/** Without `years`, the records of all years. */
+export function listSocialRecords(
+  database: Database,
+  locationIds: string[],
+  years?: number[],
+): Promise<SocialRecord[]> {
+  return queryRows<SocialRecord>(
+    database,
+    `select location_id as "locationId", year, category, indicator, value from social_records
+     where location_id = any($1) and ($2::integer[] is null or year = any($2))
+     order by location_id, year, category, indicator`,
+    [locationIds, years],
+  );
+}
+
+export function replaceSocialRecords(
+  pool: pg.Pool,
+  locationId: string,
+  { year, records }: SocialYearInput,
+): Promise<SocialRecord[]> {
+  return runInTransaction(pool, async (client) => {
+    await acquireTransactionLock(client, `social:${locationId}`);
+    await client.query('delete from social_records where location_id = $1 and year = $2', [
+      locationId,
+      year,
+    ]);
+    await client.query(
+      `insert into social_records (location_id, year, category, indicator, value)
+       select $1, $2, category, indicator, value
+       from jsonb_to_recordset($3) as entry (category text, indicator text, value jsonb)`,
+      [locationId, year, JSON.stringify(records)],
+    );
+    return listSocialRecords(client, [locationId], [year]);
+  });
+}

@@ -1,0 +1,14 @@
+import { api } from '@watthall/core/endpoints';
+
+import { defineRoute } from '../../lib/routes';
+import { listSocialRecords, replaceSocialRecords } from './queries';
+
+export const socialRoutes = [
+  defineRoute(api.social.list, ({ location, query }, { pool }) =>
+    listSocialRecords(pool, [location.id], query.year ? [query.year] : undefined),
+  ),
+
+  defineRoute(api.social.save, ({ location, body }, { pool }) =>
+    replaceSocialRecords(pool, location.id, body),
+  ),
+];
