@@ -5,11 +5,13 @@ import { commandEndpoints } from './commands/endpoints';
 import { controllerEndpoints } from './controllers/endpoints';
 import { deviceEndpoints } from './devices/endpoints';
 import { energyMixEndpoints } from './energyMix/endpoints';
+import { partnerPackEndpoints } from './exports/endpoints';
 import { groupEndpoints } from './groups/endpoints';
 import { inputEndpoints } from './inputs/endpoints';
 import { liveEndpoints } from './live/endpoints';
 import { locationEndpoints } from './locations/endpoints';
 import { protocolEndpoints } from './protocol/endpoints';
+import { reportEndpoints, savedReportEndpoints } from './reports/endpoints';
 import { ruleEndpoints } from './rules/endpoints';
 import { scheduleEndpoints } from './schedules/endpoints';
 import { sensorEndpoints } from './sensors/endpoints';
@@ -30,8 +32,11 @@ export const api = {
   live: liveEndpoints,
   locations: locationEndpoints,
   memberships: membershipEndpoints,
+  partnerPack: partnerPackEndpoints,
   protocol: protocolEndpoints,
+  reports: reportEndpoints,
   rules: ruleEndpoints,
+  savedReports: savedReportEndpoints,
   schedules: scheduleEndpoints,
   sensors: sensorEndpoints,
   social: socialEndpoints,

@@ -1,0 +1,106 @@
+import { z } from 'zod';
+
+import { localeSchema } from '../accounts/schemas';
+import { idSchema, localDateSchema, nameSchema, pageQuerySchema } from '../api/fields';
+import { describeProblem } from '../api/problems';
+import { STANDARDS } from '../health/standards';
+import { AIR_METRICS } from '../readings/metrics';
+import { PERIOD_PRESETS, type DateRange } from './periods';
+
+export const REPORT_KINDS = ['scorecard', 'co2', 'health', 'social', 'custom'] as const;
+export type ReportKind = (typeof REPORT_KINDS)[number];
+
+export const REPORT_INTERVALS = ['hour', 'day', 'month'] as const;
+export type ReportInterval = (typeof REPORT_INTERVALS)[number];
+
+/** `co2Kg` is the footprint of `kWh`; `co2` is the indoor concentration. */
+export const REPORT_METRICS = ['kWh', 'kWhExport', 'kW', 'co2Kg', ...AIR_METRICS] as const;
+export type ReportMetric = (typeof REPORT_METRICS)[number];
+
+export const REPORT_METRIC_UNITS: Record<ReportMetric, string> = {
+  kWh: 'kWh',
+  kWhExport: 'kWh',
+  kW: 'kW',
+  co2Kg: 'kg',
+  co2: 'ppm',
+  temp: '°C',
+  rh: '%',
+  pm25: 'µg/m³',
+  tvoc: 'µg/m³',
+};
+
+/** A larger report is refused with 413 `reportTooLarge`. Exports have no row limit. */
+export const MAX_REPORT_ROWS = 20_000;
+
+const MAX_LIST_LENGTH = 1000;
+
+function createListSchema<Item extends z.ZodType<string, string>>(itemSchema: Item) {
+  return z.array(itemSchema).min(1).max(MAX_LIST_LENGTH);
+}
+
+function createCommaSeparatedSchema<Item extends z.ZodType<string, string>>(itemSchema: Item) {
+  return z
+    .string()
+    .transform((text): unknown => [...new Set(text.split(',').map((item) => item.trim()))])
+    .pipe(createListSchema(itemSchema));
+}
+
+function isAscendingRange(range: DateRange): boolean {
+  return range.from <= range.to;
+}
+
+const END_BEFORE_START = describeProblem('endBeforeStart', 'to must not be before from', ['to']);
+
+export const reportQuerySchema = z
+  .object({
+    /** Defaults to all of the organization's locations. */
+    locationIds: createCommaSeparatedSchema(idSchema).optional(),
+    from: localDateSchema,
+    to: localDateSchema,
+    metrics: createCommaSeparatedSchema(z.enum(REPORT_METRICS)).default(['kWh']),
+    interval: z.enum(REPORT_INTERVALS).default('day'),
+    standard: z.enum(STANDARDS).default('default'),
+  })
+  .refine(isAscendingRange, END_BEFORE_START);
+export type ReportQuery = z.output<typeof reportQuerySchema>;
+export type ReportQueryInput = z.input<typeof reportQuerySchema>;
+
+export const sampleQuerySchema = reportQuerySchema.safeExtend({
+  ...pageQuerySchema.shape,
+  /** Only the readings of this meter or sensor. */
+  sourceId: idSchema.optional(),
+  /** Only the readings that were skipped or start a reset. */
+  flaggedOnly: z.stringbool().default(false),
+});
+export type SampleQuery = z.output<typeof sampleQuerySchema>;
+
+export const exportQuerySchema = reportQuerySchema.safeExtend({
+  /** Defaults to the user's saved locale, then to `Accept-Language`, then to en-US. */
+  locale: localeSchema.optional(),
+});
+
+export const savedReportInputSchema = z
+  .object({
+    name: nameSchema,
+    kind: z.enum(REPORT_KINDS),
+    /** `null` selects all locations, including those added later. */
+    locationIds: createListSchema(idSchema).nullable().default(null),
+    metrics: createListSchema(z.enum(REPORT_METRICS)).default(['kWh']),
+    from: localDateSchema,
+    to: localDateSchema,
+    /** When set, the report reopens on this period instead of `from` and `to`. */
+    preset: z.enum(PERIOD_PRESETS).nullable().default(null),
+    interval: z.enum(REPORT_INTERVALS).default('day'),
+    standard: z.enum(STANDARDS).default('default'),
+  })
+  .refine(isAscendingRange, END_BEFORE_START);
+export type SavedReportInput = z.output<typeof savedReportInputSchema>;
+
+export const savedReportSchema = z.object({
+  ...savedReportInputSchema.shape,
+  id: idSchema,
+  orgId: idSchema,
+  /** Deleted locations are left out, so the list may be empty. */
+  locationIds: z.array(idSchema).nullable(),
+});
+export type SavedReport = z.output<typeof savedReportSchema>;
