@@ -7,6 +7,7 @@ import { deviceEndpoints } from './devices/endpoints';
 import { energyMixEndpoints } from './energyMix/endpoints';
 import { partnerPackEndpoints } from './exports/endpoints';
 import { groupEndpoints } from './groups/endpoints';
+import { historyEndpoints } from './history/endpoints';
 import { inputEndpoints } from './inputs/endpoints';
 import { liveEndpoints } from './live/endpoints';
 import { locationEndpoints } from './locations/endpoints';
@@ -28,6 +29,7 @@ export const api = {
   devices: deviceEndpoints,
   energyMix: energyMixEndpoints,
   groups: groupEndpoints,
+  history: historyEndpoints,
   inputs: inputEndpoints,
   live: liveEndpoints,
   locations: locationEndpoints,
