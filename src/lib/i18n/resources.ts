@@ -1,0 +1,58 @@
+import { accountsDe } from '@/features/accounts/locales/de';
+import { accountsEn } from '@/features/accounts/locales/en';
+import { alertsDe } from '@/features/alerts/locales/de';
+import { alertsEn } from '@/features/alerts/locales/en';
+import { controllersDe } from '@/features/controllers/locales/de';
+import { controllersEn } from '@/features/controllers/locales/en';
+import { devicesDe } from '@/features/devices/locales/de';
+import { devicesEn } from '@/features/devices/locales/en';
+import { historyDe } from '@/features/history/locales/de';
+import { historyEn } from '@/features/history/locales/en';
+import { liveDe } from '@/features/live/locales/de';
+import { liveEn } from '@/features/live/locales/en';
+import { locationsDe } from '@/features/locations/locales/de';
+import { locationsEn } from '@/features/locations/locales/en';
+import { locationSettingsDe } from '@/features/locationSettings/locales/de';
+import { locationSettingsEn } from '@/features/locationSettings/locales/en';
+import { overviewDe } from '@/features/overview/locales/de';
+import { overviewEn } from '@/features/overview/locales/en';
+import { reportsDe } from '@/features/reports/locales/de';
+import { reportsEn } from '@/features/reports/locales/en';
+import { rulesDe } from '@/features/rules/locales/de';
+import { rulesEn } from '@/features/rules/locales/en';
+import { schedulesDe } from '@/features/schedules/locales/de';
+import { schedulesEn } from '@/features/schedules/locales/en';
+import { sensorsDe } from '@/features/sensors/locales/de';
+import { sensorsEn } from '@/features/sensors/locales/en';
+import { settingsDe } from '@/features/settings/locales/de';
+import { settingsEn } from '@/features/settings/locales/en';
+import { teamDe } from '@/features/team/locales/de';
+import { teamEn } from '@/features/team/locales/en';
+import { chartsDe } from '@/shared/charts/locales/de';
+import { chartsEn } from '@/shared/charts/locales/en';
+import { commonDe } from '@/shared/locales/de';
+import { commonEn } from '@/shared/locales/en';
+import { measurementsDe } from '@/shared/measurements/locales/de';
+import { measurementsEn } from '@/shared/measurements/locales/en';
+
+/** One i18next namespace for each feature. */
+export const namespaces = {
+  common: { en: commonEn, de: commonDe },
+  accounts: { en: accountsEn, de: accountsDe },
+  alerts: { en: alertsEn, de: alertsDe },
+  charts: { en: chartsEn, de: chartsDe },
+  controllers: { en: controllersEn, de: controllersDe },
+  devices: { en: devicesEn, de: devicesDe },
+  history: { en: historyEn, de: historyDe },
+  live: { en: liveEn, de: liveDe },
+  locations: { en: locationsEn, de: locationsDe },
+  locationSettings: { en: locationSettingsEn, de: locationSettingsDe },
+  measurements: { en: measurementsEn, de: measurementsDe },
+  overview: { en: overviewEn, de: overviewDe },
+  reports: { en: reportsEn, de: reportsDe },
+  rules: { en: rulesEn, de: rulesDe },
+  schedules: { en: schedulesEn, de: schedulesDe },
+  sensors: { en: sensorsEn, de: sensorsDe },
+  settings: { en: settingsEn, de: settingsDe },
+  team: { en: teamEn, de: teamDe },
+} as const;
