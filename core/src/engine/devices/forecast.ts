@@ -1,0 +1,61 @@
+import type { ControlStatus } from '../../devices/control';
+import { formatLocalIso } from '../../time/zone';
+import { findEarliest, isDue } from '../clock';
+import type { CompiledRule } from '../compileConfig';
+import { convertToOutput } from '../levels';
+import { advanceRule } from '../rules/advanceRule';
+import { isSourceReporting, type RuleState } from '../rules/ruleState';
+import type { DeviceContext, Transaction } from '../transaction';
+import { advanceLayers, getLayersDueAt } from './advanceLayers';
+import type { Decision, Layers } from './deviceState';
+import { commitDecision, getChangeCause } from './layers';
+import { applyRuleState } from './ruleLayers';
+
+/** Bounds the work for a device whose ticks change nothing, such as the renewals of a run. */
+const MAX_TICK_COUNT = 48;
+
+/** A copy of the rule's state in which a reporting source keeps reporting its present value. */
+function copyRuleState(transaction: Transaction, rule: CompiledRule): RuleState {
+  const state = { ...transaction.readRule(rule) };
+  if (state.reading && isSourceReporting(state, transaction.clock.now)) {
+    state.reading = { ...state.reading, expiresAt: Infinity };
+  }
+  return state;
+}
+
+/** Finds the next change of level by running the coming ticks on copies of the device and its rules. */
+export function forecastNextChange(
+  { transaction, device, state: deviceState }: DeviceContext,
+  presentDecision: Decision,
+): ControlStatus['next'] {
+  if (deviceState.hold?.until === null) return null;
+  const layers: Layers = { ...deviceState };
+  const rules = device.rules.map((rule) => ({ rule, state: copyRuleState(transaction, rule) }));
+
+  let previous = presentDecision;
+  for (let tickCount = 0; tickCount < MAX_TICK_COUNT; tickCount++) {
+    const ruleDueTimes = rules.map(({ state }) => state.dueAt);
+    const now = findEarliest([getLayersDueAt(layers, transaction.clock), ...ruleDueTimes]);
+    if (now === null || now === Infinity) return null;
+
+    const clock = { ...transaction.clock, now };
+    advanceLayers(device, layers, clock);
+    for (const { rule, state } of rules) {
+      if (!isDue(state.dueAt, now)) continue;
+      applyRuleState(device, layers, { rule, state, activation: advanceRule(rule, state, clock) });
+    }
+
+    const decision = commitDecision(device, layers);
+    if (!decision) return null;
+    if (decision.level !== previous.level) {
+      return {
+        ...convertToOutput(device, decision.level),
+        at: formatLocalIso(now, device.location.timeZone),
+        // The reading of a future firing is not known yet.
+        cause: { ...getChangeCause(previous, decision, layers), reading: undefined },
+      };
+    }
+    previous = decision;
+  }
+  return null;
+}

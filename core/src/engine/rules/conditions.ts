@@ -1,0 +1,42 @@
+import { MAX_READING_AGE_MS } from '../../readings/metrics';
+import type { InputTrigger, LimitTrigger, RuleTiming } from './compileRule';
+import type { RuleState, SourceReading } from './ruleState';
+
+function updateLimitCondition(trigger: LimitTrigger, state: RuleState, value: number, now: number) {
+  const { comparator, threshold, deadBand, delayMs } = trigger;
+  const isPastLimit = comparator === 'gt' ? value > threshold : value < threshold;
+  const isPastDeadBand =
+    comparator === 'gt' ? value <= threshold - deadBand : value >= threshold + deadBand;
+
+  if (!isPastLimit) state.delayEndsAt = null;
+  else if (!state.isConditionMet) state.delayEndsAt ??= now + delayMs;
+
+  if (isPastDeadBand) {
+    state.isConditionMet = false;
+    state.isArmed = true;
+  }
+}
+
+function updateInputCondition(trigger: InputTrigger, state: RuleState, value: number) {
+  state.isConditionMet = value === trigger.threshold;
+  const isFirstValue = state.reading === null;
+  if (!state.isConditionMet) state.isArmed = true;
+  // An input fires on a change, and its first value ever is not one.
+  else if (isFirstValue) state.isArmed = false;
+}
+
+export function createReading(value: number, now: number): SourceReading {
+  return { value, expiresAt: now + MAX_READING_AGE_MS };
+}
+
+/** Records a reading of the rule's source. `advanceRule` then decides whether the rule fires. */
+export function recordReading(
+  { trigger }: RuleTiming,
+  state: RuleState,
+  reading: SourceReading,
+  now: number,
+): void {
+  if (trigger.kind === 'limit') updateLimitCondition(trigger, state, reading.value, now);
+  if (trigger.kind === 'input') updateInputCondition(trigger, state, reading.value);
+  state.reading = reading;
+}
