@@ -1,4 +1,5 @@
 import { Socket } from 'node:net';
+import { setImmediate } from 'node:timers/promises';
 
 import mqtt from 'mqtt';
 
@@ -15,6 +16,8 @@ export interface ZigbeeBridge {
   removeUnit(name: string): void;
   /** Publishes `bridge/state`. Going online replays the cache, as Zigbee2MQTT's start-up does. */
   setOnline(online: boolean): void;
+  /** Resolves once the broker has received everything published so far. */
+  flush(): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -60,7 +63,9 @@ export async function startZigbeeBridge(brokerUrl: string): Promise<ZigbeeBridge
   function setOnline(value: boolean): void {
     online = value;
     publishBridgeState();
-    if (online) units.forEach((unit) => unit.publishCache());
+    if (!online) return;
+    publishJson('bridge/info', { version: '2.15.0' }, true);
+    units.forEach((unit) => unit.publishCache());
   }
 
   client.on('connect', handleConnect);
@@ -89,6 +94,10 @@ export async function startZigbeeBridge(brokerUrl: string): Promise<ZigbeeBridge
       scheduleDeviceList();
     },
     setOnline,
+    async flush() {
+      await setImmediate();
+      await client.publishAsync(`${BASE_TOPIC}/bridge/health`, '{}', { qos: 1 });
+    },
     async stop() {
       setOnline(false);
       await client.endAsync(!client.connected);

@@ -1,0 +1,88 @@
+/** Smaller differences are left alone, so that network jitter does not move the clock. */
+const TOLERANCE_MS = 500;
+
+export interface Clock {
+  /** Epoch milliseconds by the operating system, which may be wrong and may jump. */
+  getSystemTime(): number;
+  /** Milliseconds since an arbitrary origin; never jumps. */
+  getMonotonicTime(): number;
+}
+
+export const systemClock: Clock = {
+  getSystemTime: () => Date.now(),
+  getMonotonicTime: () => performance.now(),
+};
+
+export interface ClockChange {
+  jumpMs: number;
+  /** True if no server had confirmed the time, so all timestamps since the start were wrong. */
+  isRetroactive: boolean;
+}
+
+/**
+ * The time that the controller goes by: the server's once it has answered, before that the
+ * system's, and while the system's is earlier than `lastStoredTime`, that plus the uptime.
+ */
+export class ControllerClock {
+  isTrusted: boolean;
+  private hasServerTime = false;
+  private monotonicOffsetMs: number;
+  private latestTimestamp = 0;
+  private readonly latestTimestamps = new Map<string | number, number>();
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly lastStoredTime: number,
+  ) {
+    const systemTime = clock.getSystemTime();
+    this.isTrusted = systemTime >= lastStoredTime;
+    this.monotonicOffsetMs = Math.max(systemTime, lastStoredTime + 1) - clock.getMonotonicTime();
+  }
+
+  getTime(): number {
+    const time = Math.round(this.clock.getMonotonicTime() + this.monotonicOffsetMs);
+    return Math.max(time, this.latestTimestamp);
+  }
+
+  /** Returns the time, advanced if necessary so that it is unique within `series`. */
+  createTimestamp(series: string | number): number {
+    this.latestTimestamp = Math.max(this.getTime(), (this.latestTimestamps.get(series) ?? 0) + 1);
+    this.latestTimestamps.set(series, this.latestTimestamp);
+    return this.latestTimestamp;
+  }
+
+  getMonotonicTime(): number {
+    return this.clock.getMonotonicTime();
+  }
+
+  getDriftMs(): number {
+    return Math.round(this.clock.getSystemTime() - this.getTime());
+  }
+
+  /** The server's clock read `serverTime` at most `transitMs` ago. */
+  followServerTime(serverTime: number, transitMs: number): ClockChange | null {
+    const differenceMs = serverTime + transitMs / 2 - this.getTime();
+    const change = this.adjustTime(differenceMs, TOLERANCE_MS + transitMs / 2);
+    this.hasServerTime = true;
+    return change;
+  }
+
+  /** Notices when the system clock has been set, for example by NTP. */
+  followSystemTime(): ClockChange | null {
+    const systemTime = this.clock.getSystemTime();
+    if (this.hasServerTime || systemTime < this.lastStoredTime) return null;
+    return this.adjustTime(systemTime - this.getTime(), TOLERANCE_MS);
+  }
+
+  private adjustTime(differenceMs: number, toleranceMs: number): ClockChange | null {
+    const jumpMs = Math.abs(differenceMs) > toleranceMs ? Math.round(differenceMs) : 0;
+    if (jumpMs === 0 && this.isTrusted) return null;
+    this.isTrusted = true;
+    this.monotonicOffsetMs += jumpMs;
+    if (jumpMs < 0) {
+      this.latestTimestamp = 0;
+      this.latestTimestamps.clear();
+    }
+    return { jumpMs, isRetroactive: !this.hasServerTime };
+  }
+}

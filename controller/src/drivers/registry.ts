@@ -1,0 +1,11 @@
+import type { ControllerSettings } from '../settings';
+import type { DriverFactory, DriverName } from './driver';
+import { ModbusDriver } from './modbus/driver';
+import { ZigbeeDriver } from './zigbee2mqtt/driver';
+
+export function createDrivers(settings: ControllerSettings): Record<DriverName, DriverFactory> {
+  return {
+    zigbee2mqtt: (listener) => new ZigbeeDriver(listener, settings.mqttUrl),
+    modbus: (listener) => new ModbusDriver(listener),
+  };
+}

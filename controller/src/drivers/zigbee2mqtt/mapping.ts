@@ -1,0 +1,157 @@
+import type { Output } from '@watthall/core/devices/control';
+import { supportsLevel } from '@watthall/core/devices/types';
+import type { ConfigUnit } from '@watthall/core/protocol/config';
+import type { Metric } from '@watthall/core/readings/metrics';
+
+import type { UnitValues } from '../driver';
+import { decodeLevel, encodeLevel, scaleValue } from '../scaling';
+import { ACCESS, type Feature } from './bridgeDevices';
+
+export type Payload = Record<string, unknown>;
+
+/** The factor to Watthall's unit for each unit in `exposes`; `none` applies when it names none. */
+type UnitFactors = Record<string, number>;
+type MeasurementTable = Record<string, [Metric, UnitFactors]>;
+
+const POWER = { none: 0.001, W: 0.001, kW: 1 };
+const ENERGY = { none: 1, kWh: 1, Wh: 0.001 };
+/** Without mV, which is a battery's voltage. */
+const VOLTAGE = { V: 1 };
+const CURRENT = { none: 1, A: 1, mA: 0.001 };
+
+const METER_MEASUREMENTS: MeasurementTable = {
+  power: ['kW', POWER],
+  energy: ['kWh', ENERGY],
+  produced_energy: ['kWhExport', ENERGY],
+  energy_produced: ['kWhExport', ENERGY],
+  voltage: ['voltageL1', VOLTAGE],
+  voltage_phase_b: ['voltageL2', VOLTAGE],
+  voltage_phase_c: ['voltageL3', VOLTAGE],
+  current: ['currentL1', CURRENT],
+  current_phase_b: ['currentL2', CURRENT],
+  current_phase_c: ['currentL3', CURRENT],
+  power_factor: ['powerFactor', { none: 1, '%': 0.01 }],
+  ac_frequency: ['frequencyHz', { none: 1, Hz: 1 }],
+};
+
+const AIR_MEASUREMENTS: MeasurementTable = {
+  co2: ['co2', { none: 1, ppm: 1 }],
+  temperature: ['temp', { none: 1, '°C': 1 }],
+  humidity: ['rh', { none: 1, '%': 1 }],
+  pm25: ['pm25', { none: 1, 'µg/m³': 1 }],
+  // Without `none`: a unitless VOC index is no concentration.
+  voc: ['tvoc', { 'µg/m³': 1, 'mg/m³': 1000, ppb: 4.5, ppm: 4500 }],
+};
+
+const OUTPUT_TYPES = ['light', 'switch', 'fan'];
+const LEVEL_NAMES = ['brightness', 'speed'];
+const INPUT_NAMES = ['occupancy', 'presence', 'contact', 'water_leak'];
+const DEFAULT_FULL_SCALE = 254;
+
+/** The properties of a Zigbee device that make up one Watthall unit. */
+export interface UnitMapping {
+  /** The first of these that a message contains gives the unit's state. */
+  states: Feature[];
+  level?: Feature;
+  measurements: { feature: Feature; metric: Metric; factor: number }[];
+}
+
+function mapMeasurements(features: Feature[], table: MeasurementTable): UnitMapping {
+  const measurements = features.flatMap((feature) => {
+    const [metric, factors] = table[feature.name] ?? [];
+    const factor = factors?.[feature.unit ?? 'none'];
+    return metric && factor ? [{ feature, metric, factor }] : [];
+  });
+  return { states: [], measurements };
+}
+
+export function isInputFeature(feature: Feature): boolean {
+  return INPUT_NAMES.includes(feature.name) && !feature.parentType && feature.type !== 'enum';
+}
+
+export function mapUnit(
+  { kind, type }: Pick<ConfigUnit, 'kind' | 'type'>,
+  deviceFeatures: Feature[],
+  endpoint: string | undefined,
+): UnitMapping {
+  const features = deviceFeatures.filter((feature) => feature.endpoint === endpoint);
+  const topLevelFeatures = features.filter((feature) => !feature.parentType);
+  if (kind === 'sensor') return mapMeasurements(topLevelFeatures, AIR_MEASUREMENTS);
+  if (type === 'meter') return mapMeasurements(topLevelFeatures, METER_MEASUREMENTS);
+
+  // A ceiling fan has a light and a fan on the same endpoint.
+  const isLight = type === 'light' || type === 'dimmableLight';
+  const outputs = features.filter(
+    ({ name, parentType = '' }) => name === 'state' && OUTPUT_TYPES.includes(parentType),
+  );
+  const state =
+    outputs.find(({ parentType }) => (parentType === 'light') === isLight) ?? outputs[0];
+  const states = state ? [state] : [];
+  if (kind === 'input') {
+    const inputs = features.filter(isInputFeature);
+    return { states: inputs.length > 0 ? inputs : states, measurements: [] };
+  }
+  const level = features.find(
+    ({ name, parentType }) => LEVEL_NAMES.includes(name) && parentType === state?.parentType,
+  );
+  return { states, level: type && supportsLevel(type) ? level : undefined, measurements: [] };
+}
+
+function getBinaryValues(feature: Feature): { on: unknown; off: unknown } {
+  // `contact` is true while closed, and the input is on while the door is open.
+  if (feature.name === 'contact') return { on: false, off: true };
+  const isOutput = feature.name === 'state';
+  return {
+    on: feature.value_on ?? (isOutput ? 'ON' : true),
+    off: feature.value_off ?? (isOutput ? 'OFF' : false),
+  };
+}
+
+function getFullScale(level: Feature): number {
+  return level.value_max ?? DEFAULT_FULL_SCALE;
+}
+
+export function decodePayload(
+  { states, level, measurements }: UnitMapping,
+  payload: Payload,
+  writtenLevel: number | null,
+): UnitValues {
+  const values: UnitValues = {};
+  for (const { feature, metric, factor } of measurements) {
+    const value = payload[feature.property];
+    if (typeof value === 'number') values[metric] = scaleValue(value, factor);
+  }
+  const state = states.find(({ property }) => property in payload);
+  if (!state) return values;
+  const { on, off } = getBinaryValues(state);
+  if (payload[state.property] === on) values.state = 1;
+  if (payload[state.property] === off) values.state = 0;
+
+  const rawLevel = level && payload[level.property];
+  if (level && values.state === 1 && typeof rawLevel === 'number') {
+    values.level = decodeLevel(rawLevel, getFullScale(level), writtenLevel);
+  }
+  return values;
+}
+
+/** Returns the `/set` payload, or null if the unit has nothing to switch. */
+export function encodeSetPayload({ states, level }: UnitMapping, output: Output): Payload | null {
+  const [state] = states;
+  if (!state) return null;
+  const { on, off } = getBinaryValues(state);
+  // Zigbee2MQTT turns ON with brightness 0 into brightness 1.
+  if (output.state === 'off' || output.level === 0) return { [state.property]: off };
+  if (!level || output.level === null) return { [state.property]: on };
+  return { [state.property]: on, [level.property]: encodeLevel(output.level, getFullScale(level)) };
+}
+
+/** Returns the properties to ask for in `/get`. */
+export function getPollProperties({ states, level, measurements }: UnitMapping): string[] {
+  return [...states, ...(level ? [level] : []), ...measurements.map(({ feature }) => feature)]
+    .filter(({ access }) => access & ACCESS.get)
+    .map(({ property }) => property);
+}
+
+export function isEmptyMapping({ states, measurements }: UnitMapping): boolean {
+  return states.length === 0 && measurements.length === 0;
+}

@@ -1,0 +1,57 @@
+import { MINUTE_MS, SECOND_MS } from '@watthall/core/time/durations';
+
+/** Zigbee2MQTT replays its cache once its extensions have started, after it has gone online. */
+const REPLAY_WINDOW_MS = 15 * SECOND_MS;
+const MAX_LAST_SEEN_AGE_MS = MINUTE_MS;
+
+export interface StateMessage {
+  name: string;
+  text: string;
+  retained: boolean;
+  /** The `last_seen` field: ISO 8601 or epoch milliseconds, and absent by default. */
+  lastSeen: unknown;
+}
+
+function parseLastSeen(lastSeen: unknown): number | null {
+  const time = typeof lastSeen === 'string' ? Date.parse(lastSeen) : lastSeen;
+  return typeof time === 'number' && Number.isFinite(time) ? time : null;
+}
+
+/** Tells a device's own reports from retained messages and from the bridge's replayed cache. */
+export class ReplayFilter {
+  private readonly previousMessages = new Map<string, { text: string; seenAt: number | null }>();
+  private readonly namesSinceOnline = new Set<string>();
+  private onlineAt = -Infinity;
+  private isStartUp = false;
+
+  /** Call for a live, not retained, `online` on `bridge/state`. */
+  handleBridgeOnline(wasOffline: boolean, now: number): void {
+    this.isStartUp = wasOffline;
+    this.onlineAt = now;
+    this.namesSinceOnline.clear();
+  }
+
+  /** A live `bridge/info` after `online` shows a start-up even if `offline` was never seen. */
+  handleBridgeInfo(): void {
+    this.isStartUp = true;
+  }
+
+  /** Records `message`, and returns whether it is a fresh report. */
+  acceptMessage({ name, text, retained, lastSeen }: StateMessage, now: number): boolean {
+    const seenAt = parseLastSeen(lastSeen);
+    const previous = this.previousMessages.get(name);
+    this.previousMessages.set(name, { text, seenAt });
+    if (retained) return false;
+
+    const isRepeat = text === previous?.text;
+    const isFirstSinceOnline =
+      Math.abs(now - this.onlineAt) < REPLAY_WINDOW_MS && !this.namesSinceOnline.has(name);
+    this.namesSinceOnline.add(name);
+    const mayBeReplay = isFirstSinceOnline && (this.isStartUp || isRepeat);
+
+    if (seenAt === null) return !mayBeReplay;
+    if (mayBeReplay) return seenAt >= this.onlineAt;
+    if (!previous?.seenAt) return now - seenAt < MAX_LAST_SEEN_AGE_MS;
+    return seenAt >= previous.seenAt && !isRepeat;
+  }
+}

@@ -1,0 +1,155 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@watthall/core/time/durations';
+
+import type { ControllerContext } from '../context';
+import { Backoff } from '../lib/backoff';
+import { Sleeper } from '../lib/sleeper';
+import { getErrorMessage } from '../lib/text';
+import type { StoreEntry } from '../store/store';
+import type { MessageLog } from './messageLog';
+import { isContentError } from './serverLink';
+
+const RETENTION_MS = 30 * DAY_MS;
+const COMPACTION_INTERVAL_BYTES = 16 * 1024 * 1024;
+
+/** Well below the protocol's limits, so that a command never waits long behind one batch. */
+export const BATCH_LIMITS = { length: 500, bytes: 64 * 1024 };
+
+/** Sends the messages that are only on disk, oldest first, beside the live traffic. */
+export class BacklogSender {
+  count: number;
+  /** True from the loss of a message to the 30-day limit until the backlog is empty. */
+  hasOverflowed = false;
+  private isEnabled = false;
+  /** The current pass covers the keys in (`cursor`, `endKey`]. */
+  private cursor: string;
+  private endKey: string;
+  private batchLength = BATCH_LIMITS.length;
+  /** Messages that the server refused in this pass. They stay on disk for the next one. */
+  private skippedCount = 0;
+  private nextPassAt: number | null = null;
+  private uncompactedBytes = 0;
+  private readonly backoff = new Backoff();
+  private readonly passBackoff = new Backoff(SECOND_MS, 30 * MINUTE_MS);
+  private readonly sleeper: Sleeper;
+
+  constructor(
+    private readonly context: ControllerContext,
+    private readonly log: MessageLog,
+  ) {
+    this.count = log.count;
+    this.cursor = log.keyPrefix;
+    this.endKey = log.lastKey;
+    this.sleeper = new Sleeper(context.signal);
+  }
+
+  /** Takes over the oldest live messages. */
+  addEntries(entries: StoreEntry[]): void {
+    const lastEntry = entries.at(-1);
+    if (!lastEntry) return;
+    const wasIdle = this.count <= this.skippedCount;
+    this.endKey = lastEntry[0];
+    this.count += entries.length;
+    if (wasIdle) this.sleeper.wake();
+  }
+
+  resume(): void {
+    this.isEnabled = true;
+    this.backoff.reset();
+    this.sleeper.wake();
+  }
+
+  async run(): Promise<void> {
+    const { signal, logger } = this.context;
+    const logFailure = (error: unknown) => {
+      logger.debug({ reason: getErrorMessage(error) }, 'Cannot process the backlog');
+      return false;
+    };
+    while (!signal.aborted) {
+      const wasEnabled = this.isEnabled;
+      if (wasEnabled && (await this.sendNextBatch().catch(logFailure))) continue;
+      await this.removeExpired().catch(logFailure);
+      if (wasEnabled === this.isEnabled) await this.sleeper.sleep(this.backoff.getNextDelayMs());
+    }
+  }
+
+  /** Returns false if the caller should back off. */
+  private async sendNextBatch(): Promise<boolean> {
+    const startedAt = performance.now();
+    const range = { gt: this.cursor, lte: this.endKey };
+    const limits = { ...BATCH_LIMITS, length: this.batchLength };
+    const entries = await this.context.store.readRange(range, limits);
+    const lastKey = entries.at(-1)?.[0];
+    if (!lastKey) {
+      if (range.lte === this.endKey) await this.finishPass();
+      return true;
+    }
+    try {
+      await this.log.deliver(entries);
+    } catch (error) {
+      if (!isContentError(error)) throw error;
+      // Halving the batch isolates the message that the server refuses.
+      this.batchLength = Math.ceil(entries.length / 2);
+      if (entries.length > 1) return true;
+      this.cursor = lastKey;
+      this.skippedCount += 1;
+      return false;
+    }
+    this.cursor = lastKey;
+    this.batchLength = Math.min(BATCH_LIMITS.length, this.batchLength * 2);
+    this.backoff.reset();
+    const busyMs = performance.now() - startedAt;
+    await this.recordRemoval(entries, lastKey);
+    // Idling as long as the batch took leaves half of the link and the server to live traffic.
+    await this.sleeper.sleep(busyMs);
+    return true;
+  }
+
+  private async finishPass(): Promise<void> {
+    // Messages that a full disk did not store were counted but never found.
+    this.log.adjustCount(this.skippedCount - this.count);
+    this.count = this.skippedCount;
+    this.hasOverflowed = false;
+    if (this.skippedCount === 0) {
+      this.passBackoff.reset();
+      return this.sleeper.sleep();
+    }
+    this.nextPassAt ??= performance.now() + this.passBackoff.getNextDelayMs();
+    const delayMs = this.nextPassAt - performance.now();
+    if (delayMs > 0) return this.sleeper.sleep(delayMs);
+    this.startPass(this.log.keyPrefix);
+  }
+
+  private startPass(cursor: string): void {
+    this.cursor = cursor;
+    this.skippedCount = 0;
+    this.nextPassAt = null;
+  }
+
+  private async removeExpired(): Promise<void> {
+    const { store, clock, signal } = this.context;
+    const expiryKey = this.log.getKeyAt(clock.getTime() - RETENTION_MS);
+    const range = {
+      gt: this.log.keyPrefix,
+      lte: expiryKey < this.endKey ? expiryKey : this.endKey,
+    };
+    while (!signal.aborted) {
+      const entries = await store.readRange(range, BATCH_LIMITS);
+      const lastKey = entries.at(-1)?.[0];
+      if (!lastKey) return;
+      range.gt = lastKey;
+      this.hasOverflowed = true;
+      this.log.remove(entries);
+      this.startPass(lastKey);
+      await this.recordRemoval(entries, lastKey);
+    }
+  }
+
+  private async recordRemoval(entries: StoreEntry[], lastKey: string): Promise<void> {
+    this.count -= entries.length;
+    for (const [, text] of entries) this.uncompactedBytes += text.length;
+    await this.context.journal.commit();
+    if (this.uncompactedBytes < COMPACTION_INTERVAL_BYTES) return;
+    this.uncompactedBytes = 0;
+    await this.context.store.compact({ gt: this.log.keyPrefix, lte: lastKey });
+  }
+}
