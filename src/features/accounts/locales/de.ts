@@ -1,0 +1,33 @@
+import type { Translation } from '@/lib/i18n/translation';
+
+import type { accountsEn } from './en';
+
+export const accountsDe: Translation<typeof accountsEn> = {
+  signIn: {
+    tagline: 'Steuern Sie Licht und Motoren Ihrer Gebäude und berichten Sie über Energie und Luft.',
+    explanation:
+      'Sie melden sich mit einem Code an, den wir an Ihre E-Mail-Adresse senden. Wenn Sie neu sind, wird dabei Ihr Konto angelegt.',
+    action: 'Anmelden',
+    timedOut: 'Aus Sicherheitsgründen abgemeldet',
+    inProgress: 'Anmeldung läuft',
+    failed: 'Nicht angemeldet',
+    invalidLink: 'Diese Anmeldung ist abgelaufen oder wurde woanders begonnen.',
+    startAgain: 'Neu beginnen',
+  },
+  invitations: {
+    title: 'Sie sind eingeladen',
+    subtitle:
+      'Treten Sie Ihrem Team als {{email}} bei. Sie können nur einer Organisation angehören.',
+    role: 'Rolle: {{role}}',
+    join: 'Beitreten',
+    joinNamed: '{{organizationName}} beitreten',
+    createInstead: 'Neue Organisation einrichten',
+  },
+  onboarding: {
+    title: 'Organisation einrichten',
+    subtitle: 'Sie möchten einem Team beitreten? Bitten Sie dessen Admin, {{email}} einzuladen.',
+    organizationName: 'Name der Organisation',
+    firstLocation: 'Ihr erster Standort',
+    create: 'Organisation anlegen',
+  },
+};

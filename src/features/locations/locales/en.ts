@@ -1,0 +1,28 @@
+export const locationsEn = {
+  header: {
+    fallbackTitle: 'Location',
+    localTime: '{{time}} local',
+    open: 'open',
+    openUntil: 'open until {{time}}',
+    closed: 'closed',
+    closedUntil: 'closed until {{time}}',
+  },
+  list: {
+    add: 'Add location',
+    empty: 'Add your first location',
+    emptyHint: 'A location is a building, or a part of one, with its own devices and reports.',
+    emptyAskAdmin: 'Only admins can add locations. Ask one in your organisation.',
+  },
+  fields: {
+    name: 'Location name',
+    address: 'Address',
+    addressPlaceholder: 'Street, city',
+    latitude: 'Latitude',
+    longitude: 'Longitude',
+    usePosition: 'Use my position',
+    positionFailed:
+      'Your position is not available. Allow location access in your settings, or type the coordinates.',
+    timeZone: 'Time zone',
+    timeZoneHint: 'Schedules and reports follow this zone’s clock.',
+  },
+} as const;

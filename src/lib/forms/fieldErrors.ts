@@ -1,0 +1,70 @@
+import type { z } from 'zod';
+
+import { RequestError } from '@/lib/api/requestError';
+import type { Formatters } from '@/lib/format/useFormatters';
+import { i18n } from '@/lib/i18n/i18n';
+import { translateProblem } from '@/lib/i18n/translateError';
+
+/** A translated message for each invalid field, keyed by its dotted path. */
+export type FieldErrors = Partial<Record<string, string>>;
+
+function translateTooSmall(issue: z.core.$ZodIssueTooSmall, limit: string): string {
+  if (issue.origin === 'array') return i18n.t('validation.tooFew', { limit });
+  if (issue.origin === 'string') {
+    return issue.minimum === 1
+      ? i18n.t('validation.required')
+      : i18n.t('validation.tooShort', { limit });
+  }
+  return i18n.t(issue.inclusive ? 'validation.atLeast' : 'validation.above', { limit });
+}
+
+function translateTooBig(issue: z.core.$ZodIssueTooBig, limit: string): string {
+  if (issue.origin === 'array') return i18n.t('validation.tooMany', { limit });
+  if (issue.origin === 'string') return i18n.t('validation.tooLong', { limit });
+  return i18n.t(issue.inclusive ? 'validation.atMost' : 'validation.below', { limit });
+}
+
+function translateInvalidType(issue: z.core.$ZodIssueInvalidType): string {
+  if (issue.input == null) return i18n.t('validation.required');
+  if (issue.expected === 'int') return i18n.t('validation.integer');
+  return i18n.t(issue.expected === 'number' ? 'validation.number' : 'validation.invalid');
+}
+
+function translateInvalidFormat(format: string): string {
+  if (format === 'email' || format === 'date') return i18n.t(`validation.${format}`);
+  return i18n.t(format === 'uuid' ? 'validation.choose' : 'validation.invalid');
+}
+
+/** `issue` must come from a parse with `reportInput: true`. */
+export function translateIssue(issue: z.core.$ZodIssue, { formatNumber }: Formatters): string {
+  switch (issue.code) {
+    case 'too_small':
+      return translateTooSmall(issue, formatNumber(Number(issue.minimum)));
+    case 'too_big':
+      return translateTooBig(issue, formatNumber(Number(issue.maximum)));
+    case 'invalid_type':
+      return translateInvalidType(issue);
+    case 'invalid_format':
+      return translateInvalidFormat(issue.format);
+    case 'invalid_value':
+      return i18n.t('validation.choose');
+    case 'custom':
+      return (
+        translateProblem(issue.params?.code, issue.params?.details) ?? i18n.t('validation.invalid')
+      );
+    default:
+      return i18n.t('validation.invalid');
+  }
+}
+
+export function translateIssues(issues: z.core.$ZodIssue[], formatters: Formatters): FieldErrors {
+  const errors: FieldErrors = {};
+  for (const issue of issues) errors[issue.path.join('.')] ??= translateIssue(issue, formatters);
+  return errors;
+}
+
+export function translateServerFields(error: unknown): FieldErrors {
+  if (!(error instanceof RequestError)) return {};
+  const message = translateProblem(error.code, error.details) ?? i18n.t('validation.invalid');
+  return Object.fromEntries(Object.keys(error.fields).map((path) => [path, message]));
+}

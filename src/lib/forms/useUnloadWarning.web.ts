@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+
+export function useUnloadWarning(isEnabled: boolean): void {
+  useEffect(() => {
+    if (!isEnabled) return;
+    const preventUnload = (event: BeforeUnloadEvent) => event.preventDefault();
+    window.addEventListener('beforeunload', preventUnload);
+    return () => window.removeEventListener('beforeunload', preventUnload);
+  }, [isEnabled]);
+}

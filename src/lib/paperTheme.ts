@@ -1,0 +1,40 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+import { fonts, type Theme } from './theme';
+
+const paperFonts = configureFonts({
+  config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
+});
+
+export function createPaperTheme({ isDark, colors, tones }: Theme): MD3Theme {
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...baseTheme,
+    fonts: paperFonts,
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      primaryContainer: tones.success.background,
+      onPrimaryContainer: tones.success.foreground,
+      secondaryContainer: colors.control,
+      onSecondaryContainer: colors.text,
+      background: colors.page,
+      onBackground: colors.text,
+      surface: colors.card,
+      onSurface: colors.text,
+      surfaceVariant: colors.control,
+      onSurfaceVariant: colors.textMuted,
+      outline: colors.outline,
+      outlineVariant: colors.divider,
+      error: tones.danger.foreground,
+      backdrop: colors.backdrop,
+      elevation: {
+        ...baseTheme.colors.elevation,
+        level1: colors.card,
+        level2: colors.card,
+        level3: colors.card,
+      },
+    },
+  };
+}

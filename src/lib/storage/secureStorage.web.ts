@@ -1,0 +1,1 @@
+export { cacheStorage as secureStorage } from './cacheStorage';
