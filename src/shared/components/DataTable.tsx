@@ -1,0 +1,114 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useFormatters } from '@/lib/format/useFormatters';
+import { sortRows } from '@/lib/sorting';
+import { spacing } from '@/lib/theme';
+
+import {
+  DataTableHeader,
+  DataTableRow,
+  DEFAULT_COLUMN_WIDTH,
+  type Column,
+  type TableSort,
+} from './DataTableRow';
+
+export type { Column, TableSort };
+
+const MAX_UNVIRTUALIZED_ROW_COUNT = 50;
+
+interface DataTableProps<Row> {
+  /** The accessible name. */
+  label: string;
+  columns: readonly Column<Row>[];
+  rows: readonly Row[];
+  getRowKey: (row: Row) => string;
+  /** Stays last, in bold. */
+  totalRow?: Row;
+  initialSort?: TableSort;
+  selectedKey?: string | null;
+  onRowPress?: (row: Row) => void;
+  onEndReached?: () => void;
+  /** Fills a parent that does not scroll, instead of taking the height of its rows. */
+  fill?: boolean;
+}
+
+export function DataTable<Row>({
+  label,
+  columns,
+  rows,
+  getRowKey,
+  totalRow,
+  initialSort,
+  selectedKey,
+  onRowPress,
+  onEndReached,
+  fill,
+}: DataTableProps<Row>) {
+  const { locale } = useFormatters();
+  const { height, fontScale } = useWindowDimensions();
+  const [sort, setSort] = useState(initialSort);
+  const getSortValue = columns.find((column) => column.key === sort?.key)?.getSortValue;
+  const sortedRows =
+    sort && getSortValue ? sortRows(rows, getSortValue, sort.direction, locale) : rows;
+  const minWidth = columns.reduce(
+    (sum, column) => sum + (column.minWidth ?? DEFAULT_COLUMN_WIDTH),
+    0,
+  );
+  const isVirtualized =
+    fill || onEndReached !== undefined || rows.length > MAX_UNVIRTUALIZED_ROW_COUNT;
+
+  function toggleSort(key: string) {
+    const isAscending = sort?.key === key && sort.direction === 'ascending';
+    setSort({ key, direction: isAscending ? 'descending' : 'ascending' });
+  }
+
+  function renderRow(row: Row) {
+    return (
+      <DataTableRow
+        columns={columns}
+        row={row}
+        selected={getRowKey(row) === selectedKey}
+        onPress={onRowPress}
+      />
+    );
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      style={[styles.scrollView, fill ? styles.fill : styles.fitContent]}
+      contentContainerStyle={styles.grow}
+    >
+      <View role="table" aria-label={label} style={[styles.grow, { width: minWidth * fontScale }]}>
+        <DataTableHeader columns={columns} sort={sort} onSort={toggleSort} />
+        {isVirtualized ? (
+          <View style={fill ? styles.fill : { height: height * 0.55 }}>
+            <FlashList
+              role="rowgroup"
+              tabIndex={0}
+              nestedScrollEnabled
+              data={sortedRows}
+              keyExtractor={getRowKey}
+              renderItem={({ item }) => renderRow(item)}
+              maintainVisibleContentPosition={{ disabled: true }}
+              onEndReached={onEndReached}
+            />
+          </View>
+        ) : (
+          sortedRows.map((row) => <View key={getRowKey(row)}>{renderRow(row)}</View>)
+        )}
+        {totalRow !== undefined && <DataTableRow isTotal columns={columns} row={totalRow} />}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -spacing.xs },
+  fill: { flex: 1 },
+  fitContent: { flexGrow: 0, flexShrink: 0 },
+  grow: { flexGrow: 1 },
+});

@@ -1,0 +1,127 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing, useTheme } from '@/lib/theme';
+import { useLayout } from '@/shared/hooks/useLayout';
+
+import { ConfirmationHost } from './ConfirmationHost';
+import { IconButton } from './IconButton';
+import { PrivacyCover } from './PrivacyCover';
+import { Row } from './Row';
+import { ScrollArea } from './ScrollArea';
+import { SectionHeader } from './SectionHeader';
+import { ToastHost } from './ToastHost';
+
+const MAX_WIDTHS = { small: 400, medium: 560, large: 960 } as const;
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** On phones, every size but `small` fills the screen. */
+  size?: keyof typeof MAX_WIDTHS;
+  /** `false` gives the sheet its full height, for content with its own list. */
+  scroll?: boolean;
+  footer?: ReactNode;
+  /** Stays visible above the footer. */
+  notice?: ReactNode;
+  children: ReactNode;
+}
+
+/** A modal dialog, open for as long as it is mounted. A second sheet must be its descendant. */
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  size = 'medium',
+  scroll = true,
+  footer,
+  notice,
+  children,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { isPhone, pagePadding } = useLayout();
+  const insets = useSafeAreaInsets();
+  const isFullScreen = isPhone && size !== 'small';
+  const padding = { paddingHorizontal: pagePadding, paddingBottom: spacing.lg };
+  const safeArea = {
+    marginTop: insets.top,
+    marginBottom: insets.bottom,
+    marginLeft: insets.left,
+    marginRight: insets.right,
+  };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Portal.Host>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.fill, { backgroundColor: isFullScreen ? colors.card : colors.backdrop }]}
+        >
+          <View
+            style={[
+              styles.frame,
+              safeArea,
+              !isFullScreen && { padding: pagePadding },
+              size === 'small' && styles.centered,
+            ]}
+          >
+            <View
+              style={[
+                styles.sheet,
+                { backgroundColor: colors.card },
+                !isFullScreen && { maxWidth: MAX_WIDTHS[size] },
+                (isFullScreen || !scroll) && styles.fill,
+              ]}
+            >
+              <View style={[padding, styles.header]}>
+                <SectionHeader
+                  title={title}
+                  subtitle={subtitle}
+                  actions={<IconButton icon="close" label={t('actions.close')} onPress={onClose} />}
+                />
+              </View>
+              {scroll ? (
+                <ScrollArea contentStyle={[padding, styles.content]}>{children}</ScrollArea>
+              ) : (
+                <View style={[padding, styles.content, styles.fill]}>{children}</View>
+              )}
+              {notice ? <View style={padding}>{notice}</View> : null}
+              {footer ? (
+                <Row style={[padding, styles.footer, { borderTopColor: colors.divider }]}>
+                  {footer}
+                </Row>
+              ) : null}
+            </View>
+          </View>
+        </KeyboardAvoidingView>
+      </Portal.Host>
+      <ConfirmationHost />
+      <ToastHost />
+      <PrivacyCover />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  frame: { flex: 1, alignItems: 'center' },
+  centered: { justifyContent: 'center' },
+  sheet: { width: '100%', flexShrink: 1, borderRadius: radii.card, overflow: 'hidden' },
+  header: { paddingTop: spacing.lg },
+  content: { rowGap: spacing.lg },
+  footer: { justifyContent: 'flex-end', paddingTop: spacing.lg, borderTopWidth: 1 },
+});
