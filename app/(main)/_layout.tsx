@@ -1,0 +1,3 @@
+export { MainLayout as default } from '@/features/navigation/components/MainLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

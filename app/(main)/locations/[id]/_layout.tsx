@@ -1,0 +1,1 @@
+export { LocationTabs as default } from '@/features/navigation/components/LocationTabs';

@@ -1,0 +1,1 @@
+export { LocationReportsScreen as default } from '@/features/reports/components/LocationReportsScreen';

@@ -1,0 +1,6 @@
+import { getServerUrl } from '@/lib/api/serverUrl';
+import { start } from '@/start';
+
+import { RoleSignIn } from './client/RoleSignIn';
+
+start({ serverUrl: getServerUrl(), ExtraSignInMethods: RoleSignIn });

@@ -1,0 +1,4 @@
+import { getServerUrl } from '@/lib/api/serverUrl';
+import { start } from '@/start';
+
+start({ serverUrl: getServerUrl() });

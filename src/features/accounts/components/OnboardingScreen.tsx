@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { guardNavigation } from '@/lib/forms/unsavedChanges';
+import { queryKeys } from '@/lib/queryKeys';
+import { Button } from '@/shared/components/Button';
+import { OfflineBanner } from '@/shared/components/OfflineBanner';
+import { useIsOffline } from '@/shared/hooks/useIsOffline';
+import type { Account } from '@watthall/core/accounts/schemas';
+
+import { createOrganization } from '../services/account.service';
+import { signOut } from '../services/session.service';
+import { AccountBoundary } from './AccountBoundary';
+import { InvitationList } from './InvitationList';
+import { OrganizationForm } from './OrganizationForm';
+import { WelcomePage } from './WelcomePage';
+
+function Onboarding({ account }: { account: Account }) {
+  const { t } = useTranslation(['accounts', 'common']);
+  const isOffline = useIsOffline();
+  const isInvited = account.invitations.length > 0;
+  const [isFormOpen, setIsFormOpen] = useState(!isInvited);
+  const showsForm = isFormOpen || !isInvited;
+  const creation = useMutation({
+    mutationFn: createOrganization,
+    meta: { inlineError: true, invalidates: [queryKeys.account.all] },
+  });
+
+  if (account.organization && !creation.isPending) {
+    return (
+      <Redirect withAnchor href={creation.data ? `/locations/${creation.data.location.id}` : '/'} />
+    );
+  }
+  return (
+    <WelcomePage
+      maxWidth={520}
+      title={t(isInvited ? 'invitations.title' : 'onboarding.title')}
+      subtitle={t(isInvited ? 'invitations.subtitle' : 'onboarding.subtitle', {
+        email: account.user.email,
+      })}
+    >
+      {isOffline && <OfflineBanner />}
+      {isInvited && <InvitationList invitations={account.invitations} />}
+      {showsForm ? (
+        <OrganizationForm onSubmit={creation.mutateAsync} />
+      ) : (
+        <Button label={t('invitations.createInstead')} onPress={() => setIsFormOpen(true)} />
+      )}
+      <Button
+        variant="text"
+        label={t('common:actions.signOut')}
+        onPress={() => guardNavigation(signOut)}
+      />
+    </WelcomePage>
+  );
+}
+
+export function OnboardingScreen() {
+  return <AccountBoundary>{(account) => <Onboarding account={account} />}</AccountBoundary>;
+}

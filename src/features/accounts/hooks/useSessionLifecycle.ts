@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react';
+
+import { watchConnectivity } from '@/lib/connectivity';
+import { persistOfflineCache } from '@/lib/offlineCache';
+import { useSessionState } from '@/stores/session';
+
+import { restoreSession } from '../services/session.service';
+import { useBackgroundTimeout } from './useBackgroundTimeout';
+
+/** Restores the session at app start, and maintains its offline cache and timeout. Call it once. */
+export function useSessionLifecycle() {
+  const userId = useSessionState((state) => state.session?.userId);
+  const [isRestored, setIsRestored] = useState(false);
+  const isSignedIn = userId !== undefined;
+
+  useEffect(() => {
+    watchConnectivity();
+    void restoreSession().finally(() => setIsRestored(true));
+  }, []);
+  useEffect(() => (userId ? persistOfflineCache(userId) : undefined), [userId]);
+  useBackgroundTimeout(isSignedIn);
+
+  return { isRestored, isSignedIn };
+}

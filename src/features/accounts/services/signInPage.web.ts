@@ -1,0 +1,3 @@
+export async function openSignInPage(pageUrl: string): Promise<void> {
+  window.location.assign(pageUrl);
+}

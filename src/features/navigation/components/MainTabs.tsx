@@ -1,0 +1,36 @@
+import { Tabs } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { usePermissions } from '@/features/accounts/hooks/usePermissions';
+import { createTabOptions, PillTabBar } from '@/shared/components/PillTabBar';
+
+export function MainTabs() {
+  const { t } = useTranslation();
+  const { canAdminister } = usePermissions();
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <PillTabBar {...props} />}>
+      <Tabs.Screen
+        name="index"
+        options={createTabOptions(t('tabs.locations'), 'map', 'map-outline')}
+      />
+      <Tabs.Screen
+        name="reports"
+        options={createTabOptions(t('tabs.reports'), 'bar-chart', 'bar-chart-outline')}
+      />
+      <Tabs.Screen
+        name="alerts"
+        options={createTabOptions(t('tabs.alerts'), 'notifications', 'notifications-outline')}
+      />
+      <Tabs.Protected guard={canAdminister}>
+        <Tabs.Screen
+          name="team"
+          options={createTabOptions(t('tabs.team'), 'people', 'people-outline')}
+        />
+      </Tabs.Protected>
+      <Tabs.Screen
+        name="settings"
+        options={createTabOptions(t('tabs.settings'), 'settings', 'settings-outline')}
+      />
+    </Tabs>
+  );
+}

@@ -1,0 +1,5 @@
+import { LocationPage } from '@/features/locations/components/LocationPage';
+
+export function LocationReportsScreen() {
+  return <LocationPage />;
+}

@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { Page } from '@/shared/components/Page';
+
+export function ReportsScreen() {
+  const { t } = useTranslation();
+  return <Page title={t('tabs.reports')} />;
+}
