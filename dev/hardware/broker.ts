@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import { Aedes } from 'aedes';
 
 import { listenOnLoopback } from './loopbackServer';
@@ -10,14 +12,18 @@ export interface Broker {
 
 /** Starts an in-process MQTT broker. To simulate a restart, stop it and pass its `port` again. */
 export async function startBroker(port = 0): Promise<Broker> {
-  const aedes = await Aedes.createBroker();
+  const aedes = await Aedes.createBroker({
+    // Keeps a client's messages in order; otherwise a plain one overtakes a retained one.
+    authorizePublish: (_client, _packet, callback) => setImmediate(callback),
+  });
   const server = await listenOnLoopback(port, (socket) => aedes.handle(socket));
   return {
     url: `mqtt://127.0.0.1:${server.port}`,
     port: server.port,
     async stop() {
-      await server.stop();
-      await new Promise<void>((resolve) => aedes.close(resolve));
+      if (aedes.closed) return;
+      aedes.close();
+      await Promise.all([once(aedes, 'closed'), server.stop()]);
     },
   };
 }

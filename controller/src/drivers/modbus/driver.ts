@@ -14,7 +14,8 @@ const DEFAULT_TIMING: ModbusTiming = {
   responseTimeoutMs: 1000,
   inputPollMs: 500,
   outputPollMs: 2000,
-  measurementPollMs: 10_000,
+  powerPollMs: 10_000,
+  measurementPollMs: 30_000,
 };
 
 function getGatewayKey({ connection }: DriverUnit<'modbus'>): string {

@@ -6,7 +6,7 @@ import { Backoff } from '../../lib/backoff';
 import { Sleeper } from '../../lib/sleeper';
 import { getErrorMessage } from '../../lib/text';
 import type { DriverFault, DriverListener, DriverUnit, UnitValues } from '../driver';
-import { resolveProfile, type Profile } from './profiles';
+import { resolveProfile, type Profile, type ReadBlock } from './profiles';
 import { decodeRegister, encodeOutput, getWordCount } from './registers';
 import { ModbusTcpClient, NoResponseError } from './tcpClient';
 
@@ -18,6 +18,7 @@ export interface ModbusTiming {
   responseTimeoutMs: number;
   inputPollMs: number;
   outputPollMs: number;
+  powerPollMs: number;
   measurementPollMs: number;
 }
 
@@ -25,6 +26,8 @@ interface Channel {
   unit: DriverUnit<'modbus'>;
   profile: Profile;
   nextPollAt: number;
+  /** Until then, a meter's polls read its power only. */
+  nextFullPollAt?: number;
   writtenLevel: number | null;
   readFault?: string;
   writeFault?: string;
@@ -84,7 +87,10 @@ export class Gateway {
   }
 
   refresh(): void {
-    for (const channel of this.channels.values()) channel.nextPollAt = 0;
+    for (const channel of this.channels.values()) {
+      channel.nextPollAt = 0;
+      channel.nextFullPollAt = 0;
+    }
     this.sleeper.wake();
   }
 
@@ -140,10 +146,15 @@ export class Gateway {
   }
 
   private async pollChannel(channel: Channel): Promise<void> {
-    const { unit } = channel;
-    channel.nextPollAt = performance.now() + this.getPollIntervalMs(unit);
+    const { unit, profile, nextFullPollAt = 0 } = channel;
+    const now = performance.now();
+    const isFullPoll = unit.type !== 'meter' || now >= nextFullPollAt;
+    const blocks = isFullPoll ? profile.blocks : profile.powerBlocks;
+    channel.nextPollAt = now + this.getPollIntervalMs(unit);
+    if (blocks.length === 0) return;
     try {
-      const values = await this.readValues(channel);
+      const values = await this.readValues(channel, blocks);
+      if (isFullPoll) channel.nextFullPollAt = now + this.timing.measurementPollMs;
       channel.readFault = undefined;
       this.failures.delete(unit.connection.unitId);
       if (this.channels.get(unit.channel) === channel) this.listener.onReport(unit.channel, values);
@@ -157,9 +168,12 @@ export class Gateway {
     }
   }
 
-  private async readValues({ unit, profile, writtenLevel }: Channel): Promise<UnitValues> {
+  private async readValues(
+    { unit, writtenLevel }: Channel,
+    blocks: ReadBlock[],
+  ): Promise<UnitValues> {
     const values: UnitValues = {};
-    for (const block of profile.blocks) {
+    for (const block of blocks) {
       const blockWords = await this.client.read(unit.connection.unitId, block);
       for (const register of block.registers) {
         const offset = register.address - block.address;
@@ -173,8 +187,8 @@ export class Gateway {
 
   private getPollIntervalMs({ kind, type }: DriverUnit<'modbus'>): number {
     if (kind === 'input') return this.timing.inputPollMs;
-    const isMeasurement = kind === 'sensor' || type === 'meter';
-    return isMeasurement ? this.timing.measurementPollMs : this.timing.outputPollMs;
+    if (kind === 'sensor') return this.timing.measurementPollMs;
+    return type === 'meter' ? this.timing.powerPollMs : this.timing.outputPollMs;
   }
 
   private handleNoResponse(unitId: number, error: NoResponseError): void {

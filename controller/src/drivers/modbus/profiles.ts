@@ -22,10 +22,12 @@ export interface ReadBlock {
 export interface Profile {
   registers: ModbusRegister[];
   blocks: ReadBlock[];
+  /** Only the total power, which is read more often than a meter's other values. */
+  powerBlocks: ReadBlock[];
 }
 
 /** `maxGap` is how many unmapped addresses a read may span; many units refuse any. */
-function createProfile(registers: ModbusRegister[], maxGap: number): Profile {
+function planReads(registers: ModbusRegister[], maxGap: number): ReadBlock[] {
   const blocks: ReadBlock[] = [];
   for (const register of registers.toSorted((a, b) => a.address - b.address)) {
     const { table, address } = register;
@@ -39,7 +41,16 @@ function createProfile(registers: ModbusRegister[], maxGap: number): Profile {
       blocks.push({ table, address, count: end - address, registers: [register] });
     }
   }
-  return { registers, blocks };
+  return blocks;
+}
+
+function createProfile(registers: ModbusRegister[], maxGap: number): Profile {
+  const powerRegisters = registers.filter(({ metric }) => metric === 'kW');
+  return {
+    registers,
+    blocks: planReads(registers, maxGap),
+    powerBlocks: planReads(powerRegisters, 0),
+  };
 }
 
 function defineFloat(metric: Metric, address: number, scale = 1): ModbusRegister {
