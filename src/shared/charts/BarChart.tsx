@@ -4,8 +4,13 @@ import { useFormatters } from '@/lib/format/useFormatters';
 
 import { getSeriesColor, useChartPalette } from './chartColors';
 import { ChartFrame, type ChartScene } from './ChartFrame';
-import { estimateLabelWidth, type CenteredLabel } from './ChartLabels';
-import { createBarScale, createBarShapes, stackValues } from './geometry/barShapes';
+import { createBandLabels, estimateLabelWidth, type CenteredLabel } from './ChartLabels';
+import {
+  createBarScale,
+  createBarShapes,
+  listClosedBoxes,
+  stackValues,
+} from './geometry/barShapes';
 import type { Plot } from './geometry/plot';
 import type { AxisChartProps, Bar, BarSeries } from './types';
 
@@ -87,7 +92,10 @@ export function BarChart({
     const { getIndex, getCenterX } = createBarScale(plot, bars.length);
     return {
       shapes: createBarShapes(plot, bars, series, palette),
-      labels: createBarLabels(plot, bars),
+      labels: [
+        ...createBarLabels(plot, bars),
+        ...createBandLabels(plot, listClosedBoxes(plot, bars), t('closed')),
+      ],
       getSelection: (x) => {
         const bar = bars[getIndex(x)];
         if (!bar) return null;

@@ -2,6 +2,7 @@ import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 
 import { fonts, useTheme } from '@/lib/theme';
 
+import type { Box } from './canvas/shapes';
 import {
   AXIS_CHARACTER_WIDTH,
   AXIS_FONT_SIZE,
@@ -20,6 +21,13 @@ export interface CenteredLabel {
 
 export function estimateLabelWidth(text: string, { fontScale }: Plot): number {
   return (text.length + 1) * AXIS_CHARACTER_WIDTH * fontScale;
+}
+
+/** Labels those of `boxes` that are wide enough for `text`. */
+export function createBandLabels(plot: Plot, boxes: Box[], text: string): CenteredLabel[] {
+  return boxes
+    .filter(({ left, right }) => right - left > estimateLabelWidth(text, plot) + 2 * AXIS_LABEL_GAP)
+    .map(({ left, right }) => ({ text, x: (left + right) / 2, top: plot.top + AXIS_LABEL_GAP }));
 }
 
 function AxisText({ text, style }: { text: string; style: TextStyle }) {

@@ -4,7 +4,7 @@ import { useFormatters, type Formatters } from '@/lib/format/useFormatters';
 
 import { getSeriesColor, useChartPalette } from './chartColors';
 import { ChartFrame, type ChartScene } from './ChartFrame';
-import { estimateLabelWidth, type CenteredLabel } from './ChartLabels';
+import { createBandLabels, estimateLabelWidth, type CenteredLabel } from './ChartLabels';
 import type { ChartSelection } from './ChartTooltip';
 import { describeLineSeries } from './describeLineSeries';
 import {
@@ -14,9 +14,9 @@ import {
   type LineOptions,
   type TimePlot,
 } from './geometry/lineShapes';
-import { AXIS_LABEL_GAP, type Plot } from './geometry/plot';
+import type { Plot } from './geometry/plot';
 import { createTimeTicks, type TimeTick } from './geometry/timeTicks';
-import type { AxisChartProps, LinePoint, TimeBand } from './types';
+import type { AxisChartProps, LinePoint } from './types';
 
 /** How far a time label may extend past the plot, into the card's padding. */
 const MAX_LABEL_OVERHANG = 24;
@@ -46,14 +46,6 @@ function createTimeLabels(
     .filter(
       ({ text, x }) => x + estimateLabelWidth(text, plot) / 2 <= plot.right + MAX_LABEL_OVERHANG,
     );
-}
-
-function createClosedLabels(plot: TimePlot, bands: TimeBand[], text: string): CenteredLabel[] {
-  return bands
-    .filter(({ kind }) => kind === 'closed')
-    .map((band) => getBandBox(plot, band))
-    .filter(({ left, right }) => right - left > 1.3 * estimateLabelWidth(text, plot))
-    .map(({ left, right }) => ({ text, x: (left + right) / 2, top: plot.top + AXIS_LABEL_GAP }));
 }
 
 /** Returns the point that holds at `time` for a stepped line, and otherwise the nearest one. */
@@ -103,11 +95,14 @@ export function LineChart(props: LineChartProps) {
 
   function createScene(valuePlot: Plot): ChartScene {
     const plot = addTimeScale(valuePlot, props);
+    const closedBoxes = bands
+      .filter(({ kind }) => kind === 'closed')
+      .map((band) => getBandBox(plot, band));
     return {
       shapes: createLineShapes(plot, props, palette),
       labels: [
         ...createTimeLabels(plot, props, formatters),
-        ...createClosedLabels(plot, bands, t('closed')),
+        ...createBandLabels(plot, closedBoxes, t('closed')),
       ],
       getSelection: (x) => getSelection(plot, x),
     };

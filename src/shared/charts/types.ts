@@ -35,6 +35,8 @@ export interface Bar {
   /** An additional tooltip line, such as the coverage. */
   note?: string;
   isHighlighted?: boolean;
+  /** Shades the bar's background, for a period in which the location is closed throughout. */
+  isClosed?: boolean;
 }
 
 export interface GaugeSegment {

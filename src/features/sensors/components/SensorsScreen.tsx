@@ -1,5 +1,135 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useLive } from '@/features/live/hooks/useLive';
 import { LocationPage } from '@/features/locations/components/LocationPage';
+import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
+import { useFormatters } from '@/lib/format/useFormatters';
+import { sortRows } from '@/lib/sorting';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { ListCard } from '@/shared/components/ListCard';
+import { Row } from '@/shared/components/Row';
+import { Segments } from '@/shared/components/Segments';
+import { SplitView } from '@/shared/components/SplitView';
+import { useLayout } from '@/shared/hooks/useLayout';
+import { useSelection } from '@/shared/hooks/useSelection';
+import { listLimits } from '@watthall/core/health/limits';
+import type { Standard } from '@watthall/core/health/standards';
+import type { ExternalInput } from '@watthall/core/inputs/schemas';
+import type { Sensor } from '@watthall/core/sensors/schemas';
+
+import { isMetricSortKey, sortSensors, type SensorSort } from '../sensorValues';
+import { InputDetail } from './InputDetail';
+import { InputRow } from './InputRow';
+import { NoUnitsState } from './NoUnitsState';
+import { SensorDetail } from './SensorDetail';
+import { SensorRow } from './SensorRow';
+import { SensorSortControls } from './SensorSortControls';
+
+const LIST_KINDS = ['sensor', 'input'] as const;
+type ListKind = (typeof LIST_KINDS)[number];
+type ListedUnit = Sensor | ExternalInput;
+
+function isInput(unit: ListedUnit): unit is ExternalInput {
+  return 'state' in unit;
+}
 
 export function SensorsScreen() {
-  return <LocationPage />;
+  const { t } = useTranslation('sensors');
+  const { locale } = useFormatters();
+  const { isWide } = useLayout();
+  const { outdoorCo2Ppm } = useCurrentLocation();
+  const { sensors, inputs } = useLive();
+  const { selectedId, selectItem } = useSelection();
+  const [chosenKind, setChosenKind] = useState<ListKind>('sensor');
+  const [sort, setSort] = useState<SensorSort>({ key: 'name', direction: 'ascending' });
+  const [standard, setStandard] = useState<Standard>('default');
+
+  // A link can select a unit of the segment that is not chosen.
+  const selectedUnit = [...sensors, ...inputs].find(({ id }) => id === selectedId);
+  const selectedKind = selectedUnit && (isInput(selectedUnit) ? 'input' : 'sensor');
+  const kind = selectedKind ?? chosenKind;
+  const unitsByName = sortRows<ListedUnit>(
+    kind === 'input' ? inputs : sensors,
+    ({ name }) => name,
+    'ascending',
+    locale,
+  );
+  const units = kind === 'input' ? unitsByName : sortSensors(sensors, sort, locale);
+  // The default is the first by name, since an order by value changes with every poll.
+  const detailUnit = selectedId === null && isWide ? unitsByName[0] : selectedUnit;
+
+  function selectKind(newKind: ListKind) {
+    setChosenKind(newKind);
+    selectItem(null);
+  }
+
+  function renderRow(unit: ListedUnit) {
+    const rowProps = { selected: unit.id === detailUnit?.id, onPress: () => selectItem(unit.id) };
+    if (isInput(unit)) return <InputRow input={unit} {...rowProps} />;
+    const metric = isMetricSortKey(sort.key) ? sort.key : 'co2';
+    return (
+      <SensorRow
+        sensor={unit}
+        metric={metric}
+        limits={listLimits(standard, outdoorCo2Ppm)}
+        {...rowProps}
+      />
+    );
+  }
+
+  function renderDetail() {
+    if (!detailUnit)
+      return (
+        <EmptyState
+          icon="help-circle"
+          tone="neutral"
+          title={t('missing.title')}
+          message={t('missing.message')}
+        />
+      );
+    if (isInput(detailUnit)) return <InputDetail input={detailUnit} />;
+    return (
+      <SensorDetail
+        sensor={detailUnit}
+        outdoorCo2Ppm={outdoorCo2Ppm}
+        standard={standard}
+        onStandardChange={setStandard}
+      />
+    );
+  }
+
+  const kindOptions = LIST_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }));
+  const list = (
+    <ListCard
+      data={units}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => renderRow(item)}
+      ListEmptyComponent={<NoUnitsState kind={kind} />}
+      toolbar={
+        <Row style={styles.toolbar}>
+          <Segments
+            label={t('kindLabel')}
+            options={kindOptions}
+            value={kind}
+            onChange={selectKind}
+          />
+          {kind === 'sensor' && units.length > 0 && (
+            <SensorSortControls sort={sort} onChange={setSort} />
+          )}
+        </Row>
+      }
+    />
+  );
+
+  return (
+    <LocationPage scroll={false}>
+      {units.length === 0 ? list : <SplitView list={list} detail={renderDetail()} />}
+    </LocationPage>
+  );
 }
+
+const styles = StyleSheet.create({
+  toolbar: { justifyContent: 'space-between' },
+});

@@ -1,7 +1,7 @@
 import { createBoxPath, type Box, type Shape } from '../canvas/shapes';
 import { getSeriesColor, type ChartPalette } from '../chartColors';
 import type { Bar, BarSeries } from '../types';
-import { clampValue, createGridShapes, type Plot } from './plot';
+import { clampValue, createBandBox, createGridShapes, type Plot } from './plot';
 
 const BAR_WIDTH_RATIO = 0.65;
 const MAX_BAR_WIDTH = 48;
@@ -31,6 +31,20 @@ export function createBarScale({ left, right }: Box, barCount: number) {
     getCenterX: (index: number) => left + (index + 0.5) * slotWidth,
     getIndex: (x: number) => clampValue(Math.floor((x - left) / slotWidth), 0, barCount - 1),
   };
+}
+
+/** Returns one box for each run of closed bars. */
+export function listClosedBoxes(plot: Plot, bars: Bar[]): Box[] {
+  const { slotWidth } = createBarScale(plot, bars.length);
+  const boxes: Box[] = [];
+  bars.forEach((bar, index) => {
+    if (!bar.isClosed) return;
+    const left = plot.left + index * slotWidth;
+    const previousBox = boxes.at(-1);
+    if (previousBox && bars[index - 1]?.isClosed) previousBox.right = left + slotWidth;
+    else boxes.push(createBandBox(plot, left, left + slotWidth));
+  });
+  return boxes;
 }
 
 export function createBarShapes(
@@ -63,5 +77,9 @@ export function createBarShapes(
         };
       }),
   );
-  return [...createGridShapes(plot, palette), ...barShapes];
+  const closedShapes = listClosedBoxes(plot, bars).map((box) => ({
+    path: createBoxPath(box),
+    color: palette.bands.closed,
+  }));
+  return [...closedShapes, ...createGridShapes(plot, palette), ...barShapes];
 }

@@ -10,7 +10,13 @@ import {
 } from '../canvas/shapes';
 import { getSeriesColor, type ChartColor, type ChartPalette } from '../chartColors';
 import type { LinePoint, LineSeries, TimeBand } from '../types';
-import { clampValue, createGridShapes, createHorizontalLinePath, type Plot } from './plot';
+import {
+  clampValue,
+  createBandBox,
+  createGridShapes,
+  createHorizontalLinePath,
+  type Plot,
+} from './plot';
 
 const LINE_WIDTH = 2.25;
 const LATEST_POINT_RADIUS = 5;
@@ -67,7 +73,7 @@ export function splitAtGaps(plot: TimePlot, points: LinePoint[], isStepped = fal
 export function getBandBox(plot: TimePlot, band: TimeBand): Box {
   const left = plot.getX(Date.parse(band.start));
   const right = Math.max(plot.getX(Date.parse(band.end)), left + MIN_BAND_WIDTH);
-  return { left, right, top: plot.top - 4, bottom: plot.bottom };
+  return createBandBox(plot, left, right);
 }
 
 function createSeriesShapes(

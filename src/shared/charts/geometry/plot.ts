@@ -10,6 +10,7 @@ export const AXIS_CHARACTER_WIDTH = 7.5;
 export const MAX_AXIS_FONT_SCALE = 1.5;
 
 const RIGHT_PADDING = 8;
+const BAND_OVERHANG = 4;
 const MIN_TICK_COUNT = 3;
 const TICK_SPACING = 120;
 
@@ -64,6 +65,10 @@ export function createPlot(size: Size, axis: ValueAxis, fontScale: number): Plot
     getY: scale,
     valueTicks,
   };
+}
+
+export function createBandBox(plot: Plot, left: number, right: number): Box {
+  return { left, right, top: plot.top - BAND_OVERHANG, bottom: plot.bottom };
 }
 
 export function createHorizontalLinePath(plot: Plot, value: number): string {

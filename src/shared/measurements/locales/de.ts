@@ -53,6 +53,8 @@ export const measurementsDe: Translation<typeof measurementsEn> = {
     categoriesIIAndIII: 'Bei CO₂ entspricht „gut“ der Kategorie II und „mäßig“ der Kategorie III.',
     who2005: 'Die PM2,5-Grenzwerte sind die Werte der WHO von 2005.',
   },
+  updated: 'Aktualisiert {{age}}',
+  notLive: 'Nicht aktuell · letzter Wert {{time}}',
   standard: 'Norm',
   ratedAgainst: 'Bewertet nach {{standard}}',
   notRated: 'Von dieser Norm nicht bewertet',

@@ -44,6 +44,8 @@ export const measurementsEn = {
     categoriesIIAndIII: 'For CO₂, good is category II and moderate is category III.',
     who2005: 'The PM2.5 limits are the WHO’s values of 2005.',
   },
+  updated: 'Updated {{age}}',
+  notLive: 'Not live · last reading {{time}}',
   standard: 'Standard',
   ratedAgainst: 'Rated against {{standard}}',
   notRated: 'Not rated by this standard',

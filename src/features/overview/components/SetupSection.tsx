@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { usePermissions } from '@/features/accounts/hooks/usePermissions';
+import { useLive } from '@/features/live/hooks/useLive';
+import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
+import { openLocation } from '@/features/locations/services/locationRoutes';
+import { Badge } from '@/shared/components/Badge';
+import { Button } from '@/shared/components/Button';
+import { ListRow } from '@/shared/components/ListRow';
+import { SectionHeader } from '@/shared/components/SectionHeader';
+
+/** Leads through the hardware setup of a location that has no units. */
+export function SetupSection() {
+  const { t } = useTranslation('overview');
+  const { id } = useCurrentLocation();
+  const { canAdminister, canOperate, isOffline } = usePermissions();
+  const hasController = useLive().controllers.length > 0;
+
+  return (
+    <>
+      <SectionHeader
+        title={t('setup.title')}
+        subtitle={canAdminister ? t('setup.adminHint') : t('setup.memberHint')}
+      />
+      <View>
+        <ListRow
+          icon="hardware-chip"
+          tone="success"
+          title={t('setup.controller.title')}
+          subtitle={t('setup.controller.message')}
+          trailing={
+            hasController && <Badge tone="success" icon="checkmark" label={t('setup.done')} />
+          }
+        />
+        <ListRow
+          icon="bulb"
+          tone={hasController ? 'success' : 'neutral'}
+          title={t('setup.devices.title')}
+          subtitle={t('setup.devices.message')}
+        />
+      </View>
+      {canAdminister && (
+        <Button
+          variant="primary"
+          icon="add"
+          label={hasController ? t('setup.devices.action') : t('setup.controller.action')}
+          disabled={isOffline}
+          onPress={() => openLocation(id, hasController ? 'devices' : 'controllers')}
+        />
+      )}
+      {canOperate && (
+        <ListRow
+          icon="receipt"
+          tone="info"
+          title={t('setup.bills.title')}
+          subtitle={t('setup.bills.message')}
+          onPress={() => openLocation(id, 'settings', 'bills')}
+        />
+      )}
+    </>
+  );
+}

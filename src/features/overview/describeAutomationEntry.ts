@@ -1,0 +1,62 @@
+import type { TFunction } from 'i18next';
+
+import type { Cause, Output } from '@watthall/core/devices/control';
+import type { Device } from '@watthall/core/devices/schemas';
+import type { AutomationEntry } from '@watthall/core/live/nowAndNext';
+
+type Translate = TFunction<'overview'>;
+
+function isLight({ type }: Device): boolean {
+  return type === 'light' || type === 'dimmableLight';
+}
+
+function describeSubject(devices: AutomationEntry['devices'], t: Translate): string {
+  const total = devices.length;
+  if (total === 1) return devices[0].name;
+  if (devices.every(isLight)) return t('now.lights', { total });
+  return devices.every(({ type }) => type === 'motor')
+    ? t('now.motors', { total })
+    : t('now.devices', { total });
+}
+
+function getOutputKey({ state, level }: Output) {
+  return state === 'on' && level !== null ? 'level' : state;
+}
+
+export function getEntryTitle(
+  { kind, cause, output, devices }: AutomationEntry,
+  t: Translate,
+): string {
+  const outputKey = getOutputKey(output);
+  const level = output.level ?? 0;
+  const values = { subject: describeSubject(devices, t), level, count: devices.length };
+  switch (kind) {
+    case 'hold':
+      return t(`now.hold.${outputKey}`, values);
+    case 'ruleRun':
+      return t(
+        `now.ruleRun.${outputKey === 'level' && cause.limited ? 'limited' : outputKey}`,
+        values,
+      );
+    case 'upcoming': {
+      const isDimming = devices.every(
+        (device) => isLight(device) && device.state === 'on' && (device.level ?? 0) > level,
+      );
+      return t(`now.upcoming.${outputKey === 'level' && isDimming ? 'dim' : outputKey}`, values);
+    }
+  }
+}
+
+function describeCause({ kind, name = '' }: Cause, t: Translate): string | null {
+  const isManual =
+    kind === 'command' || kind === 'hold' || kind === 'atDevice' || kind === 'initial';
+  return isManual ? null : t(`now.causes.${kind}`, { name });
+}
+
+export function getEntrySubtitle(entry: AutomationEntry, timeText: string, t: Translate): string {
+  const values = { time: timeText };
+  if (entry.kind === 'hold')
+    return entry.time ? t('now.heldUntil', values) : t('now.heldUntilReleased');
+  const timing = entry.kind === 'ruleRun' ? t('now.until', values) : t('now.at', values);
+  return [describeCause(entry.cause, t), timing].filter(Boolean).join(' · ');
+}

@@ -1,0 +1,14 @@
+import { OnTimeCard } from '@/features/history/components/OnTimeCard';
+import type { ExternalInput } from '@watthall/core/inputs/schemas';
+
+import { InputStateBadge } from './InputRow';
+import { UnitSummaryCard } from './UnitSummaryCard';
+
+export function InputDetail({ input }: { input: ExternalInput }) {
+  return (
+    <>
+      <UnitSummaryCard unit={input} actions={<InputStateBadge input={input} />} />
+      {input.lastSeen !== null && <OnTimeCard source={input} />}
+    </>
+  );
+}

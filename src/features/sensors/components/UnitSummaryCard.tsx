@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLive } from '@/features/live/hooks/useLive';
+import { useFormatters } from '@/lib/format/useFormatters';
+import { Card } from '@/shared/components/Card';
+import { Notice } from '@/shared/components/Notice';
+import type { Unit } from '@watthall/core/units/schemas';
+
+import { useUnitStatus } from '../hooks/useUnitStatus';
+
+interface UnitSummaryCardProps {
+  unit: Unit;
+  actions?: ReactNode;
+}
+
+export function UnitSummaryCard({ unit, actions }: UnitSummaryCardProps) {
+  const { t } = useTranslation('sensors');
+  const { formatNearbyTime } = useFormatters();
+  const { problem, lastSeenText } = useUnitStatus(unit);
+  const { controllers, localTime } = useLive();
+  const controller = controllers.find(({ id }) => id === unit.controllerId);
+  const isControllerOffline = problem === 'unreachable' && controller?.online === false;
+  const details = [
+    controller?.name,
+    t('channel', { channel: unit.channel }),
+    unit.firmware ? t('firmware', { version: unit.firmware }) : t('firmwareUnknown'),
+    lastSeenText,
+  ];
+
+  return (
+    <Card title={unit.name} subtitle={details.filter(Boolean).join(' · ')} actions={actions}>
+      {problem && (
+        <Notice tone={problem === 'unreachable' ? 'warning' : 'neutral'}>
+          {t(`hints.${isControllerOffline ? 'controllerOffline' : problem}`, {
+            time: formatNearbyTime(unit.lastSeen, localTime),
+          })}
+        </Notice>
+      )}
+    </Card>
+  );
+}

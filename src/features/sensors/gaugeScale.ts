@@ -1,0 +1,27 @@
+import type { GaugeOptions } from '@/shared/charts/geometry/gaugeShapes';
+import { rateValue, type Limit } from '@watthall/core/health/limits';
+import type { AirMetric } from '@watthall/core/readings/metrics';
+
+const GAUGE_RANGES: Record<AirMetric, { min: number; max?: number }> = {
+  co2: { min: 300 },
+  temp: { min: 14, max: 32 },
+  rh: { min: 0, max: 100 },
+  pm25: { min: 0 },
+  tvoc: { min: 0 },
+};
+
+/** A pollutant's gauge ends at this multiple of its moderate limit. */
+const POLLUTANT_RANGE_FACTOR = 1.5;
+
+/** Returns the bands of `limit` as gauge segments, all dimmed except the band of `value`. */
+export function createBandGauge(limit: Limit, value: number): GaugeOptions {
+  const { good, moderate } = limit;
+  const { min, max = moderate.max * POLLUTANT_RANGE_FACTOR } = GAUGE_RANGES[limit.metric];
+  const ends = [moderate.min, good.min, good.max, moderate.max, max].filter((end) => end !== null);
+  const segments = ends.map((end, index) => {
+    const start = ends[index - 1] ?? min;
+    const band = rateValue((start + end) / 2, limit);
+    return { value: end - start, color: band, isDimmed: band !== rateValue(value, limit) };
+  });
+  return { segments, total: max - min, pointer: value - min };
+}
