@@ -101,6 +101,7 @@ create table unit_days (
   covered_seconds double precision not null,
   min_value double precision not null,
   max_value double precision not null,
+  quarter_hour_count smallint not null,
   -- Little-endian float64 arrays: values, covered seconds and, unless all 0, estimated kWh.
   quarter_hours bytea not null,
   primary key (unit_id, metric, date)

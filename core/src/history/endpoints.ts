@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import type { EndpointTable } from '../api/endpoint';
-import { historyPointSchema, readingsQuerySchema, recentPowerSchema } from './schemas';
+import {
+  historyPointSchema,
+  historyRangeSchema,
+  readingsQuerySchema,
+  recentPowerSchema,
+  timeRangeSchema,
+} from './schemas';
 
 export const historyEndpoints = {
   listReadings: {
@@ -16,5 +22,12 @@ export const historyEndpoints = {
     path: '/api/locations/:id/recent-power',
     access: 'viewer',
     response: recentPowerSchema,
+  },
+  listClosedIntervals: {
+    method: 'get',
+    path: '/api/locations/:id/closed-intervals',
+    access: 'viewer',
+    query: historyRangeSchema,
+    response: z.array(timeRangeSchema),
   },
 } as const satisfies EndpointTable;

@@ -18,18 +18,19 @@ export const MAX_DAYS_BY_INTERVAL: Record<HistoryInterval, number> = {
   year: 15_000,
 };
 
-export const readingsQuerySchema = z
-  .object({
-    sourceId: idSchema,
-    metric: z.enum(METRICS),
-    from: localDateSchema,
-    to: localDateSchema,
-    interval: z.enum(HISTORY_INTERVALS).default('day'),
-  })
+export const historyRangeSchema = z
+  .object({ from: localDateSchema, to: localDateSchema })
   .refine(
-    (query) => query.from <= query.to,
+    (range) => range.from <= range.to,
     describeProblem('endBeforeStart', 'to must not be before from', ['to']),
   );
+export type HistoryRange = z.infer<typeof historyRangeSchema>;
+
+export const readingsQuerySchema = historyRangeSchema.safeExtend({
+  sourceId: idSchema,
+  metric: z.enum(METRICS),
+  interval: z.enum(HISTORY_INTERVALS).default('day'),
+});
 export type ReadingsQuery = z.infer<typeof readingsQuerySchema>;
 
 export const periodValueSchema = z.object({
@@ -59,7 +60,7 @@ export const historyPointSchema = periodValueSchema.extend({
 });
 export type HistoryPoint = z.infer<typeof historyPointSchema>;
 
-const timeRangeSchema = z.object({ start: timestampSchema, end: timestampSchema });
+export const timeRangeSchema = z.object({ start: timestampSchema, end: timestampSchema });
 
 /** The last 24 hours, up to the end of the running quarter-hour. */
 export const recentPowerSchema = timeRangeSchema.extend({

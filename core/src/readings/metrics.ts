@@ -26,3 +26,19 @@ export type Metric = (typeof METRICS)[number];
 
 /** A reading holds this long at most; a longer step between readings is a gap. */
 export const MAX_READING_AGE_MS = 65 * MINUTE_MS;
+
+/** The metrics from which a unit's energy is calculated. */
+export const ENERGY_METRICS = ['kW', 'kWh', 'kWhExport'] as const;
+
+export function isEnergyMetric(metric: Metric): boolean {
+  return metric === 'kW' || isRegisterMetric(metric);
+}
+
+/** A register is a running total; every other metric is a momentary value. */
+export function isRegisterMetric(metric: Metric): boolean {
+  return metric === 'kWh' || metric === 'kWhExport';
+}
+
+export function isAirMetric(metric: string): metric is AirMetric {
+  return AIR_METRICS.some((airMetric) => airMetric === metric);
+}

@@ -1,0 +1,5 @@
+export interface Reading {
+  /** Epoch milliseconds. */
+  ts: number;
+  value: number;
+}

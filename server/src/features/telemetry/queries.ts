@@ -1,0 +1,121 @@
+import type { Metric } from '@watthall/core/readings/metrics';
+import type { Reading } from '@watthall/core/readings/reading';
+import { groupBy } from '@watthall/core/reports/groupBy';
+
+import { prepareStatement, queryRow, type Database } from '../../lib/database';
+import { getMetricGroup } from '../history/rollup/tasks';
+import { encodeFloat8Array } from './binaryArray';
+
+export interface ReportingUnit {
+  id: string;
+  locationId: string;
+  channel: number;
+  seriesIds: Partial<Record<Metric, number>> | null;
+}
+
+/** Identifies units by their controller and channels, or one unit by its id. */
+export type UnitFilter = { controllerId: string; channels: number[] } | { unitId: string };
+
+function prepareUnitLookup(condition: string) {
+  return prepareStatement(`
+    select create_reading_partitions($1), coalesce(json_agg(unit), '[]') as units
+    from (
+      select id, location_id as "locationId", channel,
+        (select json_object_agg(metric, id) from series where unit_id = units.id) as "seriesIds"
+      from units
+      where ${condition} and location_id in (select id from locations where deleted_at is null)
+    ) unit`);
+}
+
+const LOOK_UP_UNIT_BY_ID = prepareUnitLookup('id = $2');
+const LOOK_UP_UNITS_BY_CHANNEL = prepareUnitLookup('controller_id = $2 and channel = any($3)');
+
+/** Creates the partitions of `months` and finds the units, retired ones too, in one round trip. */
+export async function prepareStorage(
+  database: Database,
+  filter: UnitFilter,
+  months: string[],
+): Promise<ReportingUnit[]> {
+  const [statement, values] =
+    'unitId' in filter
+      ? [LOOK_UP_UNIT_BY_ID, [months, filter.unitId]]
+      : [LOOK_UP_UNITS_BY_CHANNEL, [months, filter.controllerId, filter.channels]];
+  return (await queryRow<{ units: ReportingUnit[] }>(database, statement, values)).units;
+}
+
+export async function insertSeries(
+  database: Database,
+  series: { unitId: string; metric: Metric }[],
+): Promise<void> {
+  await database.query(
+    `insert into series (unit_id, metric)
+     select * from unnest($1::uuid[], $2::text[]) order by 1, 2 on conflict do nothing`,
+    [series.map(({ unitId }) => unitId), series.map(({ metric }) => metric)],
+  );
+}
+
+export interface SeriesBatch {
+  seriesId: number;
+  locationId: string;
+  metric: Metric;
+  /** In time order, with distinct timestamps, and not empty. */
+  readings: Reading[];
+}
+
+// Of two values for one timestamp the greater one wins, whichever arrives first.
+// Rows are locked in key order, readings before latest_readings, so concurrent calls cannot deadlock.
+const INSERT_READINGS = prepareStatement(`
+  with latest as (
+    insert into latest_readings (series_id, ts, value)
+    select unnest($4::float8[]), to_timestamp(unnest($5::float8[]) / 1000), unnest($6::float8[])
+    on conflict (series_id) do update set ts = excluded.ts, value = excluded.value
+    where (excluded.ts, excluded.value) > (latest_readings.ts, latest_readings.value)
+  ), dirty as (
+    insert into dirty_ranges (location_id, metric_group, stage, series_ids, start_ts, end_ts)
+    select location_id, metric_group, 'received', series_ids, start_ts, end_ts
+    from json_populate_recordset(null::dirty_ranges, $7)
+  )
+  insert into readings (series_id, ts, value)
+  select unnest($1::float8[]), to_timestamp(unnest($2::float8[]) / 1000), unnest($3::float8[])
+  on conflict (series_id, ts) do update set value = excluded.value
+  where excluded.value > readings.value`);
+
+function encodeColumns(batches: Pick<SeriesBatch, 'seriesId' | 'readings'>[]): Buffer[] {
+  const seriesIds: number[] = [];
+  const timestamps: number[] = [];
+  const values: number[] = [];
+  for (const { seriesId, readings } of batches) {
+    for (const { ts, value } of readings) {
+      seriesIds.push(seriesId);
+      timestamps.push(ts);
+      values.push(value);
+    }
+  }
+  return [seriesIds, timestamps, values].map(encodeFloat8Array);
+}
+
+function listDirtyRanges(batches: SeriesBatch[]) {
+  const groups = groupBy(batches, (batch) => batch.locationId + getMetricGroup(batch.metric));
+  return Array.from(groups.values(), (group) => ({
+    location_id: group[0].locationId,
+    metric_group: getMetricGroup(group[0].metric),
+    series_ids: group.map(({ seriesId }) => seriesId),
+    start_ts: new Date(Math.min(...group.map(({ readings }) => readings[0]!.ts))),
+    end_ts: new Date(Math.max(...group.map(({ readings }) => readings.at(-1)!.ts)) + 1),
+  }));
+}
+
+/** Inserts the readings, keeps the latest values and marks the ranges dirty, in one statement. */
+export async function insertReadings(database: Database, batches: SeriesBatch[]): Promise<void> {
+  if (batches.length === 0) return;
+  const sorted = batches.toSorted((left, right) => left.seriesId - right.seriesId);
+  const latest = sorted.map(({ seriesId, readings }) => ({
+    seriesId,
+    readings: readings.slice(-1),
+  }));
+  await database.query(INSERT_READINGS, [
+    ...encodeColumns(sorted),
+    ...encodeColumns(latest),
+    JSON.stringify(listDirtyRanges(sorted)),
+  ]);
+}

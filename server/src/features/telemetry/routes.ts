@@ -1,0 +1,10 @@
+import { api } from '@watthall/core/endpoints';
+
+import { defineRoute } from '../../lib/routes';
+import { ingestTelemetry } from './service';
+
+export const telemetryRoutes = [
+  defineRoute(api.protocol.sendTelemetry, ({ caller, body }, { pool, clock }) =>
+    ingestTelemetry(pool, caller, body, clock.now()),
+  ),
+];
