@@ -37,6 +37,7 @@ export class SiteController implements InboxHandler {
   private readonly requestRestart: () => void;
   private readonly createdAt: number;
   private config: ControllerConfig;
+  private rejectedVersion: number | null = null;
   private checkpointAt: number;
   private isControlling = false;
   private isConnected = false;
@@ -75,7 +76,9 @@ export class SiteController implements InboxHandler {
     const sentAt = clock.getTime() - Math.ceil(transitMs);
     this.startControl();
 
-    if (reply.config) this.applyConfig(reply.config);
+    if (reply.config && (reply.sync || reply.config.version !== this.rejectedVersion)) {
+      this.applyConfig(reply.config);
+    }
     for (const { expiresInMs, ...command } of reply.commands) {
       const deadline = sentAt + expiresInMs;
       this.engine.handleInput({ kind: 'command', command: { ...command, deadline } });
@@ -144,6 +147,7 @@ export class SiteController implements InboxHandler {
       this.config = config;
     } catch (error) {
       const reason = error instanceof z.ZodError ? z.prettifyError(error) : getErrorMessage(error);
+      this.rejectedVersion = version;
       logger.error({ version, reason }, 'Rejected the configuration');
       this.outbox.sendEvent({
         kind: 'configRejected',

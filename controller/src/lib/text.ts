@@ -1,7 +1,7 @@
-/** modbus-serial rejects with objects that have a `message` but are no `Error`. */
+/** Describes the root cause. modbus-serial rejects with objects that are no `Error`. */
 export function getErrorMessage(error: unknown): string {
-  const { message, code } = Object(error) as { message?: string; code?: string };
-  return message || code || String(error);
+  const { message, code, cause } = Object(error) as Partial<NodeJS.ErrnoException>;
+  return cause ? getErrorMessage(cause) : message || code || String(error);
 }
 
 /** Fits text that comes from hardware to a `createTextSchema(maxLength)` field. */

@@ -47,7 +47,7 @@ export async function openLevelStore(dataDirectory: string): Promise<Store> {
     await openDatabase(database, reservedSpace);
     await checkFormatVersion(database);
   } catch (error) {
-    const reason = getErrorMessage((error as Error).cause ?? error);
+    const reason = getErrorMessage(error);
     throw new Error(`Cannot open the store in DATA_DIR (${dataDirectory}): ${reason}`);
   }
   await reservedSpace.reserve();
