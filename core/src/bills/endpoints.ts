@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
+import { localeSchema } from '../accounts/schemas';
 import { defineCollectionEndpoints } from '../api/collection';
 import type { EndpointTable } from '../api/endpoint';
+import { DEFAULT_EXPORT_LOCALE } from '../exports/csvFormat';
 import {
   billInputSchema,
   billSchema,
   billUpdateSchema,
-  DECIMAL_MARKS,
   importQuerySchema,
   importResultSchema,
 } from './schemas';
@@ -30,7 +31,7 @@ export const billEndpoints = {
     method: 'get',
     path: '/api/bills/import/template',
     access: 'operator',
-    query: z.object({ decimalMark: z.enum(DECIMAL_MARKS).default('point') }),
+    query: z.object({ locale: localeSchema.default(DEFAULT_EXPORT_LOCALE) }),
     status: 200,
   },
 } as const satisfies EndpointTable;

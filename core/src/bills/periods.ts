@@ -1,7 +1,5 @@
+import type { DateRange } from '../reports/periods';
 import { addDaysToDate, countDays, listDates } from '../time/calendar';
-import type { Bill } from './schemas';
-
-export type DateRange = Pick<Bill, 'from' | 'to'>;
 
 /** The days over which a bill's energy is spread: from its `from` to `lastDay`. */
 export interface BillAllocation {
