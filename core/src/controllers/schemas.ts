@@ -3,10 +3,12 @@ import { z } from 'zod';
 import { createTextSchema, idSchema, nameSchema, timestampSchema } from '../api/fields';
 import { deviceInputSchema } from '../devices/schemas';
 import { DEVICE_TYPES } from '../devices/types';
+import { newExternalInputSchema } from '../inputs/schemas';
 import { syncStatusSchema } from '../schedules/schemas';
+import { newSensorSchema } from '../sensors/schemas';
 import { MINUTE_MS } from '../time/durations';
 import { connectionSchema } from '../units/connection';
-import { channelSchema, UNIT_KINDS, unitInputSchema, unitSchema } from '../units/schemas';
+import { channelSchema, UNIT_KINDS, unitSchema } from '../units/schemas';
 
 export const CONTROLLER_OFFLINE_AFTER_MS = 5 * MINUTE_MS;
 
@@ -97,7 +99,7 @@ export type DiscoveredUnit = z.infer<typeof discoveredUnitSchema>;
 /** Units to add in one transaction. */
 export const unitBatchSchema = z.object({
   devices: z.array(deviceInputSchema).max(1000).default([]),
-  sensors: z.array(unitInputSchema).max(1000).default([]),
-  inputs: z.array(unitInputSchema).max(1000).default([]),
+  sensors: z.array(newSensorSchema).max(1000).default([]),
+  inputs: z.array(newExternalInputSchema).max(1000).default([]),
 });
 export type UnitBatch = z.infer<typeof unitBatchSchema>;

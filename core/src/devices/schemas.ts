@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/fields';
 import { describeProblem } from '../api/problems';
 import { METER_METRICS } from '../readings/metrics';
+import { checkConnection } from '../units/connectionCheck';
 import { switchStateSchema, unitInputSchema, unitSchema, unitUpdateSchema } from '../units/schemas';
 import { causeSchema, controlStatusSchema, levelSchema, outputSchema } from './control';
 import { DEVICE_TYPES } from './types';
@@ -16,6 +17,7 @@ const meterFields = {
 
 export const deviceInputSchema = unitInputSchema
   .extend({ type: z.enum(DEVICE_TYPES), ...meterFields })
+  .superRefine(checkConnection)
   .refine(
     (device) => device.type !== 'meter' || typeof device.countsInTotal === 'boolean',
     describeProblem('countsInTotalRequired', 'is required when type is meter', ['countsInTotal']),

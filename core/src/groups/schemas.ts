@@ -2,12 +2,16 @@ import { z } from 'zod';
 
 import { idSchema, nameSchema, versionSchema } from '../api/fields';
 
-/** Ids of switchable devices or groups of one location. */
-export const targetIdsSchema = z.array(idSchema).min(1).max(1000);
+/** Ids of switchable devices or groups of one location. Duplicates are dropped. */
+export const targetIdsSchema = z
+  .array(idSchema)
+  .min(1)
+  .max(1000)
+  .overwrite((ids) => [...new Set(ids)]);
 
 export const groupInputSchema = z.object({
   name: nameSchema,
-  deviceIds: z.array(idSchema).min(1).max(1000),
+  deviceIds: targetIdsSchema,
 });
 export type GroupInput = z.infer<typeof groupInputSchema>;
 

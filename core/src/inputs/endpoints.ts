@@ -1,13 +1,13 @@
 import { defineCollectionEndpoints } from '../api/collection';
 import type { EndpointTable } from '../api/endpoint';
 import { defineUsagesEndpoint } from '../units/endpoints';
-import { unitInputSchema, unitUpdateSchema } from '../units/schemas';
-import { externalInputSchema } from './schemas';
+import { unitUpdateSchema } from '../units/schemas';
+import { externalInputSchema, newExternalInputSchema } from './schemas';
 
 export const inputEndpoints = {
   ...defineCollectionEndpoints('inputs', 'admin', {
     item: externalInputSchema,
-    create: unitInputSchema,
+    create: newExternalInputSchema,
     update: unitUpdateSchema,
   }),
   listUsages: defineUsagesEndpoint('inputs'),

@@ -3,7 +3,13 @@ import { z } from 'zod';
 import { defineCollectionEndpoints } from '../api/collection';
 import type { EndpointTable } from '../api/endpoint';
 import { idSchema } from '../api/fields';
-import { ruleInputSchema, ruleSchema, ruleUpdateSchema, tryOutSchema } from './schemas';
+import {
+  MAX_RULES_PER_LOCATION,
+  ruleInputSchema,
+  ruleSchema,
+  ruleUpdateSchema,
+  tryOutSchema,
+} from './schemas';
 
 /** Rules are listed by descending priority. */
 export const ruleEndpoints = {
@@ -16,7 +22,7 @@ export const ruleEndpoints = {
     method: 'put',
     path: '/api/locations/:id/rule-order',
     access: 'operator',
-    body: z.object({ ruleIds: z.array(idSchema).max(1000) }),
+    body: z.object({ ruleIds: z.array(idSchema).max(MAX_RULES_PER_LOCATION) }),
     response: z.array(ruleSchema),
   },
   tryOut: {

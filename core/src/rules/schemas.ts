@@ -9,6 +9,8 @@ import { syncStatusSchema } from '../schedules/schemas';
 import { WEEKDAYS } from '../time/calendar';
 import { MINUTES_PER_DAY } from '../time/durations';
 
+export const MAX_RULES_PER_LOCATION = 1000;
+
 const limitFields = {
   sourceId: idSchema,
   comparator: z.enum(['gt', 'lt']),

@@ -1,13 +1,13 @@
 import { defineCollectionEndpoints } from '../api/collection';
 import type { EndpointTable } from '../api/endpoint';
 import { defineUsagesEndpoint } from '../units/endpoints';
-import { unitInputSchema, unitUpdateSchema } from '../units/schemas';
-import { sensorSchema } from './schemas';
+import { unitUpdateSchema } from '../units/schemas';
+import { newSensorSchema, sensorSchema } from './schemas';
 
 export const sensorEndpoints = {
   ...defineCollectionEndpoints('sensors', 'admin', {
     item: sensorSchema,
-    create: unitInputSchema,
+    create: newSensorSchema,
     update: unitUpdateSchema,
   }),
   listUsages: defineUsagesEndpoint('sensors'),

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { unitSchema } from '../units/schemas';
+import { checkConnection } from '../units/connectionCheck';
+import { unitInputSchema, unitSchema } from '../units/schemas';
+
+export const newSensorSchema = unitInputSchema.superRefine(({ connection }, context) =>
+  checkConnection({ type: 'sensor', connection }, context),
+);
 
 export const sensorSchema = unitSchema.extend({
   co2Ppm: z.number().nullable(),

@@ -7,7 +7,8 @@ import { connectionSchema } from './connection';
 export const UNIT_KINDS = ['device', 'sensor', 'input'] as const;
 export type UnitKind = (typeof UNIT_KINDS)[number];
 
-export const channelSchema = z.int().min(0).max(1_000_000);
+export const MAX_CHANNEL = 1_000_000;
+export const channelSchema = z.int().min(0).max(MAX_CHANNEL);
 
 export const switchStateSchema = z.enum(['on', 'off', 'unknown']);
 export type SwitchState = z.infer<typeof switchStateSchema>;
