@@ -44,3 +44,48 @@ export function listLocations(database: Database, locationIds: string[]): Promis
     [locationIds],
   );
 }
+
+export function updateLocation(database: Database, location: Location): Promise<Location> {
+  return queryRow<Location>(
+    database,
+    `update locations set name = $2, address = $3, lat = $4, lng = $5, time_zone = $6,
+       floor_area_m2 = $7, outdoor_co2_ppm = $8, hours = $9, closed_days = $10
+     where id = $1 returning ${LOCATION_COLUMNS}`,
+    [
+      location.id,
+      location.name,
+      location.address,
+      location.lat,
+      location.lng,
+      location.timeZone,
+      location.floorAreaM2,
+      location.outdoorCo2Ppm,
+      JSON.stringify(location.hours),
+      JSON.stringify(location.closedDays),
+    ],
+  );
+}
+
+/** Hides the location and deletes its automation and alerts. Its readings stay until the purge. */
+export async function markLocationDeleted(database: Database, locationId: string): Promise<void> {
+  for (const table of ['groups', 'schedules', 'rules', 'alerts']) {
+    await database.query(`delete from ${table} where location_id = $1`, [locationId]);
+  }
+  await database.query('update locations set deleted_at = now() where id = $1', [locationId]);
+}
+
+export async function listExpiredLocationIds(
+  database: Database,
+  retentionDays: number,
+): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    database,
+    'select id from locations where deleted_at < now() - make_interval(days => $1)',
+    [retentionDays],
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function deleteLocation(database: Database, locationId: string): Promise<void> {
+  await database.query('delete from locations where id = $1', [locationId]);
+}

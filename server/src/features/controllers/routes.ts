@@ -1,0 +1,59 @@
+import { api } from '@watthall/core/endpoints';
+
+import { defineRoute } from '../../lib/routes';
+import { requestOperation } from './operations';
+import {
+  getController,
+  listOrganizationControllers,
+  listServingControllers,
+  renameController,
+} from './queries';
+import {
+  addController,
+  getControllerDetail,
+  listUnregisteredUnits,
+  removeController,
+  replaceController,
+} from './service';
+
+export const controllerRoutes = [
+  defineRoute(api.controllers.listAll, ({ caller }, { pool }) =>
+    listOrganizationControllers(pool, caller.orgId),
+  ),
+
+  defineRoute(api.controllers.list, ({ location }, { pool }) =>
+    listServingControllers(pool, location.id),
+  ),
+
+  defineRoute(api.controllers.get, ({ params, location }, context) =>
+    getControllerDetail(context, params.id, location),
+  ),
+
+  defineRoute(api.controllers.listDiscovered, ({ params }, { pool }) =>
+    listUnregisteredUnits(pool, params.id),
+  ),
+
+  defineRoute(api.controllers.create, ({ body, ...scope }, { pool }) =>
+    addController(pool, scope, body),
+  ),
+
+  defineRoute(api.controllers.update, async ({ params, body }, { pool }) => {
+    if (body.name) await renameController(pool, params.id, body.name);
+    return getController(pool, params.id);
+  }),
+
+  defineRoute(api.controllers.replace, ({ params, body, ...scope }, { pool }) =>
+    replaceController(pool, scope, params.id, body.serial),
+  ),
+
+  defineRoute(api.controllers.delete, ({ params, ...scope }, { pool }) =>
+    removeController(pool, scope, params.id),
+  ),
+
+  ...(['restart', 'sync'] as const).map((kind) =>
+    defineRoute(api.controllers[kind], async ({ params, location }, { pool }) => {
+      const controller = await getController(pool, params.id);
+      return requestOperation(pool, controller.id, kind, location.timeZone);
+    }),
+  ),
+];

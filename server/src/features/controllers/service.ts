@@ -1,0 +1,133 @@
+import type {
+  ControllerDetail,
+  ControllerInput,
+  ControllerWithKey,
+  DiscoveredUnit,
+} from '@watthall/core/controllers/schemas';
+import type pg from 'pg';
+
+import type { LocationScope } from '../../lib/authentication';
+import type { ServerContext } from '../../lib/context';
+import { isConstraintViolation } from '../../lib/database';
+import { ApiError } from '../../lib/errors';
+import { generateSecret, hashSecret } from '../../lib/secrets';
+import { formatTimestamp } from '../../lib/timestamps';
+import { listRejections } from '../telemetry/rejections';
+import { formatUnit } from '../units/format';
+import { listControllerUnits, type UnitRow } from '../units/queries';
+import { listControllerStatuses } from '../units/statusQueries';
+import { changeConfiguration, publishConfiguration, type ChangeScope } from './configuration';
+import { deleteOperations, findLatestOperation } from './operations';
+import {
+  getController,
+  getControllerReports,
+  insertController,
+  listDiscoveredUnits,
+  listServedLocations,
+  retireController,
+  updateCredentials,
+} from './queries';
+
+/** Generates a key. `storeKeyHash` writes its hash and `serial`, and returns the controller's id. */
+async function issueKey(
+  pool: pg.Pool,
+  scope: ChangeScope,
+  serial: string,
+  storeKeyHash: (client: pg.PoolClient, keyHash: Buffer) => Promise<string>,
+): Promise<ControllerWithKey> {
+  const key = generateSecret();
+  try {
+    return await changeConfiguration(pool, scope, async (client) => {
+      const controllerId = await storeKeyHash(client, hashSecret(key));
+      return { ...(await getController(client, controllerId)), key };
+    });
+  } catch (error) {
+    if (!isConstraintViolation(error, 'one_controller_per_serial')) throw error;
+    const message = `serial "${serial}" belongs to another controller of this organization`;
+    throw new ApiError(409, 'serialInUse', message, {
+      fields: { serial: message },
+      details: { serial },
+    });
+  }
+}
+
+export function addController(
+  pool: pg.Pool,
+  scope: ChangeScope,
+  { serial, name = serial }: ControllerInput,
+): Promise<ControllerWithKey> {
+  return issueKey(pool, scope, serial, (client, keyHash) =>
+    insertController(client, scope.location.id, { name, serial, keyHash }),
+  );
+}
+
+export function replaceController(
+  pool: pg.Pool,
+  scope: ChangeScope,
+  controllerId: string,
+  serial: string,
+): Promise<ControllerWithKey> {
+  return issueKey(pool, scope, serial, async (client, keyHash) => {
+    await deleteOperations(client, controllerId);
+    // The new version ends an inbox call that is still waiting with the old key.
+    await publishConfiguration(client, [controllerId]);
+    await updateCredentials(client, controllerId, { serial, keyHash });
+    return controllerId;
+  });
+}
+
+export function removeController(
+  pool: pg.Pool,
+  scope: ChangeScope,
+  controllerId: string,
+): Promise<void> {
+  return changeConfiguration(pool, scope, async (client) => {
+    const unitCount = (await listControllerUnits(client, controllerId)).length;
+    if (unitCount > 0) {
+      const message = `The controller has ${unitCount} units; delete them first, or replace the controller`;
+      throw new ApiError(409, 'controllerInUse', message, { details: { unitCount } });
+    }
+    await retireController(client, controllerId);
+  });
+}
+
+export async function getControllerDetail(
+  { pool, clock }: ServerContext,
+  controllerId: string,
+  { timeZone }: LocationScope,
+): Promise<ControllerDetail> {
+  const controller = await getController(pool, controllerId);
+  const { health, healthReportedAt, configError } = await getControllerReports(pool, controllerId);
+  const reportedAt = formatTimestamp(healthReportedAt, timeZone);
+  const statuses = await listControllerStatuses(pool, controllerId);
+  return {
+    ...controller,
+    locations: await listServedLocations(pool, controllerId),
+    units: statuses.map((status) => ({
+      ...formatUnit(status, clock.now()),
+      kind: status.kind,
+      type: status.type,
+    })),
+    health: health && reportedAt ? { ...health, reportedAt } : null,
+    configError: controller.syncStatus === 'error' ? configError : null,
+    operation: await findLatestOperation(pool, controllerId, timeZone),
+    rejections: await listRejections(pool, controllerId, timeZone),
+  };
+}
+
+/** A metering plug is two units with one connection, and a relay may be registered as a light. */
+function getHardwareKey({ kind, type, connection }: DiscoveredUnit | UnitRow): string {
+  const address =
+    connection?.driver === 'zigbee2mqtt' ? [connection.name, connection.endpoint] : connection;
+  return JSON.stringify([kind, type === 'meter', address]);
+}
+
+export async function listUnregisteredUnits(
+  pool: pg.Pool,
+  controllerId: string,
+): Promise<DiscoveredUnit[]> {
+  const registeredUnits = await listControllerUnits(pool, controllerId);
+  const registeredKeys = new Set(registeredUnits.map(getHardwareKey));
+  const discoveredUnits = await listDiscoveredUnits(pool, controllerId);
+  return discoveredUnits.filter((unit) => !registeredKeys.has(getHardwareKey(unit)));
+}
