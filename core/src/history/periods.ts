@@ -25,7 +25,9 @@ function splitDay(date: string, timeZone: string, lengthMs: number): Period[] {
   const periods: Period[] = [];
   let start = day.start;
   for (let end = start + QUARTER_HOUR_MS; end <= day.end; end += QUARTER_HOUR_MS) {
-    if (end === day.end || (end + getOffsetMs(end, timeZone)) % lengthMs === 0) {
+    // At a clock change, the offsets before and after both apply.
+    const offsets = [getOffsetMs(end - 1, timeZone), getOffsetMs(end, timeZone)];
+    if (offsets.some((offsetMs) => (end + offsetMs) % lengthMs === 0)) {
       periods.push({ start, end, from: date, to: date });
       start = end;
     }
