@@ -22,14 +22,15 @@ export interface RunningController {
 export async function startController(
   settings: ControllerSettings,
   logger: Logger = pino({ base: undefined }),
+  factories = { createDrivers, createServerLink },
 ): Promise<RunningController> {
   const abortController = new AbortController();
   const { signal } = abortController;
-  const drivers = createDrivers(settings);
+  const drivers = factories.createDrivers(settings);
 
   async function runUntilStopped(firstStore: Store): Promise<void> {
     for (let store = firstStore; ; store = await openLevelStore(settings.dataDirectory)) {
-      const link = createServerLink(settings);
+      const link = factories.createServerLink(settings);
       await runController({ drivers, store, link, clock: systemClock, logger, signal });
       if (signal.aborted) return;
     }
