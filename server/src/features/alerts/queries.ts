@@ -38,12 +38,13 @@ export async function insertAlerts(
   alerts: NewAlert[],
 ): Promise<void> {
   if (alerts.length === 0) return;
+  const oldestFirst = alerts.toSorted((left, right) => left.ts.getTime() - right.ts.getTime());
   await database.query(
     `insert into alerts (org_id, location_id, event_id, kind, ts, subject_id, subject_name, reading)
      select $1, alert.* from jsonb_to_recordset($2) as alert("locationId" uuid, "eventId" uuid,
        kind text, ts timestamptz, "subjectId" uuid, "subjectName" text, reading jsonb)
      on conflict do nothing`,
-    [orgId, JSON.stringify(alerts)],
+    [orgId, JSON.stringify(oldestFirst)],
   );
 }
 

@@ -50,8 +50,8 @@ export function removeLocation(
     const controllerIds = await listServingControllerIds(client, location.id);
     const unitIds = (await listLocationUnits(client, location.id)).map((unit) => unit.id);
     await retireUnits(client, unitIds);
-    await markLocationDeleted(client, location.id);
     await relocateControllers(client, location.id);
+    await markLocationDeleted(client, location.id);
     await publishConfiguration(client, controllerIds);
   });
 }

@@ -1,8 +1,7 @@
 import type pg from 'pg';
 
-import type { ControllerCaller } from '../../../lib/authentication';
 import { queryRows } from '../../../lib/database';
-import { buildAlert, insertAlerts, type NewAlert } from '../../alerts/queries';
+import { buildAlert, type NewAlert } from '../../alerts/queries';
 import { isOutdated, type Rejection, type ValidEvent } from './validation';
 
 export type RuleStatusEvent = Extract<ValidEvent, { ruleId: string }>;
@@ -31,10 +30,10 @@ const UPDATE_RULES = `
 
 export async function storeRuleEvents(
   client: pg.PoolClient,
-  { controllerId, orgId }: ControllerCaller,
+  controllerId: string,
   events: RuleStatusEvent[],
-): Promise<Rejection[]> {
-  if (events.length === 0) return [];
+): Promise<{ alerts: NewAlert[]; rejections: Rejection[] }> {
+  if (events.length === 0) return { alerts: [], rejections: [] };
   const ruleIds = events.map((event) => event.ruleId);
   const rules = await queryRows<ReportedRule>(client, SELECT_RULES, [controllerId, ruleIds]);
   const rulesById = new Map(rules.map((rule) => [rule.id, rule]));
@@ -56,6 +55,5 @@ export async function storeRuleEvents(
   }
 
   await client.query(UPDATE_RULES, [JSON.stringify(rules)]);
-  await insertAlerts(client, orgId, alerts);
-  return rejections;
+  return { alerts, rejections };
 }

@@ -4,6 +4,7 @@ import type { ControllerCaller } from '../../../lib/authentication';
 import type { ServerContext } from '../../../lib/context';
 import { acquireTransactionLock, runInTransaction } from '../../../lib/database';
 import { ApiError } from '../../../lib/errors';
+import { insertAlerts } from '../../alerts/queries';
 import { acquireConfigurationReadLock } from '../../controllers/configuration';
 import { storeControllerEvents } from './controllerEvents';
 import { storeRuleEvents } from './ruleEvents';
@@ -12,7 +13,7 @@ import { validateEvents } from './validation';
 
 export async function storeEvents(
   { pool, clock }: ServerContext,
-  caller: ControllerCaller,
+  { controllerId, orgId }: ControllerCaller,
   entries: unknown[],
 ): Promise<BatchResult> {
   if (entries.length > MAX_BATCH_LENGTH) {
@@ -26,11 +27,13 @@ export async function storeEvents(
 
   await runInTransaction(pool, async (client) => {
     // Statuses are read, changed and written back, so no other transaction may write them meanwhile.
-    await acquireConfigurationReadLock(client, caller.orgId);
-    await acquireTransactionLock(client, `events:${caller.controllerId}`);
-    rejections.push(...(await storeUnitEvents(client, caller, unitEvents)));
-    rejections.push(...(await storeRuleEvents(client, caller, ruleEvents)));
-    await storeControllerEvents(client, caller.controllerId, events);
+    await acquireConfigurationReadLock(client, orgId);
+    await acquireTransactionLock(client, `events:${controllerId}`);
+    const unitResult = await storeUnitEvents(client, controllerId, unitEvents);
+    const ruleResult = await storeRuleEvents(client, controllerId, ruleEvents);
+    await storeControllerEvents(client, controllerId, events);
+    await insertAlerts(client, orgId, [...unitResult.alerts, ...ruleResult.alerts]);
+    rejections.push(...unitResult.rejections, ...ruleResult.rejections);
   });
   return {
     accepted: entries.length - rejections.length,

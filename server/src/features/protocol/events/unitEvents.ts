@@ -1,10 +1,9 @@
 import type { Cause, ControlStatus } from '@watthall/core/devices/control';
 import type pg from 'pg';
 
-import type { ControllerCaller } from '../../../lib/authentication';
 import { prepareStatement, queryRows } from '../../../lib/database';
 import { insertActivity, type ActivityRow } from '../../activity/queries';
-import { buildAlert, insertAlerts, type NewAlert } from '../../alerts/queries';
+import { buildAlert, type NewAlert } from '../../alerts/queries';
 import { getIssuerEmails } from '../../commands/queries';
 import { isOutdated, type Rejection, type ValidEvent } from './validation';
 
@@ -97,10 +96,10 @@ function applyEvent(event: UnitEvent, unit: ReportedUnit, records: NewRecords): 
 
 export async function storeUnitEvents(
   client: pg.PoolClient,
-  { controllerId, orgId }: ControllerCaller,
+  controllerId: string,
   events: UnitEvent[],
-): Promise<Rejection[]> {
-  if (events.length === 0) return [];
+): Promise<{ alerts: NewAlert[]; rejections: Rejection[] }> {
+  if (events.length === 0) return { alerts: [], rejections: [] };
   const channels = events.map((event) => event.channel);
   const units = await queryRows<ReportedUnit>(client, SELECT_UNITS, [controllerId, channels]);
   const unitsByChannel = new Map(units.map((unit) => [unit.channel, unit]));
@@ -121,6 +120,5 @@ export async function storeUnitEvents(
 
   await client.query(UPDATE_UNITS, [controllerId, JSON.stringify(units)]);
   await insertActivity(client, records.activity);
-  await insertAlerts(client, orgId, records.alerts);
-  return rejections;
+  return { alerts: records.alerts, rejections };
 }
