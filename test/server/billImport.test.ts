@@ -80,7 +80,7 @@ describe('import', () => {
     await admin.call(api.bills.import, { body: TWO_BILLS });
     const body = TWO_BILLS.replace('300', '301');
     const { problems } = await admin.call(api.bills.import, { query: { dryRun: true }, body });
-    expect(problems).toMatchObject([{ row: 3, code: 'overlapsStoredBill' }]);
+    expect(problems).toMatchObject([{ row: 3, code: 'billOverlap' }]);
   });
 
   test('an overlap within the file names both rows', async () => {

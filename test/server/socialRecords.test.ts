@@ -48,3 +48,16 @@ test('contradictory counts are refused with both values', async () => {
     fields: { 'records.1.value': 'women (41) must not exceed employees (40)' },
   });
 });
+
+test('saving a category leaves the other categories unchanged', async () => {
+  const { admin, params } = await createLocationWithRecords();
+  const body = { year: 2024, category: 'diversity', records: [] };
+  expect(await admin.call(api.social.save, { params, body })).toMatchObject([CUSTOM_TEXT]);
+});
+
+test('a category is checked against the stored counts of the others', async () => {
+  const { admin, params } = await createLocationWithRecords();
+  const records = [{ category: 'inclusion', indicator: 'entitledToFamilyLeave', value: 41 }];
+  const body = { year: 2024, category: 'inclusion', records };
+  expect((await admin.send(api.social.save, { params, body })).status).toBe(400);
+});

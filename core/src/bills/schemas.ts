@@ -4,7 +4,8 @@ import { createTextSchema, idSchema, localDateSchema } from '../api/fields';
 import { describeProblem } from '../api/problems';
 
 export const MAX_BILL_KWH = 1_000_000_000;
-export const MAX_IMPORT_BYTES = 1024 * 1024;
+export const MAX_IMPORT_MEGABYTES = 1;
+export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 5000;
 
 const billFieldsSchema = z.object({

@@ -15,6 +15,6 @@ export const socialEndpoints = {
     query: z.object({ year: z.coerce.number<number>().pipe(socialYearSchema).optional() }),
     response,
   },
-  /** Replaces the records of `year`. */
+  /** Replaces the records of `year`, or only those of its `category`. */
   save: { method: 'put', path, access: 'operator', body: socialYearInputSchema, response },
 } as const satisfies EndpointTable;

@@ -7,7 +7,8 @@ import { findSocialInconsistencies } from './consistency';
 import { isSocialIndicator } from './indicators';
 
 const MAX_VALUE = 1_000_000_000_000;
-export const MAX_SOCIAL_RECORDS_PER_YEAR = 100;
+export const MIN_SOCIAL_YEAR = 2000;
+const MAX_SOCIAL_RECORDS_PER_YEAR = 100;
 
 const amountSchema = z.number().min(0).max(MAX_VALUE);
 
@@ -21,7 +22,7 @@ const VALUE_SCHEMA_BY_UNIT = {
   date: localDateSchema,
 };
 
-export const socialYearSchema = z.int().min(2000).max(2100);
+export const socialYearSchema = z.int().min(MIN_SOCIAL_YEAR).max(2100);
 
 const socialEntryFieldsSchema = z.object({
   category: z.enum(SOCIAL_CATEGORIES),
@@ -42,16 +43,23 @@ export const socialEntrySchema = socialEntryFieldsSchema.superRefine((entry, con
 });
 export type SocialEntry = z.infer<typeof socialEntrySchema>;
 
-/** All of a location's entries for one year. An indicator that is left out is blank, not 0. */
-export const socialYearInputSchema = z.object({
-  year: socialYearSchema,
-  records: z
-    .array(socialEntrySchema)
-    .max(MAX_SOCIAL_RECORDS_PER_YEAR, { abort: true })
-    .superRefine((entries, context) => {
-      for (const problem of findSocialInconsistencies(entries)) context.addIssue(problem);
-    }),
-});
+/** A location's entries for one year. An indicator that is left out is blank, not 0. */
+export const socialYearInputSchema = z
+  .object({
+    year: socialYearSchema,
+    /** Limits the save to one category, so that people can edit different ones at the same time. */
+    category: z.enum(SOCIAL_CATEGORIES).optional(),
+    records: z
+      .array(socialEntrySchema)
+      .max(MAX_SOCIAL_RECORDS_PER_YEAR, { abort: true })
+      .superRefine((entries, context) => {
+        for (const problem of findSocialInconsistencies(entries)) context.addIssue(problem);
+      }),
+  })
+  .refine(
+    ({ category, records }) => !category || records.every((record) => record.category === category),
+    describeProblem('categoryMismatch', 'every record must be in category', ['category']),
+  );
 export type SocialYearInput = z.infer<typeof socialYearInputSchema>;
 
 export const socialRecordSchema = socialEntryFieldsSchema.extend({

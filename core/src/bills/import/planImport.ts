@@ -20,7 +20,7 @@ function describeOverlap({ row }: ParsedBill, other: AcceptedBill): ImportProble
     return { row, code: 'overlapsRow', message, details: { from, to, otherRow: other.row } };
   }
   const message = `The bill overlaps a stored bill from ${from} to ${to}`;
-  return { row, code: 'overlapsStoredBill', message, details: { from, to } };
+  return { row, code: 'billOverlap', message, details: { from, to } };
 }
 
 /** Marks each parsed bill as new or duplicate, and turns each overlap into a problem. */
@@ -44,4 +44,8 @@ export function planImport(parsed: ParsedRows, storedBills: Bill[]): ImportResul
   }
   const compareRows = (first: { row: number }, second: { row: number }) => first.row - second.row;
   return { bills: bills.sort(compareRows), problems: problems.sort(compareRows) };
+}
+
+export function listNewBills(result: ImportResult): ImportedBill[] {
+  return result.bills.filter((bill) => bill.status === 'new');
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { planImport } from '@watthall/core/bills/import/planImport';
+import { listNewBills, planImport } from '@watthall/core/bills/import/planImport';
 import { areBillsOverlapping } from '@watthall/core/bills/periods';
 import {
   billInputSchema,
@@ -87,10 +87,9 @@ export async function importBills(
   return runWithBillLock(pool, orgId, async (client) => {
     const result = planImport(parsed, await listBills(client, locationIds));
     if (query.dryRun || result.problems.length > 0) return result;
-    const newBills = result.bills.filter((bill) => bill.status === 'new');
     await insertBills(
       client,
-      newBills.map((bill) => ({ ...bill, id: randomUUID() })),
+      listNewBills(result).map((bill) => ({ ...bill, id: randomUUID() })),
     );
     return result;
   });

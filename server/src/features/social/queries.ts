@@ -1,12 +1,7 @@
-import type { SocialRecord, SocialYearInput } from '@watthall/core/social/schemas';
+import type { SocialEntry, SocialRecord } from '@watthall/core/social/schemas';
 import type pg from 'pg';
 
-import {
-  acquireTransactionLock,
-  queryRows,
-  runInTransaction,
-  type Database,
-} from '../../lib/database';
+import { queryRows, type Database } from '../../lib/database';
 
 /** Without `years`, the records of all years. */
 export function listSocialRecords(
@@ -23,23 +18,20 @@ export function listSocialRecords(
   );
 }
 
-export function replaceSocialRecords(
-  pool: pg.Pool,
+export async function replaceSocialRecords(
+  client: pg.PoolClient,
   locationId: string,
-  { year, records }: SocialYearInput,
-): Promise<SocialRecord[]> {
-  return runInTransaction(pool, async (client) => {
-    await acquireTransactionLock(client, `social:${locationId}`);
-    await client.query('delete from social_records where location_id = $1 and year = $2', [
-      locationId,
-      year,
-    ]);
-    await client.query(
-      `insert into social_records (location_id, year, category, indicator, value)
-       select $1, $2, category, indicator, value
-       from jsonb_to_recordset($3) as entry (category text, indicator text, value jsonb)`,
-      [locationId, year, JSON.stringify(records)],
-    );
-    return listSocialRecords(client, [locationId], [year]);
-  });
+  year: number,
+  entries: SocialEntry[],
+): Promise<void> {
+  await client.query('delete from social_records where location_id = $1 and year = $2', [
+    locationId,
+    year,
+  ]);
+  await client.query(
+    `insert into social_records (location_id, year, category, indicator, value)
+     select $1, $2, category, indicator, value
+     from jsonb_to_recordset($3) as entry (category text, indicator text, value jsonb)`,
+    [locationId, year, JSON.stringify(entries)],
+  );
 }

@@ -1,7 +1,8 @@
 import { api } from '@watthall/core/endpoints';
 
 import { defineRoute } from '../../lib/routes';
-import { listSocialRecords, replaceSocialRecords } from './queries';
+import { listSocialRecords } from './queries';
+import { saveSocialYear } from './service';
 
 export const socialRoutes = [
   defineRoute(api.social.list, ({ location, query }, { pool }) =>
@@ -9,6 +10,6 @@ export const socialRoutes = [
   ),
 
   defineRoute(api.social.save, ({ location, body }, { pool }) =>
-    replaceSocialRecords(pool, location.id, body),
+    saveSocialYear(pool, location.id, body),
   ),
 ];
