@@ -1,6 +1,6 @@
 import { AIR_METRICS } from '../readings/metrics';
 import { divideNullable, sumBy, sumNullable } from '../reports/arithmetic';
-import { BANDS } from './limits';
+import { BANDS, type Band } from './limits';
 import { STANDARDS, type Standard } from './standards';
 
 export const HEALTH_METRICS = ['overall', ...AIR_METRICS] as const;
@@ -18,8 +18,10 @@ export function getStandardOffset(standard: Standard): number {
   return STANDARDS.indexOf(standard) * DURATIONS_PER_STANDARD;
 }
 
+/** An empty array in `list` stands for a period without readings. */
 export function sumHealthDurations(list: HealthDurations[]): HealthDurations {
-  return (list[0] ?? []).map((_, index) => sumNullable(list, (durations) => durations[index]));
+  const template = list.find((durations) => durations.length > 0) ?? [];
+  return template.map((_, index) => sumNullable(list, (durations) => durations[index] ?? null));
 }
 
 /** A location's day: for each metric, the mean over the sensors that have readings of it. */
@@ -30,4 +32,14 @@ export function averageHealthDurations(sensorDays: HealthDurations[]): HealthDur
       sumBy(sensorDays, (durations) => (durations[index] === null ? 0 : 1)),
     ),
   );
+}
+
+/** `durations` is one standard's slice. */
+export function getBandSeconds(
+  durations: HealthDurations,
+  metric: HealthMetric,
+): Record<Band, number> {
+  const offset = HEALTH_METRICS.indexOf(metric) * BANDS.length;
+  const [good, moderate, poor] = durations.slice(offset, offset + BANDS.length);
+  return { good: good ?? 0, moderate: moderate ?? 0, poor: poor ?? 0 };
 }

@@ -1,18 +1,13 @@
+import { QUARTER_HOUR_SECONDS, type QuarterHours } from '../history/quarterHours';
 import { AIR_METRICS, type AirMetric } from '../readings/metrics';
 import { roundFigure } from '../reports/arithmetic';
-import { QUARTER_HOUR_MS, SECOND_MS } from '../time/durations';
 import type { HealthDurations } from './durations';
 import { BANDS, getLimit, rateValue, type Limit } from './limits';
 import { STANDARDS, type LimitWindow } from './standards';
 
-const QUARTER_HOUR_SECONDS = QUARTER_HOUR_MS / SECOND_MS;
 const QUARTERS_PER_WINDOW: Record<LimitWindow, number> = { quarter: 1, hour: 4, day: Infinity };
 
-/** Each array has one element for each quarter-hour of the local day. */
-export interface QuarterHourMeans {
-  means: ArrayLike<number | null>;
-  coveredSeconds: ArrayLike<number>;
-}
+type QuarterHourMeans = Pick<QuarterHours, 'values' | 'coveredSeconds'>;
 
 export interface SensorDay {
   /** Only the metrics with measured time on this day. */
@@ -34,7 +29,7 @@ function rateQuarters(
   limit: Limit,
 ): RatedQuarters {
   const seconds = openSeconds.map(
-    (open, index) => (quarters.coveredSeconds[index] * open) / QUARTER_HOUR_SECONDS,
+    (open, index) => (quarters.coveredSeconds[index]! * open) / QUARTER_HOUR_SECONDS,
   );
   const bandIndexes = seconds.map(() => 0);
   const windowLength = QUARTERS_PER_WINDOW[limit.window];
@@ -44,8 +39,8 @@ function rateQuarters(
     let weightedSum = 0;
     for (let index = start; index < end; index += 1) {
       if (seconds[index] === 0) continue;
-      windowSeconds += seconds[index];
-      weightedSum += seconds[index] * (quarters.means[index] ?? 0);
+      windowSeconds += seconds[index]!;
+      weightedSum += seconds[index]! * quarters.values[index]!;
     }
     if (windowSeconds === 0) continue;
     // Without rounding, a constant value that equals a bound could be rated above it.
@@ -57,14 +52,14 @@ function rateQuarters(
 
 /** Each quarter-hour gets the worst band and the longest time of the metrics measured in it. */
 function rateOverall(metrics: RatedQuarters[]): RatedQuarters | null {
-  if (metrics.length === 0) return null;
-  const seconds = metrics[0].seconds.map(() => 0);
+  const seconds = metrics[0]?.seconds.map(() => 0);
+  if (!seconds) return null;
   const bandIndexes = seconds.map(() => 0);
   for (const metric of metrics) {
     for (let index = 0; index < seconds.length; index += 1) {
       if (metric.seconds[index] === 0) continue;
-      seconds[index] = Math.max(seconds[index], metric.seconds[index]);
-      bandIndexes[index] = Math.max(bandIndexes[index], metric.bandIndexes[index]);
+      seconds[index] = Math.max(seconds[index]!, metric.seconds[index]!);
+      bandIndexes[index] = Math.max(bandIndexes[index]!, metric.bandIndexes[index]!);
     }
   }
   return { seconds, bandIndexes };
@@ -74,7 +69,7 @@ function sumSecondsByBand(rated: RatedQuarters | null): HealthDurations {
   if (!rated) return BANDS.map(() => null);
   const sums = BANDS.map(() => 0);
   for (let index = 0; index < rated.seconds.length; index += 1) {
-    sums[rated.bandIndexes[index]] += rated.seconds[index];
+    sums[rated.bandIndexes[index]!]! += rated.seconds[index]!;
   }
   return sums;
 }

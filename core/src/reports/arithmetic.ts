@@ -26,6 +26,14 @@ export function sumNullable<Item>(
   return sum;
 }
 
+/** Like `sumNullable`, and rounded for output. */
+export function sumFigures<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number | null,
+): number | null {
+  return roundFigure(sumNullable(items, getValue));
+}
+
 export function divideNullable(dividend: number | null, divisor: number | null): number | null {
   return dividend === null || !divisor ? null : dividend / divisor;
 }

@@ -75,6 +75,16 @@ export function splitByMonth(range: DateRange): DateRange[] {
   ).filter((month) => month !== null);
 }
 
+/** Splits `range` before each of `startDates` that lies inside it. */
+export function splitAtDates(range: DateRange, startDates: string[]): DateRange[] {
+  const innerDates = startDates.filter((date) => date > range.from && date <= range.to);
+  const starts = [...new Set([range.from, ...innerDates])].sort();
+  return starts.map((from, index) => {
+    const nextFrom = starts[index + 1];
+    return { from, to: nextFrom ? addDaysToDate(nextFrom, -1) : range.to };
+  });
+}
+
 /** A running period ends in the future; reports count it up to now. */
 export function getPresetRange(preset: PeriodPreset, today: string): DateRange {
   const { monthCount, periodOffset } = PRESET_DEFINITIONS[preset];

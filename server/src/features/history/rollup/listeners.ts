@@ -2,6 +2,7 @@ import type { QuarterHours } from '@watthall/core/history/quarterHours';
 import type { AirMetric } from '@watthall/core/readings/metrics';
 import type pg from 'pg';
 
+import { updateHealthRollups } from '../../reports/healthRollup';
 import type { RollupLocation } from './tasks';
 
 export interface SensorDayChange {
@@ -25,4 +26,4 @@ export type DayChangeListener = (
 ) => Promise<void>;
 
 /** These keep other features' rollups in step. They run in the rollup's transaction and lock. */
-export const DAY_CHANGE_LISTENERS: DayChangeListener[] = [];
+export const DAY_CHANGE_LISTENERS: DayChangeListener[] = [updateHealthRollups];

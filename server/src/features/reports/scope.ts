@@ -1,0 +1,57 @@
+import type { Location } from '@watthall/core/locations/schemas';
+import type { Metric } from '@watthall/core/readings/metrics';
+import { MAX_REPORT_ROWS, REPORT_KINDS, type ReportKind } from '@watthall/core/reports/schemas';
+
+import type { ServerContext } from '../../lib/context';
+import { runInTransaction, type Database } from '../../lib/database';
+import { ApiError } from '../../lib/errors';
+import { refreshHistory } from '../history/refresh';
+import { listLocations } from '../locations/queries';
+
+/** What every figure of one response is worked out from. */
+export interface ReportScope {
+  /** One snapshot: later writes are invisible. */
+  database: Database;
+  /** In name order. */
+  locations: Location[];
+  now: number;
+}
+
+/** Rolls up the pending readings of `metrics`, then runs `callback` on a snapshot. */
+export async function runInReportScope<Result>(
+  { pool, clock }: ServerContext,
+  locationIds: string[],
+  metrics: readonly Metric[],
+  callback: (scope: ReportScope) => Promise<Result>,
+): Promise<Result> {
+  await refreshHistory(pool, locationIds, metrics);
+  return runInTransaction(pool, async (database) => {
+    // Compiling a plan with many small index scans takes longer than running it.
+    await database.query(
+      'set transaction isolation level repeatable read, read only; set local jit = off',
+    );
+    const locations = await listLocations(database, locationIds);
+    return callback({ database, locations, now: clock.now() });
+  });
+}
+
+export function assertRowLimit(rowCount: number): void {
+  if (rowCount <= MAX_REPORT_ROWS) return;
+  throw new ApiError(
+    413,
+    'reportTooLarge',
+    `The report needs ${rowCount} rows, above the limit of ${MAX_REPORT_ROWS}. ` +
+      'Narrow locationIds, from, to or interval, or use the CSV export, which has no limit',
+    { details: { rowCount, limit: MAX_REPORT_ROWS } },
+  );
+}
+
+export function parseReportKind(name: string): ReportKind {
+  const kind = REPORT_KINDS.find((candidate) => candidate === name);
+  if (kind) return kind;
+  throw new ApiError(
+    404,
+    'notFound',
+    `Unknown report kind "${name}"; expected one of ${REPORT_KINDS.join(', ')}`,
+  );
+}
