@@ -9,6 +9,8 @@ import { billRoutes } from './bills/routes';
 import { commandRoutes } from './commands/routes';
 import { controllerRoutes } from './controllers/routes';
 import { energyMixRoutes } from './energyMix/routes';
+import { deleteExpiredExportProgressJob } from './exports/progress';
+import { exportRoutes } from './exports/routes';
 import { groupRoutes } from './groups/routes';
 import { rollUpHistoryJob } from './history/jobs';
 import { historyRoutes } from './history/routes';
@@ -16,6 +18,7 @@ import { liveRoutes } from './live/routes';
 import { purgeDeletedLocationsJob } from './locations/jobs';
 import { locationRoutes } from './locations/routes';
 import { protocolRoutes } from './protocol/routes';
+import { reportRoutes } from './reports/routes';
 import { ruleRoutes } from './rules/routes';
 import { scheduleRoutes } from './schedules/routes';
 import { deleteExpiredCredentialsJob } from './signIn/jobs';
@@ -47,6 +50,8 @@ export const routes: Route[] = [
   ...billRoutes,
   ...energyMixRoutes,
   ...socialRoutes,
+  ...reportRoutes,
+  ...exportRoutes,
 ];
 
 export const jobs: Job[] = [
@@ -58,4 +63,5 @@ export const jobs: Job[] = [
   raiseOfflineAlertsJob,
   deleteOldRejectionsJob,
   rollUpHistoryJob,
+  deleteExpiredExportProgressJob,
 ];
