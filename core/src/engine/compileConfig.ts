@@ -17,6 +17,7 @@ export interface CompiledDevice {
   channel: number;
   hasLevels: boolean;
   location: ConfigLocation;
+  scheduleIds: string[];
   /** The slots of all its schedules, by ascending `startMinute`. */
   slots: CompiledSlot[];
   /** The shortest sweep among its schedules. */
@@ -68,7 +69,16 @@ function addUnit(compiled: CompiledConfig, unit: ConfigUnit, location: ConfigLoc
   const { id, channel, type } = unit;
   if (type !== null && isSwitchable(type)) {
     const hasLevels = supportsLevel(type);
-    const device = { id, channel, hasLevels, location, slots: [], sweep: null, rules: [] };
+    const device = {
+      id,
+      channel,
+      hasLevels,
+      location,
+      scheduleIds: [],
+      slots: [],
+      sweep: null,
+      rules: [],
+    };
     compiled.devicesById.set(id, device);
     compiled.devicesByChannel.set(channel, device);
   } else {
@@ -83,6 +93,7 @@ function addSchedule(compiled: CompiledConfig, schedule: ConfigSchedule): void {
   const slots = compileSlots(schedule);
   const sweepMs = (schedule.sweepMin ?? Infinity) * MINUTE_MS;
   for (const device of findDevices(compiled, schedule.deviceIds)) {
+    device.scheduleIds.push(schedule.id);
     device.slots.push(...slots);
     device.slots.sort((first, second) => first.startMinute - second.startMinute);
     if (sweepMs < (device.sweep?.durationMs ?? Infinity)) {

@@ -1,3 +1,4 @@
+import type { ControlStatus } from '../devices/control';
 import type { Acknowledgement } from '../protocol/messages';
 import type { Clock } from './clock';
 import type { CompiledConfig, CompiledDevice, CompiledRule } from './compileConfig';
@@ -38,6 +39,8 @@ export class Transaction {
   readonly writes: DeviceWrite[] = [];
   readonly acknowledgements: Acknowledgement[] = [];
   readonly editedDevices = new Map<CompiledDevice, DeviceContext>();
+  /** Devices that are switched together share one forecast. */
+  readonly forecastCache = new Map<string, ControlStatus['next']>();
   private readonly events: EngineEvent[] = [];
   private readonly drafts = new Map<string, MemoryRecord | null>();
 

@@ -17,6 +17,8 @@ import type { Metric } from '../readings/metrics';
 export interface DeviceWrite {
   channel: number;
   output: Output;
+  /** A driver that cannot send the write by then must drop it. */
+  deadline: number;
 }
 
 export interface EngineCommand extends Omit<InboxCommand, 'expiresInMs'> {

@@ -12,7 +12,7 @@ import { commitDecision, getChangeCause } from './layers';
 import { applyRuleState } from './ruleLayers';
 
 /** Bounds the work for a device whose ticks change nothing, such as the renewals of a run. */
-const MAX_TICK_COUNT = 48;
+const MAX_TICK_COUNT = 128;
 
 /** A copy of the rule's state in which a reporting source keeps reporting its present value. */
 function copyRuleState(transaction: Transaction, rule: CompiledRule): RuleState {
@@ -23,12 +23,11 @@ function copyRuleState(transaction: Transaction, rule: CompiledRule): RuleState 
   return state;
 }
 
-/** Finds the next change of level by running the coming ticks on copies of the device and its rules. */
-export function forecastNextChange(
+/** Runs the coming ticks on copies of the device's layers and rules, until its level changes. */
+function simulateTicks(
   { transaction, device, state: deviceState }: DeviceContext,
   presentDecision: Decision,
 ): ControlStatus['next'] {
-  if (deviceState.hold?.until === null) return null;
   const layers: Layers = { ...deviceState };
   const rules = device.rules.map((rule) => ({ rule, state: copyRuleState(transaction, rule) }));
 
@@ -58,4 +57,26 @@ export function forecastNextChange(
     previous = decision;
   }
   return null;
+}
+
+/** Serializes everything about a device that the result of `simulateTicks` depends on. */
+function getForecastKey({ device, state }: DeviceContext): string {
+  const { hold, runs, standing, lastLevel, scheduleDueAt } = state;
+  return JSON.stringify([
+    [device.location.id, device.hasLevels, device.scheduleIds, device.rules.map(({ id }) => id)],
+    [hold?.level, hold?.until, standing?.level, standing?.sweepAt, lastLevel, scheduleDueAt],
+    runs.map((run) => [run.ruleId, run.lastLevel, run.override?.level]),
+  ]);
+}
+
+/** The next change of level if no person acts and every source keeps its present value. */
+export function forecastNextChange(
+  context: DeviceContext,
+  decision: Decision,
+): ControlStatus['next'] {
+  if (context.state.hold?.until === null) return null;
+  const { forecastCache } = context.transaction;
+  const key = getForecastKey(context);
+  if (!forecastCache.has(key)) forecastCache.set(key, simulateTicks(context, decision));
+  return forecastCache.get(key) ?? null;
 }

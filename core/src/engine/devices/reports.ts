@@ -70,6 +70,7 @@ function applyChangeAtDevice(context: DeviceContext, level: number, at: number):
   const cause: Cause = { kind: 'atDevice' };
   applyManualChange(context.device, context.state, { level, cause, at, setsLevel: true });
   context.manualLevel = level;
+  context.state.pendingWrite = null;
   context.state.recentWrites = [];
   context.state.debounceUntil = null;
   logReportedLevel(context, cause);
@@ -121,6 +122,7 @@ export function handleReport(transaction: Transaction, device: CompiledDevice, o
       break;
     case 'noChange':
     case 'echo':
+      state.debounceUntil = null;
       break;
   }
 }

@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '../../time/durations';
 import { isDue } from '../clock';
 import { convertToOutput, matchesLevel } from '../levels';
 import type { DeviceContext } from '../transaction';
-import type { DeviceState, RecentWrite } from './deviceState';
+import type { Decision, DeviceState, RecentWrite } from './deviceState';
 
 export const WRITE_TIMEOUT_MS = 10 * SECOND_MS;
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
@@ -19,7 +19,11 @@ export function sendWrite({ transaction, device, state }: DeviceContext, level: 
   const { now } = transaction.clock;
   state.recentWrites = [...listRecentWrites(state, now), { level, sentAt: now, confirmedAt: null }];
   state.debounceUntil = null;
-  transaction.writes.push({ channel: device.channel, output: convertToOutput(device, level) });
+  transaction.writes.push({
+    channel: device.channel,
+    output: convertToOutput(device, level),
+    deadline: state.activeCommand?.command.deadline ?? now + WRITE_TIMEOUT_MS,
+  });
 }
 
 export function emitWriteStatus({ transaction, device, state }: DeviceContext): void {
@@ -47,11 +51,14 @@ export function failPendingWrite(context: DeviceContext): void {
   setWriteFailing(context, true);
 }
 
-function isWriteNeeded(state: DeviceState, level: number, isNewLevel: boolean): boolean {
+function isWriteNeeded(state: DeviceState, { level, cause }: Decision, isNewLevel: boolean) {
+  const isDebouncing = state.debounceUntil !== null;
+  // A debounced level is not in the layers yet, and "limit to" must not raise it.
+  if (isDebouncing && cause.limited && level > (state.reportedLevel ?? level)) return false;
   // A new level is written even if it is within the tolerance of the reported one.
   if (isNewLevel) return state.reportedLevel !== level;
   if (state.pendingWrite) return true;
-  return state.debounceUntil === null && !matchesLevel(state.reportedLevel, level);
+  return !isDebouncing && !matchesLevel(state.reportedLevel, level);
 }
 
 /** Sends, retries or abandons the write that brings the device to the decided level. */
@@ -59,7 +66,7 @@ export function writeDecision(context: DeviceContext, isNewLevel: boolean): void
   const { transaction, state } = context;
   const { now } = transaction.clock;
   if (isNewLevel) state.pendingWrite = null;
-  if (!state.decision || !isWriteNeeded(state, state.decision.level, isNewLevel)) {
+  if (!state.decision || !isWriteNeeded(state, state.decision, isNewLevel)) {
     setWriteFailing(context, false);
     return;
   }
