@@ -8,6 +8,7 @@ import {
   billInputSchema,
   billSchema,
   billUpdateSchema,
+  importFileSchema,
   importQuerySchema,
   importResultSchema,
 } from './schemas';
@@ -23,7 +24,7 @@ export const billEndpoints = {
     path: '/api/bills/import',
     access: 'operator',
     query: importQuerySchema,
-    body: z.instanceof(Uint8Array, { error: 'must be the bytes of a CSV file' }),
+    body: importFileSchema,
     response: importResultSchema,
   },
   /** A CSV file with the import's columns and a row for each location. */

@@ -32,6 +32,10 @@ export const billSchema = billFieldsSchema.extend({
 });
 export type Bill = z.infer<typeof billSchema>;
 
+export const importFileSchema = z
+  .union([z.instanceof(ArrayBuffer), z.instanceof(Uint8Array)], 'must be the bytes of a CSV file')
+  .transform((bytes) => new Uint8Array(bytes));
+
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 

@@ -2,10 +2,14 @@ import { accountsDe } from '@/features/accounts/locales/de';
 import { accountsEn } from '@/features/accounts/locales/en';
 import { alertsDe } from '@/features/alerts/locales/de';
 import { alertsEn } from '@/features/alerts/locales/en';
+import { billsDe } from '@/features/bills/locales/de';
+import { billsEn } from '@/features/bills/locales/en';
 import { controllersDe } from '@/features/controllers/locales/de';
 import { controllersEn } from '@/features/controllers/locales/en';
 import { devicesDe } from '@/features/devices/locales/de';
 import { devicesEn } from '@/features/devices/locales/en';
+import { energyMixDe } from '@/features/energyMix/locales/de';
+import { energyMixEn } from '@/features/energyMix/locales/en';
 import { historyDe } from '@/features/history/locales/de';
 import { historyEn } from '@/features/history/locales/en';
 import { liveDe } from '@/features/live/locales/de';
@@ -26,6 +30,8 @@ import { sensorsDe } from '@/features/sensors/locales/de';
 import { sensorsEn } from '@/features/sensors/locales/en';
 import { settingsDe } from '@/features/settings/locales/de';
 import { settingsEn } from '@/features/settings/locales/en';
+import { socialDe } from '@/features/social/locales/de';
+import { socialEn } from '@/features/social/locales/en';
 import { teamDe } from '@/features/team/locales/de';
 import { teamEn } from '@/features/team/locales/en';
 import { chartsDe } from '@/shared/charts/locales/de';
@@ -40,9 +46,11 @@ export const namespaces = {
   common: { en: commonEn, de: commonDe },
   accounts: { en: accountsEn, de: accountsDe },
   alerts: { en: alertsEn, de: alertsDe },
+  bills: { en: billsEn, de: billsDe },
   charts: { en: chartsEn, de: chartsDe },
   controllers: { en: controllersEn, de: controllersDe },
   devices: { en: devicesEn, de: devicesDe },
+  energyMix: { en: energyMixEn, de: energyMixDe },
   history: { en: historyEn, de: historyDe },
   live: { en: liveEn, de: liveDe },
   locations: { en: locationsEn, de: locationsDe },
@@ -54,5 +62,6 @@ export const namespaces = {
   schedules: { en: schedulesEn, de: schedulesDe },
   sensors: { en: sensorsEn, de: sensorsDe },
   settings: { en: settingsEn, de: settingsDe },
+  social: { en: socialEn, de: socialDe },
   team: { en: teamEn, de: teamDe },
 } as const;

@@ -1,0 +1,28 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { queryKeys } from '@/lib/queryKeys';
+import type { BillInput } from '@watthall/core/bills/schemas';
+
+import { createBill, deleteBill, fetchBills, updateBill } from '../services/bills.service';
+
+export const BILL_DEPENDENT_KEYS = [queryKeys.bills.list(), queryKeys.reports.all];
+
+export function useBills(locationId: string) {
+  return useQuery({
+    queryKey: queryKeys.bills.list(locationId),
+    queryFn: ({ signal }) => fetchBills(locationId, signal),
+  });
+}
+
+/** Creates a bill when `billId` is undefined. */
+export function useSaveBill(locationId: string, billId: string | undefined) {
+  return useMutation({
+    mutationFn: (input: BillInput) =>
+      billId ? updateBill(billId, input) : createBill(locationId, input),
+    meta: { inlineError: true, invalidates: BILL_DEPENDENT_KEYS },
+  });
+}
+
+export function useDeleteBill() {
+  return useMutation({ mutationFn: deleteBill, meta: { invalidates: BILL_DEPENDENT_KEYS } });
+}

@@ -1,0 +1,35 @@
+import { callEndpoint, sendRequest } from '@/lib/api/client';
+import { saveFile } from '@/lib/files/saveFile';
+import { CSV_FILE_TYPE } from '@/lib/files/types';
+import type { BillInput, ImportQuery } from '@watthall/core/bills/schemas';
+import { api } from '@watthall/core/endpoints';
+
+export function fetchBills(locationId: string, signal: AbortSignal) {
+  return callEndpoint(api.bills.list, { params: { id: locationId }, signal });
+}
+
+export function createBill(locationId: string, body: BillInput) {
+  return callEndpoint(api.bills.create, { params: { id: locationId }, body });
+}
+
+export function updateBill(id: string, body: BillInput) {
+  return callEndpoint(api.bills.update, { params: { id }, body });
+}
+
+export function deleteBill(id: string) {
+  return callEndpoint(api.bills.delete, { params: { id } });
+}
+
+export function importBills(body: ArrayBuffer, query: ImportQuery, signal?: AbortSignal) {
+  const headers = { 'Content-Type': CSV_FILE_TYPE.mimeType };
+  return callEndpoint(api.bills.import, { body, query, headers, signal });
+}
+
+export async function downloadImportTemplate(locale: string): Promise<void> {
+  const endpoint = api.bills.downloadTemplate;
+  const { data } = await sendRequest<ArrayBuffer, typeof endpoint>(endpoint, {
+    query: { locale },
+    responseType: 'arraybuffer',
+  });
+  await saveFile({ name: 'bills-template.csv', type: CSV_FILE_TYPE, bytes: new Uint8Array(data) });
+}

@@ -1,0 +1,109 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '@/lib/format/useFormatters';
+import { spacing, useTheme } from '@/lib/theme';
+import { Chip } from '@/shared/components/Chip';
+import { IconButton } from '@/shared/components/IconButton';
+import { Row } from '@/shared/components/Row';
+import { Switch } from '@/shared/components/Switch';
+import { Text } from '@/shared/components/Text';
+import { TimeField } from '@/shared/components/TimeField';
+import { useIsOffline } from '@/shared/hooks/useIsOffline';
+import { useLayout } from '@/shared/hooks/useLayout';
+import type { DayHours } from '@watthall/core/locations/schemas';
+
+const ALL_DAY = { open: '00:00', close: '24:00' };
+const OFFICE_HOURS = { open: '08:00', close: '18:00' };
+
+interface DayHoursRowProps {
+  day: DayHours;
+  error: string | undefined;
+  onChange: (day: DayHours) => void;
+  onCopy: () => void;
+}
+
+export function DayHoursRow({ day, error, onChange, onCopy }: DayHoursRowProps) {
+  const { t } = useTranslation('locationSettings');
+  const { formatWeekday } = useFormatters();
+  const { colors } = useTheme();
+  const { isPhone } = useLayout();
+  const isOffline = useIsOffline();
+  const weekday = formatWeekday(day.weekday);
+  const isAllDay = day.open === ALL_DAY.open && day.close === ALL_DAY.close;
+
+  const timeFields = !day.closed && (
+    <View style={[styles.times, !isPhone && styles.inlineTimes]}>
+      <Row>
+        <TimeField
+          hideLabel
+          label={t('hours.opens', { weekday })}
+          value={day.open}
+          disabled={isOffline}
+          onChange={(open) => onChange({ ...day, open })}
+          style={styles.timeField}
+        />
+        <Text muted>–</Text>
+        <TimeField
+          hideLabel
+          isEndTime
+          label={t('hours.closes', { weekday })}
+          value={day.close}
+          disabled={isOffline}
+          onChange={(close) => onChange({ ...day, close })}
+          style={styles.timeField}
+        />
+      </Row>
+      {day.close < day.open && <Text variant="caption">{t('hours.closesNextDay')}</Text>}
+      {error ? (
+        <Text variant="caption" tone="danger" aria-live="polite">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+
+  return (
+    <View style={[styles.day, { borderTopColor: colors.divider }]}>
+      <Row>
+        <Switch
+          label={weekday}
+          value={!day.closed}
+          disabled={isOffline}
+          onChange={(isOpen) => onChange({ ...day, closed: !isOpen })}
+          style={styles.switch}
+        />
+        {!isPhone && timeFields}
+        {day.closed ? (
+          <Text muted style={styles.closed}>
+            {t('hours.closed')}
+          </Text>
+        ) : (
+          <Chip
+            label={t('hours.allDay')}
+            accessibilityLabel={t('hours.allDayOn', { weekday })}
+            selected={isAllDay}
+            disabled={isOffline}
+            onPress={() => onChange({ ...day, ...(isAllDay ? OFFICE_HOURS : ALL_DAY) })}
+          />
+        )}
+        <IconButton
+          icon="copy-outline"
+          label={t('copyDay.open', { weekday })}
+          disabled={isOffline}
+          onPress={onCopy}
+        />
+      </Row>
+      {isPhone && timeFields}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { gap: spacing.sm, paddingVertical: spacing.md, borderTopWidth: 1 },
+  switch: { flexGrow: 1 },
+  times: { gap: spacing.xs },
+  inlineTimes: { width: 290 },
+  timeField: { flex: 1 },
+  closed: { paddingHorizontal: spacing.sm },
+});

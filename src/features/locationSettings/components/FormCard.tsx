@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FormState } from '@/lib/forms/useForm';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { Notice } from '@/shared/components/Notice';
+import { useIsOffline } from '@/shared/hooks/useIsOffline';
+import { useLayout } from '@/shared/hooks/useLayout';
+
+interface FormCardProps {
+  title: string;
+  subtitle?: string;
+  form: FormState;
+  children: ReactNode;
+}
+
+/** Save stands in the header, or on a phone after the fields, where scrolling ends. */
+export function FormCard({ title, subtitle, form, children }: FormCardProps) {
+  const { t } = useTranslation();
+  const { isPhone } = useLayout();
+  const isOffline = useIsOffline();
+  const errorNotice = form.formError ? <Notice tone="danger">{form.formError}</Notice> : null;
+  const saveButton = (
+    <Button
+      variant="primary"
+      label={t('actions.save')}
+      loading={form.isSubmitting}
+      disabled={isOffline || !form.isDirty}
+      onPress={form.submit}
+    />
+  );
+
+  return (
+    <Card title={title} subtitle={subtitle} actions={!isPhone && saveButton}>
+      {!isPhone && errorNotice}
+      {children}
+      {isPhone && errorNotice}
+      {isPhone && saveButton}
+    </Card>
+  );
+}

@@ -1,0 +1,11 @@
+import { callEndpoint } from '@/lib/api/client';
+import { api } from '@watthall/core/endpoints';
+import type { SocialYearInput } from '@watthall/core/social/schemas';
+
+export function fetchSocialRecords(locationId: string, signal: AbortSignal) {
+  return callEndpoint(api.social.list, { params: { id: locationId }, signal });
+}
+
+export function saveSocialYear(locationId: string, body: SocialYearInput) {
+  return callEndpoint(api.social.save, { params: { id: locationId }, body });
+}
