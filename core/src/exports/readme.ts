@@ -18,13 +18,17 @@ const FILES: [path: string, table: TableName, description: string][] = [
   ['social.csv', 'social', 'Social indicators by location and year.'],
   ['gaps.csv', 'gaps', 'Gaps and register resets.'],
   ['samples/quarter-hours-NNN.csv', 'quarterHours', 'The values behind the figures.'],
-  ['samples/readings-NNN.csv', 'readings', 'Raw readings, if they were asked for.'],
+  [
+    'samples/readings-NNN.csv',
+    'readings',
+    'If asked for: the raw readings, out to the nearest kept one on each side of the period.',
+  ],
 ];
 
 const METHOD = `TIME
 Days, months and open hours are local to each location. Hours that run past midnight belong to the
 day on which they fall, and are dropped when either day is a closed day. A reading holds until the
-next one if that comes within 65 minutes; a longer step is a gap. A quarter-hour without data has no
+next kept one if that comes within 65 minutes; a longer step is a gap. A quarter-hour without data has no
 row. A quarter-hour that is partly open counts pro rata, by openSeconds / 900.
 
 FROM READINGS TO QUARTER-HOURS

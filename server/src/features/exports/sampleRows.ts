@@ -7,7 +7,7 @@ import { PARTNER_PACK_METRICS } from '@watthall/core/reports/requirements';
 import { QUARTER_HOUR_MS, type Interval } from '@watthall/core/time/durations';
 import { formatLocalIso } from '@watthall/core/time/zone';
 
-import { queryRows, type Database } from '../../lib/database';
+import { queryRow, queryRows, type Database } from '../../lib/database';
 import { listRawReadings } from '../history/rawReadings';
 import { listUnitDays, type UnitDay } from '../history/unitDays';
 import { READING_FLAG_SQL } from '../reports/samples';
@@ -115,10 +115,33 @@ async function loadFlagsByTs(
   return new Map(rows.map(({ ts, flag }) => [ts.getTime(), flag]));
 }
 
+/** Widens `interval` to the nearest kept reading on each side, on which its edges depend. */
+async function includeAdjacentReadings(
+  database: Database,
+  series: Series,
+  { start, end }: Interval,
+): Promise<Interval> {
+  const { before, after } = await queryRow<Record<'before' | 'after', Date | null>>(
+    database,
+    `with kept as not materialized (
+       select ts from readings where series_id = $1 and ts not in (
+         select ts from register_events where series_id = $1 and kind <> 'reset')
+     )
+     select (select ts from kept where ts <= $2 order by ts desc limit 1) as before,
+       (select ts from kept where ts >= $3 order by ts limit 1) as after`,
+    [series.id, new Date(start), new Date(end)],
+  );
+  return { start: before?.getTime() ?? start, end: after ? after.getTime() + 1 : end };
+}
+
 async function* streamReadings(database: Database, series: Series, range: DateRange) {
   const { source, metric } = series;
   const { name, timeZone } = source.location;
-  const remaining = getRangeInterval(range, timeZone);
+  const remaining = await includeAdjacentReadings(
+    database,
+    series,
+    getRangeInterval(range, timeZone),
+  );
   while (remaining.start < remaining.end) {
     const readings = await listRawReadings(
       database,

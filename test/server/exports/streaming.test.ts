@@ -1,0 +1,172 @@
+import { randomUUID } from 'node:crypto';
+
+import { api } from '@watthall/core/endpoints';
+import { MAX_EXPORTS_PER_ORGANIZATION } from '@watthall/server/features/exports/download';
+import { createPool } from '@watthall/server/lib/database';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+
+import { openPack } from '../../support/auditor/packReader';
+import { addSteadyMeter, createUtcSite, JUNE, getReport } from '../../support/reports/fixtures';
+import { readError } from '../../support/server/responses';
+import { setUpTestServer } from '../../support/server/setUpTestServer';
+
+const server = setUpTestServer();
+let site;
+let meter;
+let abortController;
+
+/** Millions of rows: this export is still running whenever a test looks. */
+const CENTURY_OF_HOURS = {
+  from: '2000-01-01',
+  to: '2099-12-31',
+  interval: 'hour',
+  metrics: 'kWh,kW,co2,temp,rh',
+};
+
+async function countSnapshotConnections() {
+  const { rows } = await server.pool.query(
+    `select count(*) from pg_locks
+     where relation = 'bills'::regclass and mode = 'AccessShareLock'
+       and database = (select oid from pg_database where datname = current_database())`,
+  );
+  return rows[0].count;
+}
+
+function startCsvExport() {
+  const { signal } = abortController;
+  return site.admin.send(api.reports.export, {
+    params: { kind: 'custom' },
+    query: CENTURY_OF_HOURS,
+    signal,
+  });
+}
+
+function startPack(query = {}) {
+  const { signal } = abortController;
+  return site.admin.send(api.partnerPack.download, {
+    query: { ...JUNE, includeRaw: true, ...query },
+    signal,
+  });
+}
+
+async function getProgressPct(client, exportId) {
+  return (await client.call(api.partnerPack.getProgress, { query: { exportId } })).progressPct;
+}
+
+beforeEach(async () => {
+  abortController = new AbortController();
+  site = await createUtcSite(server);
+  meter = await addSteadyMeter(site, '2025-06-02T08:00Z', 2, 1);
+  await getReport(site, 'scorecard', JUNE);
+});
+
+afterEach(async () => {
+  abortController.abort();
+  await expect.poll(countSnapshotConnections).toBe(0);
+});
+
+test('a CSV export frees its connection when the client leaves', async () => {
+  await startCsvExport();
+  expect(await countSnapshotConnections()).toBe(1);
+  abortController.abort();
+  await expect.poll(countSnapshotConnections).toBe(0);
+});
+
+test('a finished pack has a progress of 100', async () => {
+  const exportId = randomUUID();
+  await (await startPack({ exportId })).arrayBuffer();
+  await expect.poll(() => getProgressPct(site.admin, exportId)).toBe(100);
+});
+
+describe('a pack that is blocked before its raw readings', () => {
+  let lockPool;
+
+  beforeAll(() => {
+    lockPool = createPool(server.database.url, 1);
+  });
+  afterAll(() => lockPool.end());
+
+  beforeEach(async () => {
+    await lockPool.query('begin; lock table readings in access exclusive mode');
+  });
+  afterEach(unblockPack);
+
+  async function unblockPack() {
+    await lockPool.query('commit');
+  }
+
+  async function listBlockedProcessIds() {
+    const { rows } = await server.pool.query(
+      `select pid from pg_stat_activity where datname = current_database() and wait_event = 'relation'`,
+    );
+    return rows.map((row) => row.pid);
+  }
+
+  async function startBlockedPack(query = {}) {
+    const response = await startPack(query);
+    await expect.poll(listBlockedProcessIds).toHaveLength(1);
+    return response;
+  }
+
+  function startMaximumOfPacks() {
+    return Promise.all(Array.from({ length: MAX_EXPORTS_PER_ORGANIZATION }, () => startPack()));
+  }
+
+  test('reports its progress', async () => {
+    const exportId = randomUUID();
+    await startBlockedPack({ exportId });
+    expect(await getProgressPct(site.admin, exportId)).toBe(50);
+  });
+
+  test('hides its progress from another organization', async () => {
+    const exportId = randomUUID();
+    await startBlockedPack({ exportId });
+    expect(await getProgressPct((await createUtcSite(server)).admin, exportId)).toBe(0);
+  });
+
+  test('leaves out a reading that arrives meanwhile', async () => {
+    const response = await startBlockedPack();
+    await lockPool.query(
+      `insert into readings (series_id, ts, value)
+       select id, '2025-06-02T11:00Z', 1003 from series where unit_id = $1 and metric = 'kWh'`,
+      [meter.id],
+    );
+    await unblockPack();
+    const rows = openPack(Buffer.from(await response.arrayBuffer())).readRows('samples/readings');
+    expect(rows.map((row) => row.value)).toEqual([1000, 1001, 1002]);
+  });
+
+  test('fails the transfer when its database query fails', async () => {
+    const response = await startBlockedPack();
+    await server.pool.query('select pg_cancel_backend($1)', await listBlockedProcessIds());
+    await expect(response.arrayBuffer()).rejects.toThrow('terminated');
+  });
+
+  test('stops short of the end when the client leaves', async () => {
+    const exportId = randomUUID();
+    await startBlockedPack({ exportId });
+    abortController.abort();
+    // The server sees the closed socket before it answers this later request.
+    await getProgressPct(site.admin, exportId);
+    await unblockPack();
+    await expect.poll(countSnapshotConnections).toBe(0);
+    expect(await getProgressPct(site.admin, exportId)).toBe(50);
+  });
+
+  test('counts toward the limit on concurrent exports', async () => {
+    const responses = await startMaximumOfPacks();
+    expect(await readError(startCsvExport())).toMatchObject({
+      status: 429,
+      code: 'tooManyExports',
+      details: { limit: responses.length },
+    });
+  });
+
+  test('no longer counts toward the limit once the client has left', async () => {
+    await startMaximumOfPacks();
+    abortController.abort();
+    abortController = new AbortController();
+    await unblockPack();
+    await expect.poll(async () => (await startPack()).status).toBe(200);
+  });
+});

@@ -1,0 +1,54 @@
+import { randomBytes } from 'node:crypto';
+import { Readable, Writable } from 'node:stream';
+
+import { splitBatches } from '@watthall/server/features/exports/splitBatches';
+import { writeZipWithChecksums } from '@watthall/server/features/exports/zipWriter';
+import { expect, test } from 'vitest';
+
+const MEBIBYTE = 1024 * 1024;
+
+async function listParts(batches, maxRowCount) {
+  const parts = [];
+  for await (const part of splitBatches(Readable.from(batches), maxRowCount)) {
+    parts.push((await Readable.from(part).toArray()).flat());
+  }
+  return parts;
+}
+
+test('splitBatches starts a new part before the row limit is exceeded', async () => {
+  expect(await listParts([[1, 2], [3], [4, 5], [], [6, 7]], 3)).toEqual([
+    [1, 2, 3],
+    [4, 5],
+    [6, 7],
+  ]);
+});
+
+test('splitBatches gives one empty part for no rows', async () => {
+  expect(await listParts([], 3)).toEqual([[]]);
+});
+
+test('the ZIP writer reads only a bounded amount ahead of its destination', async () => {
+  let producedBytes = 0;
+  let writtenBytes = 0;
+  let maxBufferedBytes = 0;
+  function* generateIncompressibleContent() {
+    while (producedBytes < 12 * MEBIBYTE) {
+      const chunk = randomBytes(64 * 1024);
+      producedBytes += chunk.length;
+      yield chunk;
+    }
+  }
+  const slowDestination = new Writable({
+    write(chunk, _encoding, callback) {
+      writtenBytes += chunk.length;
+      maxBufferedBytes = Math.max(maxBufferedBytes, producedBytes - writtenBytes);
+      setTimeout(callback, 0);
+    },
+  });
+  const entries = Readable.from([{ path: 'data.bin', content: generateIncompressibleContent() }]);
+  await writeZipWithChecksums(entries, slowDestination, {
+    modifiedAt: new Date(),
+    signal: new AbortController().signal,
+  });
+  expect(maxBufferedBytes).toBeLessThan(4 * MEBIBYTE);
+});
