@@ -1,17 +1,22 @@
-import { parseSettings } from '@watthall/core/settings/parseSettings';
-import dotenv from 'dotenv';
+import { isMainThread, Worker } from 'node:worker_threads';
 
-import { getErrorMessage } from './lib/text';
-import { controllerSettingsSchema } from './settings';
-import { startController } from './startController';
+/** By default V8 sizes its heap for the machine, and lets garbage double the process's memory. */
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 192 };
 
-try {
-  dotenv.config();
-  const controller = await startController(parseSettings(controllerSettingsSchema, process.env));
-  process.once('SIGTERM', controller.stop);
-  process.once('SIGINT', controller.stop);
-  await controller.stopped;
-} catch (error) {
-  console.error(`The Watthall controller cannot run.\n${getErrorMessage(error)}`);
-  process.exit(1);
+function startWorkerThread(): void {
+  const worker = new Worker(new URL(import.meta.url), { resourceLimits: RESOURCE_LIMITS });
+  const stopWorker = () => worker.postMessage('stop');
+  process.once('SIGTERM', stopWorker).once('SIGINT', stopWorker);
+  worker.on('error', (error) => {
+    console.error(`The Watthall controller cannot run.\n${error.message}`);
+    process.exitCode = 1;
+  });
+}
+
+if (isMainThread) {
+  startWorkerThread();
+} else {
+  // Imported here, so that the main thread loads none of the controller's libraries.
+  const { runWorker } = await import('./worker');
+  await runWorker();
 }

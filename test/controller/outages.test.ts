@@ -67,8 +67,7 @@ describe('the backlog', () => {
     site.advanceTime(2 * DAY_MS);
     site.hardware.report(SENSOR, { co2: 402 });
     await new Promise((resolve) => {
-      const isTelemetryDeletion = ([key, value]) => key.startsWith('unsent:telemetry') && !value;
-      site.onStoreWrite = (changes) => [...changes].some(isTelemetryDeletion) && resolve();
+      site.onRangeDeletion = ({ lte }) => lte.includes('telemetry') && resolve();
       site.advanceTime(29 * DAY_MS);
     });
     site.network.restore();

@@ -3,7 +3,7 @@ import { openLevelStore } from '@watthall/controller/store/levelStore';
 import { parseSettings } from '@watthall/core/settings/parseSettings';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { spawnController } from '../support/controller/controllerProcess';
+import { buildController } from '../support/controller/controllerProcess';
 import { createDataDirectory } from '../support/controller/resources';
 
 const SETTINGS = {
@@ -20,8 +20,10 @@ function parseServerUrl(SERVER_URL) {
 
 describe('settings', () => {
   test('missing ones stop the program with their names', async () => {
+    const build = await buildController();
+    onTestFinished(build.deleteFiles);
     const names = Object.keys(SETTINGS);
-    const controller = spawnController(Object.fromEntries(names.map((name) => [name, ''])));
+    const controller = build.spawnProcess(Object.fromEntries(names.map((name) => [name, ''])));
     expect(await controller.exitCode).toBe(1);
     for (const name of names) expect(controller.getOutput()).toContain(`Missing setting ${name}`);
   });

@@ -1,8 +1,12 @@
 import { api } from '@watthall/core/endpoints';
-import { expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 
+import { buildController } from '../support/controller/controllerProcess';
 import { deploySite } from '../support/controller/deployedSite';
 import { setUpTestServer } from '../support/server/setUpTestServer';
+
+const build = await buildController();
+afterAll(build.deleteFiles);
 
 const server = setUpTestServer();
 
@@ -14,7 +18,7 @@ async function runOperation({ admin, controller, get }, endpoint) {
 }
 
 test('a remote restart needs no supervisor, and SIGTERM still ends the process', async () => {
-  const site = await deploySite(server);
+  const site = await deploySite(server, build);
   await runOperation(site, api.controllers.restart);
   expect(await site.runCommand(site.light, { action: 'on' })).toBe('confirmed');
   expect(await site.process.stop('SIGTERM')).toBe(0);
@@ -27,7 +31,7 @@ test('a remote restart needs no supervisor, and SIGTERM still ends the process',
 });
 
 test('a full sync finds a change that the device never reported', async () => {
-  const site = await deploySite(server);
+  const site = await deploySite(server, build);
   site.light.hardware.state.state = 'ON';
   await runOperation(site, api.controllers.sync);
   await expect

@@ -1,9 +1,13 @@
 import { api } from '@watthall/core/endpoints';
 import { DAY_MS } from '@watthall/core/time/durations';
-import { expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 
+import { buildController } from '../support/controller/controllerProcess';
 import { deploySite } from '../support/controller/deployedSite';
 import { setUpTestServer } from '../support/server/setUpTestServer';
+
+const build = await buildController();
+afterAll(build.deleteFiles);
 
 let serverClockOffsetMs = 0;
 const server = setUpTestServer({ clock: { now: () => Date.now() + serverClockOffsetMs } });
@@ -28,7 +32,7 @@ async function publishUntilFanRuns({ sensor, fan }, values) {
 }
 
 test('after an outage with kill -9, every reading arrives once and no stale command runs', async () => {
-  const site = await deploySite(server);
+  const site = await deploySite(server, build);
   const { admin, light, sensor, network } = site;
   const values = [...Array.from({ length: 200 }, (_, index) => 400 + index), 1200];
 
@@ -47,7 +51,7 @@ test('after an outage with kill -9, every reading arrives once and no stale comm
 });
 
 test('a hold and a run survive kill -9', async () => {
-  const site = await deploySite(server);
+  const site = await deploySite(server, build);
   const { light, fan } = site;
   await site.runCommand(light, { action: 'setLevel', level: 40, hold: 'untilReleased' });
   await publishUntilFanRuns(site, [1200]);
@@ -64,7 +68,7 @@ test('a hold and a run survive kill -9', async () => {
 test('without the server, a slot and a rule act, and their events arrive once later', async () => {
   // The controller goes by the server's time, three days before the slot, until it restarts alone.
   serverClockOffsetMs = -3 * DAY_MS;
-  const site = await deploySite(server);
+  const site = await deploySite(server, build);
   const { light, fan, rule } = site;
   const slots = [0, 1].map((dayOffset) => {
     const weekday = (new Date().getUTCDay() + dayOffset) % 7;

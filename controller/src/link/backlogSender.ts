@@ -1,14 +1,16 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@watthall/core/time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@watthall/core/time/durations';
 
 import type { ControllerContext } from '../context';
 import { Backoff } from '../lib/backoff';
 import { Sleeper } from '../lib/sleeper';
 import { getErrorMessage } from '../lib/text';
+import { RangeReader } from '../store/rangeReader';
 import type { StoreEntry } from '../store/store';
 import type { MessageLog } from './messageLog';
 import { isContentError } from './serverLink';
 
 const RETENTION_MS = 30 * DAY_MS;
+const EXPIRY_CHECK_INTERVAL_MS = HOUR_MS;
 const COMPACTION_INTERVAL_BYTES = 16 * 1024 * 1024;
 
 /** Well below the protocol's limits, so that a command never waits long behind one batch. */
@@ -27,10 +29,12 @@ export class BacklogSender {
   /** Messages that the server refused in this pass. They stay on disk for the next one. */
   private skippedCount = 0;
   private nextPassAt: number | null = null;
+  private nextExpiryCheckAt = 0;
   private uncompactedBytes = 0;
   private readonly backoff = new Backoff();
   private readonly passBackoff = new Backoff(SECOND_MS, 30 * MINUTE_MS);
   private readonly sleeper: Sleeper;
+  private readonly reader: RangeReader;
 
   constructor(
     private readonly context: ControllerContext,
@@ -40,6 +44,7 @@ export class BacklogSender {
     this.cursor = log.keyPrefix;
     this.endKey = log.lastKey;
     this.sleeper = new Sleeper(context.signal);
+    this.reader = new RangeReader(context.store, BATCH_LIMITS.bytes);
   }
 
   /** Takes over the oldest live messages. */
@@ -76,15 +81,15 @@ export class BacklogSender {
   private async sendNextBatch(): Promise<boolean> {
     const startedAt = performance.now();
     const range = { gt: this.cursor, lte: this.endKey };
-    const limits = { ...BATCH_LIMITS, length: this.batchLength };
-    const entries = await this.context.store.readRange(range, limits);
+    const entries = await this.reader.read(range, this.batchLength);
     const lastKey = entries.at(-1)?.[0];
     if (!lastKey) {
+      await this.reader.close();
       if (range.lte === this.endKey) await this.finishPass();
       return true;
     }
     try {
-      await this.log.deliver(entries);
+      await this.log.sendEntries(entries);
     } catch (error) {
       if (!isContentError(error)) throw error;
       // Halving the batch isolates the message that the server refuses.
@@ -98,7 +103,7 @@ export class BacklogSender {
     this.batchLength = Math.min(BATCH_LIMITS.length, this.batchLength * 2);
     this.backoff.reset();
     const busyMs = performance.now() - startedAt;
-    await this.recordRemoval(entries, lastKey);
+    await this.deleteEntries(entries, { gt: range.gt, lte: lastKey });
     // Idling as long as the batch took leaves half of the link and the server to live traffic.
     await this.sleeper.sleep(busyMs);
     return true;
@@ -126,30 +131,36 @@ export class BacklogSender {
   }
 
   private async removeExpired(): Promise<void> {
-    const { store, clock, signal } = this.context;
+    const { clock, signal } = this.context;
+    if (clock.getMonotonicTime() < this.nextExpiryCheckAt) return;
+    this.nextExpiryCheckAt = clock.getMonotonicTime() + EXPIRY_CHECK_INTERVAL_MS;
+
     const expiryKey = this.log.getKeyAt(clock.getTime() - RETENTION_MS);
     const range = {
       gt: this.log.keyPrefix,
       lte: expiryKey < this.endKey ? expiryKey : this.endKey,
     };
+    await this.reader.close();
     while (!signal.aborted) {
-      const entries = await store.readRange(range, BATCH_LIMITS);
+      const entries = await this.reader.read(range, BATCH_LIMITS.length);
       const lastKey = entries.at(-1)?.[0];
       if (!lastKey) return;
-      range.gt = lastKey;
       this.hasOverflowed = true;
-      this.log.remove(entries);
       this.startPass(lastKey);
-      await this.recordRemoval(entries, lastKey);
+      await this.deleteEntries(entries, { gt: range.gt, lte: lastKey });
+      range.gt = lastKey;
     }
   }
 
-  private async recordRemoval(entries: StoreEntry[], lastKey: string): Promise<void> {
+  /** Deleting by `range`, which holds exactly `entries`, runs off the main thread. */
+  private async deleteEntries(entries: StoreEntry[], range: KeyRange): Promise<void> {
     this.count -= entries.length;
+    this.log.adjustCount(-entries.length);
     for (const [, text] of entries) this.uncompactedBytes += text.length;
-    await this.context.journal.commit();
+    await this.context.store.deleteRange(range);
     if (this.uncompactedBytes < COMPACTION_INTERVAL_BYTES) return;
     this.uncompactedBytes = 0;
-    await this.context.store.compact({ gt: this.log.keyPrefix, lte: lastKey });
+    await this.reader.close();
+    await this.context.store.compact({ gt: this.log.keyPrefix, lte: range.lte });
   }
 }

@@ -51,7 +51,7 @@ export class MessageLog {
     return this.formatKey(Math.max(0, time) * SEQUENCES_PER_MS);
   }
 
-  append(message: object): StoreEntry {
+  appendMessage(message: object): StoreEntry {
     const { clock, journal } = this.context;
     const { lastSequence } = this.state;
     this.state.lastSequence = Math.max(lastSequence + 1, clock.getTime() * SEQUENCES_PER_MS);
@@ -61,18 +61,17 @@ export class MessageLog {
     return entry;
   }
 
-  /** Sends `entries`, and deletes them once the server has stored or rejected each one. */
-  async deliver(entries: StoreEntry[]): Promise<void> {
+  /** Resolves once the server has stored or rejected each of `entries`. */
+  async sendEntries(entries: StoreEntry[]): Promise<void> {
     const messages = entries.map((entry) => this.applyCorrections(entry));
     const { rejected } = await this.context.link.sendBatch(this.kind, messages);
     if (rejected.length > 0) {
       const details = { kind: this.kind, count: rejected.length, reason: rejected[0]?.reason };
       this.context.logger.warn(details, 'The server rejected entries');
     }
-    this.remove(entries);
   }
 
-  remove(entries: StoreEntry[]): void {
+  deleteEntries(entries: StoreEntry[]): void {
     for (const [key] of entries) this.context.journal.deleteMessage(key);
     this.adjustCount(-entries.length);
   }

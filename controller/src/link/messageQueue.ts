@@ -31,7 +31,7 @@ export class MessageQueue {
   }
 
   enqueue(message: object): void {
-    const entry = this.log.append(message);
+    const entry = this.log.appendMessage(message);
     void this.context.journal.commit().then(() => {
       this.liveEntries.push(entry);
       this.idleSleeper.wake();
@@ -67,7 +67,8 @@ export class MessageQueue {
   private async sendNextBatch(): Promise<boolean> {
     const entries = this.peekBatch();
     try {
-      await this.log.deliver(entries);
+      await this.log.sendEntries(entries);
+      this.log.deleteEntries(entries);
       this.liveEntries.splice(0, entries.length);
       return true;
     } catch (error) {

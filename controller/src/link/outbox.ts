@@ -11,6 +11,7 @@ import { Backoff } from '../lib/backoff';
 import { getErrorMessage } from '../lib/text';
 import { MessageLog } from './messageLog';
 import { MessageQueue } from './messageQueue';
+import { HttpStatusError } from './serverLink';
 
 type WithoutEnvelope<Event> = Event extends unknown ? Omit<Event, 'id' | 'ts'> : never;
 export type EventContent = WithoutEnvelope<ControllerEvent>;
@@ -68,6 +69,7 @@ export class Outbox {
         return await link.sendAcknowledgement(acknowledgement);
       } catch (error) {
         logger.debug({ reason: getErrorMessage(error) }, 'Cannot send an acknowledgement');
+        if (error instanceof HttpStatusError && error.status === 404) return;
         await sleep(backoff.getNextDelayMs(), undefined, { ref: false });
       }
     }

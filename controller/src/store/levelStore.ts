@@ -53,25 +53,17 @@ export async function openLevelStore(dataDirectory: string): Promise<Store> {
   await reservedSpace.reserve();
 
   async function writeBatch(changes: Map<string, string | null>, sync: boolean): Promise<void> {
-    const batch = database.batch();
-    for (const [key, value] of changes) {
-      if (value === null) batch.del(key);
-      else batch.put(key, value);
-    }
-    await batch.write({ sync });
+    const operations = [...changes].map(([key, value]) =>
+      value === null ? ({ type: 'del', key } as const) : ({ type: 'put', key, value } as const),
+    );
+    await database.batch(operations, { sync });
   }
 
   return {
     get: (key) => database.get(key),
-    async readRange(range, limits) {
-      if (!limits) return database.iterator(range).all();
-      const iterator = database.iterator({ ...range, highWaterMarkBytes: limits.bytes });
-      try {
-        return await iterator.nextv(limits.length);
-      } finally {
-        await iterator.close();
-      }
-    },
+    readRange: (range) => database.iterator(range).all(),
+    createIterator: (range, maxBytes) =>
+      database.iterator({ ...range, highWaterMarkBytes: maxBytes }),
     async write(changes, { sync }) {
       try {
         await writeBatch(changes, sync);
@@ -84,6 +76,7 @@ export async function openLevelStore(dataDirectory: string): Promise<Store> {
         await writeBatch(changes, sync);
       }
     },
+    deleteRange: (range) => database.clear(range),
     compact: ({ gt, lte }) => database.compactRange(gt, lte),
     isLowOnSpace: () => !reservedSpace.isReserved,
     close: () => database.close(),

@@ -5,16 +5,24 @@ export interface KeyRange {
   lte: string;
 }
 
+export interface StoreIterator {
+  seek(key: string): void;
+  nextv(maxLength: number): Promise<StoreEntry[]>;
+  close(): Promise<void>;
+}
+
 /** An ordered key-value store on the controller's disk. */
 export interface Store {
   get(key: string): Promise<string | undefined>;
-  /** Returns entries in key order. `limits.bytes` is exceeded by at most one entry. */
-  readRange(range: KeyRange, limits?: { length: number; bytes: number }): Promise<StoreEntry[]>;
+  readRange(range: KeyRange): Promise<StoreEntry[]>;
+  /** Each `nextv` exceeds `maxBytes` by at most one entry. */
+  createIterator(range: KeyRange, maxBytes: number): StoreIterator;
   /**
    * Applies `changes` atomically; null deletes a key. They survive the death of the process,
    * and with `sync` they and all earlier changes also survive a power cut.
    */
   write(changes: Map<string, string | null>, options: { sync: boolean }): Promise<void>;
+  deleteRange(range: KeyRange): Promise<void>;
   /** Frees the disk space and memory that deleted keys in `range` still take. */
   compact(range: KeyRange): Promise<void>;
   /** True while there is room for the controller's state only, and none for messages. */

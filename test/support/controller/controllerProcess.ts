@@ -1,15 +1,12 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
-const SOURCE_CONTROLLER_ARGUMENTS = ['--import', 'tsx', 'controller/src/main.ts'];
-export const BUILT_CONTROLLER_ARGUMENTS = [
-  path.join(process.env.DIST_DIR ?? 'dist', 'controller/main.mjs'),
-];
-
-/** Runs the controller's production entry point as a child process. */
-export function spawnController(settings, nodeArguments = SOURCE_CONTROLLER_ARGUMENTS) {
-  const child = spawn(process.execPath, nodeArguments, { env: { ...process.env, ...settings } });
+function spawnProcess(entryPath, settings) {
+  const child = spawn(process.execPath, [entryPath], { env: { ...process.env, ...settings } });
   const exitCode = once(child, 'close').then(([code]) => code);
   const chunks = [];
   for (const stream of [child.stdout, child.stderr])
@@ -23,5 +20,18 @@ export function spawnController(settings, nodeArguments = SOURCE_CONTROLLER_ARGU
       child.kill(signal);
       return exitCode;
     },
+  };
+}
+
+/** Makes a production build of the controller, in a directory from which its packages resolve. */
+export async function buildController() {
+  const DIST_DIR = path.join('node_modules/.cache', `watthall-${randomUUID()}`);
+  const buildArguments = ['--import', 'tsx', 'scripts/build.ts', 'controller'];
+  await promisify(execFile)(process.execPath, buildArguments, {
+    env: { ...process.env, DIST_DIR },
+  });
+  return {
+    spawnProcess: (settings) => spawnProcess(path.join(DIST_DIR, 'controller/main.mjs'), settings),
+    deleteFiles: () => rm(DIST_DIR, { recursive: true }),
   };
 }

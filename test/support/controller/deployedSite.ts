@@ -6,7 +6,6 @@ import { expect } from 'vitest';
 import { startBroker } from '../../../dev/hardware/broker';
 import { startZigbeeBridge } from '../../../dev/hardware/zigbeeBridge';
 import { createOrganization } from '../server/organizations';
-import { spawnController } from './controllerProcess';
 import { createDataDirectory, stopAfterTest } from './resources';
 import { startTcpProxy } from './tcpProxy';
 
@@ -14,7 +13,7 @@ import { startTcpProxy } from './tcpProxy';
  * Sets up a site through the API of the real `server`, and runs the real controller process on a
  * light, a fan and an air sensor. CO2 above 1000 runs the fan for 15 minutes.
  */
-export async function deploySite(server) {
+export async function deploySite(server, build) {
   const { admin, location } = await createOrganization(server, { timeZone: 'UTC' });
   const create = (collection, body) =>
     admin.call(api[collection].create, { params: location, body });
@@ -63,7 +62,7 @@ export async function deploySite(server) {
     /** Resolves once the process has read its devices. */
     async startProcess() {
       const previousCount = fan.hardware.getRequestCount;
-      site.process = stopAfterTest(spawnController(settings));
+      site.process = stopAfterTest(build.spawnProcess(settings));
       await expect.poll(() => fan.hardware.getRequestCount).toBeGreaterThan(previousCount);
     },
     /** Resolves to the command's final status. */

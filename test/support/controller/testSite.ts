@@ -60,6 +60,10 @@ export async function startTestSite({ schedules = [] } = {}) {
     const store = await openLevelStore(dataDirectory);
     return {
       ...store,
+      async deleteRange(range) {
+        await store.deleteRange(range);
+        site.onRangeDeletion(range);
+      },
       async write(changes, options) {
         await site.onStoreWrite(changes);
         await store.write(changes, options);
@@ -74,6 +78,7 @@ export async function startTestSite({ schedules = [] } = {}) {
     systemClockErrorMs: 0,
     /** May delay the write, or throw to fail it. */
     onStoreWrite(_changes) {},
+    onRangeDeletion(_range) {},
     advanceTime(durationMs) {
       elapsedMs += durationMs;
     },
