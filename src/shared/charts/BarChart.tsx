@@ -11,7 +11,7 @@ import {
   listClosedBoxes,
   stackValues,
 } from './geometry/barShapes';
-import type { Plot } from './geometry/plot';
+import { BLANK_VALUE_AXIS, type Plot } from './geometry/plot';
 import type { AxisChartProps, Bar, BarSeries } from './types';
 
 /** With more bars than this, screen readers get only the lowest and the highest. */
@@ -113,11 +113,9 @@ export function BarChart({
   return (
     <ChartFrame
       description={`${title}. ${message ?? describeBars()}`}
-      valueAxis={{
-        values: [0, ...stackEnds],
-        ticks: message ? [] : undefined,
-        formatTick: formatNumber,
-      }}
+      valueAxis={
+        message ? BLANK_VALUE_AXIS : { values: [0, ...stackEnds], formatTick: formatNumber }
+      }
       createScene={createScene}
       legendItems={hasLegend ? legendItems : []}
       message={message}

@@ -1,15 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/lib/theme';
+import { radii, spacing, useTheme } from '@/lib/theme';
 import { Text } from '@/shared/components/Text';
 
 /** Text centered over a chart that has nothing to draw. */
 export function ChartMessage({ message }: { message: string }) {
+  const { colors } = useTheme();
   return (
     <View style={styles.overlay}>
-      <Text muted style={styles.message}>
-        {message}
-      </Text>
+      <View style={[styles.box, { backgroundColor: colors.card, borderColor: colors.divider }]}>
+        <Text muted style={styles.message}>
+          {message}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -23,5 +26,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
     overflow: 'hidden',
   },
-  message: { textAlign: 'center', maxWidth: 320 },
+  box: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  message: { textAlign: 'center' },
 });

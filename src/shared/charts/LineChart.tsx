@@ -14,7 +14,7 @@ import {
   type LineOptions,
   type TimePlot,
 } from './geometry/lineShapes';
-import type { Plot } from './geometry/plot';
+import { BLANK_VALUE_AXIS, type Plot, type ValueAxis } from './geometry/plot';
 import { createTimeTicks, type TimeTick } from './geometry/timeTicks';
 import type { AxisChartProps, LinePoint } from './types';
 
@@ -110,7 +110,11 @@ export function LineChart(props: LineChartProps) {
 
   const values = series.flatMap(({ points }) => points.flatMap(({ value }) => value ?? []));
   const requiredValues = { zero: [0], fit: [], onOff: [0, 1] }[scale];
-  const fixedTicks = scale === 'onOff' ? requiredValues : undefined;
+  const valueAxis: ValueAxis = {
+    values: [...values, ...requiredValues, props.threshold ?? NaN].filter(Number.isFinite),
+    ticks: scale === 'onOff' ? requiredValues : undefined,
+    formatTick: scale === 'onOff' ? formatValue : formatters.formatNumber,
+  };
   const hasContent =
     values.length + markers.length > 0 || bands.some(({ kind }) => kind === 'highlight');
   const message = hasContent ? undefined : (props.emptyMessage ?? t('empty'));
@@ -123,11 +127,7 @@ export function LineChart(props: LineChartProps) {
     <ChartFrame
       isLine
       description={`${heading} ${message ?? summaries.join(' ')}`}
-      valueAxis={{
-        values: [...values, ...requiredValues, props.threshold ?? NaN].filter(Number.isFinite),
-        ticks: values.length === 0 ? [] : fixedTicks,
-        formatTick: scale === 'onOff' ? formatValue : formatters.formatNumber,
-      }}
+      valueAxis={values.length > 0 ? valueAxis : BLANK_VALUE_AXIS}
       createScene={createScene}
       legendItems={coloredSeries}
       message={message}

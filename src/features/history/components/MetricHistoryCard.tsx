@@ -64,7 +64,9 @@ function MetricChart({ group, history }: { group: MetricGroup; history: MetricHi
 export function MetricHistoryCard({ title, source, groups }: MetricHistoryCardProps) {
   const { t } = useTranslation('history');
   const [selectedMetric, setSelectedMetric] = useState<Metric>();
-  const group = groups.find(({ metrics }) => metrics[0] === selectedMetric) ?? groups[0];
+  const findGroup = (metric?: Metric) =>
+    groups.find(({ metrics }) => metrics[0] === metric) ?? groups[0];
+  const group = findGroup(selectedMetric);
   const selection = usePeriodSelection(source);
   const query = useMetricHistory(selection.scope, group.metrics);
   const options = groups.map(({ label, metrics }) => ({ value: metrics[0], label }));
@@ -84,7 +86,7 @@ export function MetricHistoryCard({ title, source, groups }: MetricHistoryCardPr
       selection={selection}
       query={query}
     >
-      {(history) => <MetricChart group={group} history={history} />}
+      {(history) => <MetricChart group={findGroup(history.series[0]?.metric)} history={history} />}
     </HistoryCard>
   );
 }

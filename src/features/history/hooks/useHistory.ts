@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery, type QueryKey } from '@tanstack/react-query';
 
 import { queryKeys } from '@/lib/queryKeys';
 import type { Metric } from '@watthall/core/readings/metrics';
@@ -19,6 +19,12 @@ function usePollingOptions() {
   return { refetchInterval: POLL_INTERVAL_MS, subscribed: useIsFocused() };
 }
 
+/** Keeps the previous data while another period loads, but never that of another source. */
+function keepDataOfSource(sourceId: string) {
+  return <Data>(previousData: Data | undefined, previousQuery?: { queryKey: QueryKey }) =>
+    previousQuery?.queryKey.includes(sourceId) ? previousData : undefined;
+}
+
 export function useRecentPower(locationId: string) {
   return useQuery({
     ...usePollingOptions(),
@@ -30,18 +36,18 @@ export function useRecentPower(locationId: string) {
 export function usePeriodHistory(scope: HistoryScope, metric: Metric) {
   return useQuery({
     ...usePollingOptions(),
-    queryKey: queryKeys.readings.list('totals', scope, metric),
+    queryKey: queryKeys.readings.detail(scope.sourceId, 'totals', scope, metric),
     queryFn: () => fetchPeriodHistory(scope, metric),
-    placeholderData: keepPreviousData,
+    placeholderData: keepDataOfSource(scope.sourceId),
   });
 }
 
 export function useMetricHistory(scope: HistoryScope, metrics: readonly Metric[]) {
   return useQuery({
     ...usePollingOptions(),
-    queryKey: queryKeys.readings.list('means', scope, metrics),
+    queryKey: queryKeys.readings.detail(scope.sourceId, 'means', scope, metrics),
     queryFn: () => fetchMetricHistory(scope, metrics),
-    placeholderData: keepPreviousData,
+    placeholderData: keepDataOfSource(scope.sourceId),
     // Longer periods would displace the live values from the offline cache.
     meta: { persist: scope.period === 'day' },
   });

@@ -7,6 +7,7 @@ import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocatio
 import { openLocation } from '@/features/locations/services/locationRoutes';
 import { Badge } from '@/shared/components/Badge';
 import { Button } from '@/shared/components/Button';
+import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 
@@ -55,6 +56,7 @@ export function SetupSection() {
           tone="info"
           title={t('setup.bills.title')}
           subtitle={t('setup.bills.message')}
+          trailing={<Icon name="chevron-forward" size={16} />}
           onPress={() => openLocation(id, 'settings', 'bills')}
         />
       )}

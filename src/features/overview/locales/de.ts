@@ -36,7 +36,7 @@ export const overviewDe: Translation<typeof overviewEn> = {
   chart: {
     title: 'Letzte 24 Stunden',
     description: 'Leistung der letzten 24 Stunden',
-    noMeter: 'Die Leistung erscheint hier, sobald ein Zähler Werte meldet, der zur Summe zählt.',
+    noMeter: 'Fügen Sie einen Hauptzähler hinzu, um den Tagesverlauf zu sehen.',
   },
   now: {
     title: 'Jetzt und als Nächstes',

@@ -32,7 +32,7 @@ export const overviewEn = {
   chart: {
     title: 'Last 24 hours',
     description: 'Power in the last 24 hours',
-    noMeter: 'Power appears here once a meter that counts in the total reports.',
+    noMeter: 'Add a main meter to see power over the day.',
   },
   now: {
     title: 'Now and next',
@@ -89,7 +89,7 @@ export const overviewEn = {
   },
   setup: {
     title: 'Set up this location',
-    adminHint: 'Two steps bring the live figures.',
+    adminHint: 'Live figures are two steps away.',
     memberHint: 'An admin can add the hardware.',
     controller: {
       title: '1. Add a controller',

@@ -22,6 +22,13 @@ export interface ValueAxis {
   formatTick: (value: number, fractionDigits: number) => string;
 }
 
+/** Grid lines without labels, for a chart that has no values. */
+export const BLANK_VALUE_AXIS: ValueAxis = {
+  values: [0, 3],
+  ticks: [0, 1, 2, 3],
+  formatTick: () => '',
+};
+
 export interface Plot extends Box {
   fontScale: number;
   getY: (value: number) => number;
