@@ -1,5 +1,7 @@
 import type { ControlStatus } from '../../devices/control';
-import { formatLocalIso } from '../../time/zone';
+import type { ConfigLocation } from '../../protocol/config';
+import { DAY_MS } from '../../time/durations';
+import { formatLocalIso, getDayInterval, getLocalDate } from '../../time/zone';
 import { findEarliest, isDue } from '../clock';
 import type { CompiledRule } from '../compileConfig';
 import { convertToOutput } from '../levels';
@@ -11,8 +13,21 @@ import type { Decision, Layers } from './deviceState';
 import { commitDecision, getChangeCause } from './layers';
 import { applyRuleState } from './ruleLayers';
 
-/** Bounds the work for a device whose ticks change nothing, such as the renewals of a run. */
+/** Bounds the work for a device whose ticks change nothing, such as those of a short interval timer. */
 const MAX_TICK_COUNT = 128;
+
+/** Slots and timers repeat weekly, so searching further finds nothing new. */
+const HORIZON_MS = 8 * DAY_MS;
+
+/** Closed days postpone the next change, so the horizon counts from the end of any that are near. */
+function getHorizon({ closedDays, timeZone }: ConfigLocation, now: number): number {
+  const firstDate = getLocalDate(now, timeZone);
+  const lastDate = getLocalDate(now + HORIZON_MS, timeZone);
+  const reopeningTimes = closedDays
+    .filter(({ from, to }) => from <= lastDate && firstDate <= to)
+    .map(({ to }) => getDayInterval(to, timeZone).end);
+  return Math.max(now, ...reopeningTimes) + HORIZON_MS;
+}
 
 /** A copy of the rule's state in which a reporting source keeps reporting its present value. */
 function copyRuleState(transaction: Transaction, rule: CompiledRule): RuleState {
@@ -31,17 +46,21 @@ function simulateTicks(
   const layers: Layers = { ...deviceState };
   const rules = device.rules.map((rule) => ({ rule, state: copyRuleState(transaction, rule) }));
 
+  const horizon = getHorizon(device.location, transaction.clock.now);
   let previous = presentDecision;
   for (let tickCount = 0; tickCount < MAX_TICK_COUNT; tickCount++) {
     const ruleDueTimes = rules.map(({ state }) => state.dueAt);
     const now = findEarliest([getLayersDueAt(layers, transaction.clock), ...ruleDueTimes]);
-    if (now === null || now === Infinity) return null;
+    if (now === null || now > horizon) return null;
 
     const clock = { ...transaction.clock, now };
     advanceLayers(device, layers, clock);
     for (const { rule, state } of rules) {
       if (!isDue(state.dueAt, now)) continue;
-      applyRuleState(device, layers, { rule, state, activation: advanceRule(rule, state, clock) });
+      const activation = advanceRule(rule, state, clock);
+      applyRuleState(device, layers, { rule, state, activation });
+      // Once the device is in the run, further renewals change nothing and are skipped.
+      if (activation && state.isRenewing) state.runUntil = Infinity;
     }
 
     const decision = commitDecision(device, layers);

@@ -1,19 +1,11 @@
 import { findEarliest, isDue, type Clock } from '../clock';
-import { getHoursPeriod, isWithinActiveHours } from './activeHours';
 import type { RuleTiming } from './compileRule';
+import { advanceHours } from './conditions';
 import { isSourceReporting, type Activation, type RuleState } from './ruleState';
 import { findTimeToFire, getTimerDueAt } from './timers';
 
 function isCauseActive(state: RuleState, now: number): boolean {
   return state.isConditionMet && state.hours.isActive && isSourceReporting(state, now);
-}
-
-/** Each new period of the rule's hours arms it, so that a cause that is already active fires. */
-function advanceHours(rule: RuleTiming, state: RuleState, now: number): void {
-  const { isActive, until } = state.hours;
-  if (until === null || until > now) return;
-  if (!isActive || !isWithinActiveHours(rule, until)) state.isArmed = true;
-  state.hours = getHoursPeriod(rule, now);
 }
 
 function advanceDelay(state: RuleState, now: number): void {

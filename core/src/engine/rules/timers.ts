@@ -15,7 +15,9 @@ const LOOKAHEAD_DAY_COUNT = 9;
 function findNextTimerTime({ trigger, location }: RuleTiming, after: number): number | null {
   if (trigger.kind !== 'timer') return null;
   const today = getLocalDate(after, location.timeZone);
-  for (let dayOffset = -LOOKBACK_DAY_COUNT; dayOffset <= LOOKAHEAD_DAY_COUNT; dayOffset++) {
+  const isRelative = trigger.mode !== 'timeOfDay' && trigger.mode !== 'interval';
+  const firstDayOffset = isRelative ? -LOOKBACK_DAY_COUNT : 0;
+  for (let dayOffset = firstDayOffset; dayOffset <= LOOKAHEAD_DAY_COUNT; dayOffset++) {
     const instant = findTimerTimeOfDate(trigger, location, addDaysToDate(today, dayOffset), after);
     if (instant !== null) return instant;
   }
