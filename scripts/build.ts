@@ -16,7 +16,10 @@ async function bundleProgram(workspace: string): Promise<void> {
   const { dependencies } = JSON.parse(await readFile(`${workspace}/package.json`, 'utf8'));
   await build({
     entryPoints: [`${workspace}/src/main.ts`],
-    outfile: path.join(OUTPUT_DIRECTORY, workspace, 'main.mjs'),
+    outdir: path.join(OUTPUT_DIRECTORY, workspace),
+    outExtension: { '.js': '.mjs' },
+    splitting: true,
+    chunkNames: '[name]',
     external: Object.keys(dependencies).filter((name) => name !== '@watthall/core'),
     bundle: true,
     platform: 'node',
