@@ -30,7 +30,7 @@ async function runServer(): Promise<void> {
   dotenv.config();
   const settings = parseSettings(serverSettingsSchema, process.env);
   const logger = createLogger();
-  const pool = createPool(settings.DATABASE_URL, 20);
+  const pool = createPool(settings.DATABASE_URL, { max: 20 });
   await migrateDatabase(pool, fileURLToPath(new URL('../migrations', import.meta.url)));
 
   const server = await createServer({

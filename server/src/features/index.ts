@@ -55,7 +55,6 @@ export const routes: Route[] = [
 ];
 
 export const jobs: Job[] = [
-  // Each job holds one pooled connection for its lock while it runs.
   deleteExpiredCredentialsJob,
   deleteOldActivityJob,
   deleteOldAlertsJob,

@@ -7,17 +7,17 @@ export type Database = pg.Pool | pg.PoolClient;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-export function createPool(databaseUrl: string, maxConnections = 10): pg.Pool {
+export function createPool(databaseUrl: string | undefined, options: pg.PoolConfig = {}): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
   types.setTypeParser(pg.types.builtins.DATE, String);
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     types,
+    ...options,
   });
   // A lost connection rejects the query in progress, and the pool replaces the client.
   // Without these listeners the accompanying `error` event would end the process.

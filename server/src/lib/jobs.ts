@@ -1,7 +1,8 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { ServerContext } from './context';
-import { queryRow } from './database';
+import { createPool, queryRow } from './database';
 
 /** Periodic work that runs on one server process at a time. */
 export interface Job {
@@ -11,44 +12,45 @@ export interface Job {
   run(context: ServerContext, signal: AbortSignal): Promise<void>;
 }
 
-async function runWithLock(job: Job, context: ServerContext, signal: AbortSignal): Promise<void> {
-  const lockKey = `job:${job.name}`;
-  const client = await context.pool.connect();
-  try {
-    const { locked } = await queryRow<{ locked: boolean }>(
-      client,
-      'select pg_try_advisory_lock(hashtextextended($1, 0)) as locked',
-      [lockKey],
-    );
-    if (locked) {
-      await job.run(context, signal);
-      await client.query('select pg_advisory_unlock(hashtextextended($1, 0))', [lockKey]);
-    }
-    client.release();
-  } catch (error) {
-    // Closing the connection releases the lock.
-    client.release(true);
-    throw error;
-  }
-}
-
-async function repeatJob(job: Job, context: ServerContext, signal: AbortSignal): Promise<void> {
-  while (!signal.aborted) {
-    try {
-      await runWithLock(job, context, signal);
-    } catch (error) {
-      context.logger.error({ error, job: job.name }, 'A background job failed');
-    }
-    await sleep(job.intervalMs, undefined, { signal }).catch(() => {});
-  }
-}
-
 /** Returns a function that stops the jobs and waits for the runs in progress. */
 export function startJobs(jobs: Job[], context: ServerContext): () => Promise<void> {
   const abortController = new AbortController();
-  const loops = jobs.map((job) => repeatJob(job, context, abortController.signal));
+  const { signal } = abortController;
+  setMaxListeners(0, signal);
+  // One extra connection holds every job's lock, so that locks never use up the main pool.
+  const lockPool = createPool(context.pool.options.connectionString, {
+    max: 1,
+    idleTimeoutMillis: 0,
+  });
+
+  async function runWithLock(job: Job): Promise<void> {
+    const lockKey = `job:${job.name}`;
+    const { locked } = await queryRow<{ locked: boolean }>(
+      lockPool,
+      'select pg_try_advisory_lock(hashtextextended($1, 0)) as locked',
+      [lockKey],
+    );
+    if (!locked) return;
+    try {
+      await job.run(context, signal);
+    } finally {
+      await lockPool.query('select pg_advisory_unlock(hashtextextended($1, 0))', [lockKey]);
+    }
+  }
+
+  async function repeatJob(job: Job): Promise<void> {
+    while (!signal.aborted) {
+      await runWithLock(job).catch((error: unknown) => {
+        context.logger.error({ error, job: job.name }, 'A background job failed');
+      });
+      await sleep(job.intervalMs, undefined, { signal }).catch(() => {});
+    }
+  }
+
+  const loops = jobs.map(repeatJob);
   return async () => {
     abortController.abort();
     await Promise.all(loops);
+    await lockPool.end();
   };
 }
