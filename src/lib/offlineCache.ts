@@ -12,6 +12,9 @@ import { cacheStorage } from './storage/cacheStorage';
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
+const CACHE_KEY = 'watthall.cache';
+const WRITE_INTERVAL_MS = 3000;
+
 /** Android cannot read an AsyncStorage value above 2 MB. */
 const MAX_SERIALIZED_LENGTH = 1_000_000;
 
@@ -41,15 +44,14 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-const persister = createAsyncStoragePersister({
-  storage: cacheStorage,
-  key: 'watthall.cache',
-  throttleTime: 3000,
-  serialize: serializeCache,
-});
-
 /** A cache written for another user or by another app version is discarded. */
-function getPersistOptions(userId: string) {
+function getPersistOptions(userId: string, storage = cacheStorage) {
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: CACHE_KEY,
+    throttleTime: WRITE_INTERVAL_MS,
+    serialize: serializeCache,
+  });
   return { queryClient, persister, buster: `${Constants.expoConfig?.version}:${userId}` };
 }
 
@@ -62,9 +64,13 @@ export async function restoreOfflineCache(userId: string): Promise<void> {
 }
 
 /** Returns a function that stops the persistence. */
-export function persistOfflineCache(userId: string): () => void {
+export function persistOfflineCache(userId: string, isSessionActive: () => boolean): () => void {
+  // A throttled write can run after the sign-out that cleared the cache.
+  async function setItem(key: string, value: string) {
+    if (isSessionActive()) await cacheStorage.setItem(key, value);
+  }
   return persistQueryClientSubscribe({
-    ...getPersistOptions(userId),
+    ...getPersistOptions(userId, { ...cacheStorage, setItem }),
     dehydrateOptions: {
       shouldDehydrateQuery: (query) =>
         query.state.data !== undefined && query.meta?.persist !== false,
@@ -73,7 +79,6 @@ export function persistOfflineCache(userId: string): () => void {
 }
 
 export async function clearOfflineCache(): Promise<void> {
-  // Clearing also replaces any throttled write with an empty one.
   queryClient.clear();
-  await persister.removeClient();
+  await cacheStorage.removeItem(CACHE_KEY);
 }

@@ -54,6 +54,13 @@ export function createDateFormatters(locale: string, language: string) {
     return formatWallClock(isoText, DATE_STYLES[style]);
   }
 
+  /** `from` and `to` are `YYYY-MM-DD`. A year that both share appears once. */
+  function formatDateRange(from: string, to: string): string {
+    if (from === to) return formatDate(from);
+    const isSameYear = from.slice(0, 4) === to.slice(0, 4);
+    return `${formatDate(from, isSameYear ? 'dayMonth' : 'medium')} – ${formatDate(to)}`;
+  }
+
   function formatDateTime(timestamp: IsoText, style: DateStyle = 'dayMonth'): string {
     return timestamp ? `${formatDate(timestamp, style)} ${formatTime(timestamp)}` : MISSING_VALUE;
   }
@@ -86,6 +93,7 @@ export function createDateFormatters(locale: string, language: string) {
     orderedWeekdays: WEEKDAYS.map((index) => (index + firstWeekday) % 7),
     formatTime,
     formatDate,
+    formatDateRange,
     formatDateTime,
     formatNearbyTime,
     formatClockTime,

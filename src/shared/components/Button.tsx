@@ -4,7 +4,7 @@ import { Button as PaperButton } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, opacities, radii, spacing, typography } from '@/lib/theme';
 
 import { useButtonColors, type ButtonVariant } from './buttonColors';
-import type { IconName } from './Icon';
+import { Icon, type IconName } from './Icon';
 
 export interface ButtonProps {
   label: string;
@@ -31,7 +31,7 @@ export function Button({
   return (
     <PaperButton
       mode="contained"
-      icon={icon}
+      icon={icon && (() => <Icon name={icon} size={18} color={foreground} />)}
       loading={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}

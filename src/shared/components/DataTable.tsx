@@ -87,6 +87,8 @@ export function DataTable<Row>({
         {isVirtualized ? (
           <View style={fill ? styles.fill : { height: height * 0.55 }}>
             <FlashList
+              // Recycled rows keep their old order for keyboards and screen readers.
+              key={`${sort?.key}:${sort?.direction}`}
               role="rowgroup"
               tabIndex={0}
               nestedScrollEnabled

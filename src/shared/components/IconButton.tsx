@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { IconButton as PaperIconButton } from 'react-native-paper';
 
-import { MIN_TOUCH_SIZE, radii } from '@/lib/theme';
+import { MIN_TOUCH_SIZE, opacities, radii } from '@/lib/theme';
 
 import type { ButtonProps } from './Button';
 import { useButtonColors } from './buttonColors';
@@ -34,11 +34,12 @@ export function IconButton({
       iconColor={foreground}
       containerColor={background}
       theme={{ colors: { surfaceDisabled: background, onSurfaceDisabled: foreground } }}
-      style={[styles.button, style]}
+      style={[styles.button, disabled && styles.disabled, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  disabled: { opacity: opacities.disabled },
   button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, margin: 0, borderRadius: radii.control },
 });

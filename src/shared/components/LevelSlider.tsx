@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, opacities, useTheme } from '@/lib/theme';
 
@@ -53,9 +53,17 @@ export function LevelSlider({ label, value, onCommit, onPreview, disabled }: Lev
     },
     () => commitLevel(level),
   );
+  const accessibilityProps = {
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': MAX_LEVEL,
+    'aria-valuenow': level,
+    'aria-disabled': disabled,
+  };
   // The library's browser version has no keyboard support, and takes its dimensions as props.
   const browserProps = Platform.select({
     web: {
+      ...accessibilityProps,
       ...(!disabled && { ...keyboardProps, tabIndex: 0 as const }),
       trackHeight: 8,
       thumbSize: 28,
@@ -63,14 +71,11 @@ export function LevelSlider({ label, value, onCommit, onPreview, disabled }: Lev
     },
   });
 
-  return (
+  const slider = (
     <Slider
       {...browserProps}
-      accessibilityLabel={label}
-      aria-valuemin={0}
-      aria-valuemax={MAX_LEVEL}
-      aria-valuenow={level}
-      aria-disabled={disabled}
+      testID="level-slider"
+      importantForAccessibility="no"
       disabled={disabled}
       tapToSeek
       step={1}
@@ -86,6 +91,23 @@ export function LevelSlider({ label, value, onCommit, onPreview, disabled }: Lev
       thumbTintColor={Platform.OS === 'android' ? colors.primary : colors.thumb}
       style={[styles.slider, disabled && styles.disabled]}
     />
+  );
+  if (Platform.OS === 'web') return slider;
+
+  // The native slider reports no release after a screen reader adjusts it, so nothing would commit.
+  return (
+    <View
+      {...accessibilityProps}
+      accessible
+      accessibilityRole="adjustable"
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) => {
+        if (!disabled)
+          commitLevel(level + (nativeEvent.actionName === 'increment' ? LARGE_STEP : -LARGE_STEP));
+      }}
+    >
+      {slider}
+    </View>
   );
 }
 

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { matchesSearch } from '@/lib/search';
 
@@ -48,11 +47,12 @@ export function OptionSheet<Value extends OptionValue>({
         <Text muted>{t(options.length === 0 ? 'select.noOptions' : 'select.noMatches')}</Text>
       ) : (
         <View role={multiple ? 'group' : 'menu'} style={styles.list}>
-          <FlashList
+          <FlatList
+            initialNumToRender={20}
             data={matches}
             extraData={selectedValues}
             keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
+
             keyExtractor={(option) => String(option.value)}
             renderItem={({ item }) => (
               <OptionRow

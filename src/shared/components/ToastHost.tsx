@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { radii, shadows, spacing, useTheme, type Tone } from '@/lib/theme';
+import { displayActiveToast } from '@/lib/toast';
 
 import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
@@ -35,6 +36,8 @@ const toastConfig: ToastConfig = {
 /** The most recently mounted host displays the toasts. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // On unmount, the host below takes over the active toast.
+  useEffect(() => displayActiveToast, []);
   return <Toast config={toastConfig} topOffset={insets.top + spacing.lg} type="notice" />;
 }
 

@@ -17,7 +17,10 @@ export function useSessionLifecycle() {
     watchConnectivity();
     void restoreSession().finally(() => setIsRestored(true));
   }, []);
-  useEffect(() => (userId ? persistOfflineCache(userId) : undefined), [userId]);
+  useEffect(() => {
+    if (!userId) return;
+    return persistOfflineCache(userId, () => useSessionState.getState().session?.userId === userId);
+  }, [userId]);
   useBackgroundTimeout(isSignedIn);
 
   return { isRestored, isSignedIn };

@@ -2,7 +2,7 @@ export const accountsEn = {
   signIn: {
     tagline: 'Run your buildings’ lights and motors, and report on their energy and air.',
     explanation:
-      'You sign in with a code that we send to your e-mail address. If you are new, this also creates your account.',
+      'We e-mail you a code to sign in with. If you are new, this also creates your account.',
     action: 'Sign in',
     timedOut: 'Signed out for security',
     inProgress: 'Signing in',
