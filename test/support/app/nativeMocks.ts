@@ -1,0 +1,58 @@
+// Replaces the native modules that jest-expo leaves without behavior.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
+// FlashList renders no rows without native layout measurements.
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: jest.requireActual('react-native').FlatList,
+}));
+
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+}));
+
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
+
+jest.mock('expo-localization', () => {
+  const locales = [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }];
+  return {
+    getLocales: () => locales,
+    useLocales: () => locales,
+    getCalendars: () => [{ timeZone: 'Europe/Berlin' }],
+  };
+});
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    items,
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});
+
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID,
+    digestStringAsync: async (algorithm, text, { encoding }) =>
+      createHash(algorithm).update(text).digest(encoding),
+  };
+});
