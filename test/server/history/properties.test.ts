@@ -49,7 +49,7 @@ const readingsArbitrary = fc
     ),
   );
 
-/** Cuts the readings into runs, repeats some of the runs, and shuffles them. */
+/** Cuts the readings into runs, repeats one as it is and one with lower values, and shuffles them. */
 function createBatchesArbitrary(readings) {
   return fc
     .array(fc.tuple(fc.nat(readings.length), fc.nat(2)), { maxLength: 6, size: 'max' })
@@ -58,7 +58,10 @@ function createBatchesArbitrary(readings) {
         (left, right) => left - right,
       );
       const runs = starts.map((start, index) => readings.slice(start, starts[index + 1]));
-      const batches = [...runs, runs[0].toReversed()];
+      const lowerValues = runs
+        .at(-1)
+        .map((reading) => ({ ...reading, value: Math.min(reading.value, reading.value / 2) }));
+      const batches = [...runs, runs[0].toReversed(), lowerValues];
       return fc.shuffledSubarray(batches, { minLength: batches.length });
     });
 }
@@ -103,7 +106,7 @@ async function createSite(timeZone) {
     listDerivedRows,
     listEnergy: (from, to, interval) => site.listPoints(meter, 'kWh', from, to, interval),
     async sendAndRollUp(readings) {
-      await site.sendReadings(
+      await site.sendEntries(
         readings.map((reading) => ({
           ...reading,
           unit: reading.metric === 'co2' ? sensor : meter,

@@ -18,7 +18,7 @@ beforeEach(async () => {
 
 /** The live call does not wait for the background job, which may hold the location. */
 function expectLive(expected) {
-  return expect.poll(site.getLive).toMatchObject(expected);
+  return expect.poll(() => site.getLive()).toMatchObject(expected);
 }
 
 describe('GET /api/readings', () => {
@@ -41,7 +41,7 @@ describe('GET /api/readings', () => {
   });
 
   test("gives a device's on-time and its utilization of all open time", async () => {
-    const light = await site.addLight();
+    const light = await site.addDevice();
     await site.sendSeries(light, 'state', `${YESTERDAY}T06:00Z`, [1, 1, 1, 1, 1, 0]);
     expect(await site.listPoints(light, 'state', YESTERDAY)).toMatchObject([
       { onHours: 5, closedOnHours: 2, utilizationPct: 30 },
@@ -49,7 +49,7 @@ describe('GET /api/readings', () => {
   });
 
   test('gives no utilization for a closed day', async () => {
-    const light = await site.addLight();
+    const light = await site.addDevice();
     await site.sendSeries(light, 'state', '2025-01-05T10:00Z', [1, 0]);
     expect(await site.listPoints(light, 'state', '2025-01-05')).toMatchObject([
       { closedOnHours: 1, utilizationPct: null },
@@ -121,8 +121,8 @@ describe("today's totals", () => {
   });
 
   test('average utilization over the switchable devices', async () => {
-    await site.sendSeries(await site.addLight(), 'state', `${TODAY}T07:00Z`, [1, 1, 1, 1, 1, 1]);
-    await site.sendSeries(await site.addLight(), 'state', `${TODAY}T07:00Z`, [1, 1, 1, 0, 0, 0]);
+    await site.sendSeries(await site.addDevice(), 'state', `${TODAY}T07:00Z`, [1, 1, 1, 1, 1, 1]);
+    await site.sendSeries(await site.addDevice(), 'state', `${TODAY}T07:00Z`, [1, 1, 1, 0, 0, 0]);
     await expectLive({ utilizationPct: 75, closedOnHours: 2 });
   });
 });

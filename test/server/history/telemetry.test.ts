@@ -80,7 +80,7 @@ describe('telemetry', () => {
     }));
     await Promise.all(
       Array.from({ length: 8 }, (_, index) =>
-        site.sendReadings(index % 2 === 0 ? readings : readings.toReversed()),
+        site.sendEntries(index % 2 === 0 ? readings : readings.toReversed()),
       ),
     );
     expect(await listStoredReadings()).toHaveLength(100);

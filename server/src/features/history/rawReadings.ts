@@ -4,6 +4,10 @@ import type { Interval } from '@watthall/core/time/durations';
 
 import { prepareStatement, queryRow, queryRows, type Database } from '../../lib/database';
 
+/** The series ids of a row of `units`, as an object keyed by metric. */
+export const SERIES_IDS_SQL = `(select coalesce(json_object_agg(metric, id), '{}')
+  from series where unit_id = units.id)`;
+
 // Readings travel as one binary value for each list, which parses many times faster than rows.
 const PACKED_READINGS = `coalesce(string_agg(timestamptz_send(ts) || float8send(value), ''), '')`;
 const PACKED_READING_BYTES = 16;
@@ -19,19 +23,22 @@ function unpackReadings(buffer: Buffer): Reading[] {
   return readings.sort((left, right) => left.ts - right.ts);
 }
 
-/** Returns the readings in time order, as received. */
+/** Returns the readings as received, in time order; with `limit`, only the first ones. */
 export async function listRawReadings(
   database: Database,
   unitId: string,
   metric: Metric,
   range: Interval,
+  limit?: number,
 ): Promise<Reading[]> {
   const { packed } = await queryRow<{ packed: Buffer }>(
     database,
-    `select ${PACKED_READINGS} as packed from readings
-     where series_id = (select id from series where unit_id = $1 and metric = $2)
-       and ts >= $3 and ts < $4`,
-    [unitId, metric, new Date(range.start), new Date(range.end)],
+    `select ${PACKED_READINGS} as packed from (
+       select ts, value from readings
+       where series_id = (select id from series where unit_id = $1 and metric = $2)
+         and ts >= $3 and ts < $4
+       order by ts limit $5) reading`,
+    [unitId, metric, new Date(range.start), new Date(range.end), limit],
   );
   return unpackReadings(packed);
 }

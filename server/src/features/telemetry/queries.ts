@@ -2,57 +2,9 @@ import type { Metric } from '@watthall/core/readings/metrics';
 import type { Reading } from '@watthall/core/readings/reading';
 import { groupBy } from '@watthall/core/reports/groupBy';
 
-import { prepareStatement, queryRow, type Database } from '../../lib/database';
+import { prepareStatement, type Database } from '../../lib/database';
 import { getMetricGroup } from '../history/rollup/tasks';
 import { encodeFloat8Array } from './binaryArray';
-
-export interface ReportingUnit {
-  id: string;
-  locationId: string;
-  channel: number;
-  seriesIds: Partial<Record<Metric, number>> | null;
-}
-
-/** Identifies units by their controller and channels, or one unit by its id. */
-export type UnitFilter = { controllerId: string; channels: number[] } | { unitId: string };
-
-function prepareUnitLookup(condition: string) {
-  return prepareStatement(`
-    select create_reading_partitions($1), coalesce(json_agg(unit), '[]') as units
-    from (
-      select id, location_id as "locationId", channel,
-        (select json_object_agg(metric, id) from series where unit_id = units.id) as "seriesIds"
-      from units
-      where ${condition} and location_id in (select id from locations where deleted_at is null)
-    ) unit`);
-}
-
-const LOOK_UP_UNIT_BY_ID = prepareUnitLookup('id = $2');
-const LOOK_UP_UNITS_BY_CHANNEL = prepareUnitLookup('controller_id = $2 and channel = any($3)');
-
-/** Creates the partitions of `months` and finds the units, retired ones too, in one round trip. */
-export async function prepareStorage(
-  database: Database,
-  filter: UnitFilter,
-  months: string[],
-): Promise<ReportingUnit[]> {
-  const [statement, values] =
-    'unitId' in filter
-      ? [LOOK_UP_UNIT_BY_ID, [months, filter.unitId]]
-      : [LOOK_UP_UNITS_BY_CHANNEL, [months, filter.controllerId, filter.channels]];
-  return (await queryRow<{ units: ReportingUnit[] }>(database, statement, values)).units;
-}
-
-export async function insertSeries(
-  database: Database,
-  series: { unitId: string; metric: Metric }[],
-): Promise<void> {
-  await database.query(
-    `insert into series (unit_id, metric)
-     select * from unnest($1::uuid[], $2::text[]) order by 1, 2 on conflict do nothing`,
-    [series.map(({ unitId }) => unitId), series.map(({ metric }) => metric)],
-  );
-}
 
 export interface SeriesBatch {
   seriesId: number;

@@ -6,33 +6,23 @@ import {
   countReadings,
   MAX_BATCH_READINGS,
   validateTelemetry,
+  type Rejection,
+  type ValidReading,
 } from '@watthall/core/readings/validation';
 import { groupBy } from '@watthall/core/reports/groupBy';
+import type pg from 'pg';
 
 import type { ControllerCaller } from '../../lib/authentication';
 import type { Database } from '../../lib/database';
 import { ApiError } from '../../lib/errors';
-import {
-  insertReadings,
-  insertSeries,
-  prepareStorage,
-  type ReportingUnit,
-  type SeriesBatch,
-  type UnitFilter,
-} from './queries';
+import { insertReadings, type SeriesBatch } from './queries';
 import { recordRejections } from './rejections';
-
-interface MetricReading extends Reading {
-  metric: Metric;
-}
-
-/** The first dates of the UTC months in which the readings lie. */
-function listMonths(readings: Reading[]): string[] {
-  const timestamps = new Set(readings.map(({ ts }) => ts));
-  return [
-    ...new Set(Array.from(timestamps, (ts) => `${new Date(ts).toISOString().slice(0, 7)}-01`)),
-  ];
-}
+import {
+  prepareControllerUnits,
+  prepareUnit,
+  type MetricReading,
+  type ReportingUnit,
+} from './series';
 
 /** Sorts by time, and keeps the greatest of the values that share a timestamp. */
 function sortAndDeduplicate(readings: Reading[]): Reading[] {
@@ -41,30 +31,16 @@ function sortAndDeduplicate(readings: Reading[]): Reading[] {
     .filter((reading, index) => reading.ts !== readings[index + 1]?.ts);
 }
 
-/** Stores the readings of the units that match `filter`, and returns those units. */
-async function storeReadings(
-  database: Database,
-  filter: UnitFilter,
-  months: string[],
-  getReadings: (unit: ReportingUnit) => MetricReading[],
-): Promise<ReportingUnit[]> {
-  const units = await prepareStorage(database, filter, months);
-  const batches: SeriesBatch[] = [];
-  const missingSeries = [];
-  for (const unit of units) {
-    const { locationId } = unit;
-    for (const [metric, readings] of groupBy(getReadings(unit), (reading) => reading.metric)) {
-      const seriesId = unit.seriesIds?.[metric];
-      if (seriesId === undefined) missingSeries.push({ unitId: unit.id, metric });
-      else batches.push({ seriesId, locationId, metric, readings: sortAndDeduplicate(readings) });
-    }
-  }
-  if (missingSeries.length > 0) {
-    await insertSeries(database, missingSeries);
-    return storeReadings(database, filter, months, getReadings);
-  }
-  await insertReadings(database, batches);
-  return units;
+function createBatches(
+  { locationId, seriesIds }: ReportingUnit,
+  unitReadings: MetricReading[],
+): SeriesBatch[] {
+  return [...groupBy(unitReadings, ({ metric }) => metric)].map(([metric, readings]) => ({
+    seriesId: seriesIds[metric]!,
+    locationId,
+    metric,
+    readings: sortAndDeduplicate(readings),
+  }));
 }
 
 /** Stores values that a unit reported outside telemetry, unless telemetry would reject their `ts`. */
@@ -79,7 +55,8 @@ export async function storeUnitReadings(
     return typeof value === 'number' ? { metric, ts, value } : [];
   });
   if (readings.length === 0 || checkTimestamp(ts, now)) return;
-  await storeReadings(database, { unitId }, listMonths(readings), () => readings);
+  const unit = await prepareUnit(database, unitId, readings);
+  if (unit) await insertReadings(database, createBatches(unit, readings));
 }
 
 function assertWithinLimit(itemName: string, count: number, limit: number): void {
@@ -88,33 +65,33 @@ function assertWithinLimit(itemName: string, count: number, limit: number): void
   throw new ApiError(413, 'tooLarge', message, { details: { count, limit } });
 }
 
+function rejectUnknownChannel({ index, sourceChannel, metric }: ValidReading): Rejection {
+  const message = `No unit of this controller has sourceChannel ${sourceChannel}`;
+  return { reason: 'unknownChannel', message, index, sourceChannel, metric };
+}
+
 export async function ingestTelemetry(
-  database: Database,
-  { controllerId, serial }: Pick<ControllerCaller, 'controllerId' | 'serial'>,
+  pool: pg.Pool,
+  controller: Omit<ControllerCaller, 'orgId'>,
   entries: unknown[],
   now: number,
 ): Promise<BatchResult> {
   assertWithinLimit('messages', entries.length, MAX_BATCH_LENGTH);
   assertWithinLimit('readings', countReadings(entries), MAX_BATCH_READINGS);
-  const { readings, rejections } = validateTelemetry(entries, serial, now);
+  const { readings, rejections } = validateTelemetry(entries, controller.serial, now);
 
-  const readingsByChannel = groupBy(readings, (reading) => reading.sourceChannel);
-  const units = await storeReadings(
-    database,
-    { controllerId, channels: [...readingsByChannel.keys()] },
-    listMonths(readings),
-    (unit) => readingsByChannel.get(unit.channel) ?? [],
-  );
-
-  for (const unit of units) readingsByChannel.delete(unit.channel);
-  const unmatchedReadings = [...readingsByChannel.values()].flat();
-  for (const { index, sourceChannel, metric } of unmatchedReadings) {
-    const message = `No unit of this controller has sourceChannel ${sourceChannel}`;
-    rejections.push({ reason: 'unknownChannel', message, index, sourceChannel, metric });
+  const unitsByChannel = await prepareControllerUnits(pool, controller, readings);
+  const readingsByUnit = groupBy(readings, (reading) => unitsByChannel.get(reading.sourceChannel));
+  const batches: SeriesBatch[] = [];
+  for (const [unit, unitReadings] of readingsByUnit) {
+    if (unit) batches.push(...createBatches(unit, unitReadings));
   }
-  await recordRejections(database, controllerId, rejections, now);
-  return {
-    accepted: readings.length - unmatchedReadings.length,
-    rejected: rejections.sort((left, right) => left.index - right.index),
-  };
+  await insertReadings(pool, batches);
+
+  const unmatchedReadings = readingsByUnit.get(undefined) ?? [];
+  const rejected = rejections
+    .concat(unmatchedReadings.map(rejectUnknownChannel))
+    .sort((left, right) => left.index - right.index);
+  await recordRejections(pool, controller.controllerId, rejected, now);
+  return { accepted: readings.length - unmatchedReadings.length, rejected };
 }

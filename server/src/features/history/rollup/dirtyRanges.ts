@@ -3,6 +3,7 @@ import { DAY_MS } from '@watthall/core/time/durations';
 import type pg from 'pg';
 
 import { prepareStatement, queryRows } from '../../../lib/database';
+import { SERIES_IDS_SQL } from '../rawReadings';
 import {
   getMetricGroup,
   type MetricGroup,
@@ -17,8 +18,7 @@ const SELECT_UNITS = prepareStatement(`
     outdoor_co2_ppm as "outdoorCo2Ppm",
     (select coalesce(json_agg(unit), '[]') from (
       select id, kind, counts_in_total as "countsInTotal", max_kw as "maxKw",
-        (select coalesce(json_object_agg(metric, id), '{}') from series where unit_id = units.id)
-          as "seriesIds"
+        ${SERIES_IDS_SQL} as "seriesIds"
       from units where location_id = locations.id order by id) unit) as units
   from locations where id = any($1)`);
 

@@ -83,6 +83,10 @@ export async function findNextNonZeroValue(
   return row?.value;
 }
 
+// A subquery is always one index look-up; a join can be quadratic while statistics are stale.
+const EVENT_KIND_SQL =
+  '(select kind from register_events where series_id = $1 and ts = readings.ts)';
+
 export async function findNextKeptReading(
   client: pg.PoolClient,
   seriesId: number,
@@ -90,9 +94,9 @@ export async function findNextKeptReading(
 ): Promise<KeptReading | undefined> {
   const [row] = await queryRows<{ ts: Date; value: number; isReset: boolean }>(
     client,
-    `select ts, readings.value, kind is not null as "isReset"
-     from readings left join register_events using (series_id, ts)
-     where series_id = $1 and ts > $2 and (kind is null or kind = 'reset') order by ts limit 1`,
+    `select ts, value, ${EVENT_KIND_SQL} is not null as "isReset" from readings
+     where series_id = $1 and ts > $2 and coalesce(${EVENT_KIND_SQL} = 'reset', true)
+     order by ts limit 1`,
     [seriesId, new Date(afterTs)],
   );
   return row && { ...row, ts: row.ts.getTime() };

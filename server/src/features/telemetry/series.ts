@@ -1,0 +1,117 @@
+import type { Metric } from '@watthall/core/readings/metrics';
+import type { Reading } from '@watthall/core/readings/reading';
+import type { ValidReading } from '@watthall/core/readings/validation';
+import { groupBy } from '@watthall/core/reports/groupBy';
+import type pg from 'pg';
+
+import type { ControllerCaller } from '../../lib/authentication';
+import { prepareStatement, queryRow, type Database } from '../../lib/database';
+import { SERIES_IDS_SQL } from '../history/rawReadings';
+
+export interface MetricReading extends Reading {
+  metric: Metric;
+}
+
+/** A unit that accepts readings. Retired units do, unless their location is deleted. */
+export interface ReportingUnit {
+  id: string;
+  locationId: string;
+  channel: number;
+  seriesIds: Partial<Record<Metric, number>>;
+}
+
+function prepareUnitLookup(column: 'id' | 'controller_id'): pg.QueryConfig {
+  return prepareStatement(`
+    select create_reading_partitions($2), coalesce(json_agg(unit), '[]') as units
+    from (
+      select id, location_id as "locationId", channel, ${SERIES_IDS_SQL} as "seriesIds" from units
+      where ${column} = $1 and (select deleted_at is null from locations where id = location_id)
+    ) unit`);
+}
+
+const LOOK_UP_UNIT = prepareUnitLookup('id');
+const LOOK_UP_CONTROLLER_UNITS = prepareUnitLookup('controller_id');
+
+/** The first dates of the UTC months in which the readings lie. */
+function listMonths(readings: Reading[]): string[] {
+  const timestamps = new Set(readings.map(({ ts }) => ts));
+  return [
+    ...new Set(Array.from(timestamps, (ts) => `${new Date(ts).toISOString().slice(0, 7)}-01`)),
+  ];
+}
+
+/** Runs `lookup`, and creates the series that the units' readings need. */
+async function lookUpUnits(
+  database: Database,
+  lookup: { statement: pg.QueryConfig; id: string; months: string[] },
+  getReadings: (unit: ReportingUnit) => MetricReading[],
+): Promise<ReportingUnit[]> {
+  const { statement, id, months } = lookup;
+  const { units } = await queryRow<{ units: ReportingUnit[] }>(database, statement, [id, months]);
+  const missingSeries = units.flatMap((unit) =>
+    [...new Set(getReadings(unit).map(({ metric }) => metric))]
+      .filter((metric) => unit.seriesIds[metric] === undefined)
+      .map((metric) => ({ unitId: unit.id, metric })),
+  );
+  if (missingSeries.length === 0) return units;
+  await database.query(
+    `insert into series (unit_id, metric)
+     select * from unnest($1::uuid[], $2::text[]) order by 1, 2 on conflict do nothing`,
+    [missingSeries.map(({ unitId }) => unitId), missingSeries.map(({ metric }) => metric)],
+  );
+  return lookUpUnits(database, lookup, getReadings);
+}
+
+/** Finds a unit, and creates the partitions and series that `readings` need. */
+export async function prepareUnit(
+  database: Database,
+  unitId: string,
+  readings: MetricReading[],
+): Promise<ReportingUnit | undefined> {
+  const lookup = { statement: LOOK_UP_UNIT, id: unitId, months: listMonths(readings) };
+  return (await lookUpUnits(database, lookup, () => readings))[0];
+}
+
+interface CachedLookup {
+  configVersion: number;
+  months: string[];
+  unitsByChannel: Map<number, ReportingUnit>;
+}
+
+// Each controller's last look-up. Series ids never change, and a change of units changes
+// configVersion, which every request reads anew; so several servers need no coordination.
+const lookupsByPool = new WeakMap<pg.Pool, Map<string, CachedLookup>>();
+
+function getCachedLookups(pool: pg.Pool): Map<string, CachedLookup> {
+  const lookups = lookupsByPool.get(pool) ?? new Map<string, CachedLookup>();
+  lookupsByPool.set(pool, lookups);
+  return lookups;
+}
+
+/** Like `prepareUnit`, for all units of a controller. Returns them by channel. */
+export async function prepareControllerUnits(
+  pool: pg.Pool,
+  { controllerId, configVersion }: Pick<ControllerCaller, 'controllerId' | 'configVersion'>,
+  readings: ValidReading[],
+): Promise<Map<number, ReportingUnit>> {
+  const months = listMonths(readings);
+  const cached = getCachedLookups(pool).get(controllerId);
+  const isCacheHit =
+    cached !== undefined &&
+    cached.configVersion === configVersion &&
+    months.every((month) => cached.months.includes(month)) &&
+    readings.every(
+      ({ sourceChannel, metric }) => cached.unitsByChannel.get(sourceChannel)?.seriesIds[metric],
+    );
+  if (isCacheHit) return cached.unitsByChannel;
+
+  const readingsByChannel = groupBy(readings, (reading) => reading.sourceChannel);
+  const units = await lookUpUnits(
+    pool,
+    { statement: LOOK_UP_CONTROLLER_UNITS, id: controllerId, months },
+    (unit) => readingsByChannel.get(unit.channel) ?? [],
+  );
+  const unitsByChannel = new Map(units.map((unit) => [unit.channel, unit]));
+  getCachedLookups(pool).set(controllerId, { configVersion, months, unitsByChannel });
+  return unitsByChannel;
+}
