@@ -1,32 +1,41 @@
 import { tzOffset } from '@date-fns/tz';
 
 import { addDaysToDate, formatClockTime } from './calendar';
-import { DAY_MS, MINUTE_MS, type Interval } from './durations';
+import { DAY_MS, MINUTE_MS, QUARTER_HOUR_MS, type Interval } from './durations';
 
 // For the server and the controller only: Hermes lacks the Intl features that tzOffset needs.
 
-/** Intl look-ups take microseconds each, so the offset at each UTC midnight is cached by zone. */
-const midnightOffsetsByZone = new Map<string, Map<number, number>>();
+/** Intl look-ups take microseconds each, so offsets at round instants are cached by zone. */
+const offsetCacheByZone = new Map<string, Map<number, number>>();
 
-function getMidnightOffset(utcDayIndex: number, timeZone: string): number {
-  let offsets = midnightOffsetsByZone.get(timeZone);
+function getCachedOffsetMs(quarterHourIndex: number, timeZone: string): number {
+  let offsets = offsetCacheByZone.get(timeZone);
   if (!offsets) {
     offsets = new Map();
-    midnightOffsetsByZone.set(timeZone, offsets);
+    offsetCacheByZone.set(timeZone, offsets);
   }
-  let offset = offsets.get(utcDayIndex);
-  if (offset === undefined) {
-    offset = tzOffset(timeZone, new Date(utcDayIndex * DAY_MS));
-    offsets.set(utcDayIndex, offset);
+  let offsetMs = offsets.get(quarterHourIndex);
+  if (offsetMs === undefined) {
+    offsetMs = tzOffset(timeZone, new Date(quarterHourIndex * QUARTER_HOUR_MS)) * MINUTE_MS;
+    offsets.set(quarterHourIndex, offsetMs);
   }
-  return offset;
+  return offsetMs;
+}
+
+/** The offset if it is the same at both ends of the aligned period that contains `instant`. */
+function findConstantOffsetMs(instant: number, periodMs: number, timeZone: string): number | null {
+  const start = Math.floor(instant / periodMs) * periodMs;
+  const startOffsetMs = getCachedOffsetMs(start / QUARTER_HOUR_MS, timeZone);
+  const endOffsetMs = getCachedOffsetMs((start + periodMs) / QUARTER_HOUR_MS, timeZone);
+  return startOffsetMs === endOffsetMs ? startOffsetMs : null;
 }
 
 export function getOffsetMs(instant: number, timeZone: string): number {
-  const utcDayIndex = Math.floor(instant / DAY_MS);
-  const offset = getMidnightOffset(utcDayIndex, timeZone);
-  const isConstantAllDay = offset === getMidnightOffset(utcDayIndex + 1, timeZone);
-  return (isConstantAllDay ? offset : tzOffset(timeZone, new Date(instant))) * MINUTE_MS;
+  return (
+    findConstantOffsetMs(instant, DAY_MS, timeZone) ??
+    findConstantOffsetMs(instant, QUARTER_HOUR_MS, timeZone) ??
+    tzOffset(timeZone, new Date(instant)) * MINUTE_MS
+  );
 }
 
 export function getLocalDate(instant: number, timeZone: string): string {
