@@ -115,6 +115,14 @@ describe('no change at the device', () => {
     expect(site.advanceTo('Mon 00:01').getLevel()).toBe(20);
   });
 
+  it('results from repeated echoes of an off and an on', () => {
+    const site = new TestSite();
+    site.sendCommand('off');
+    site.sendCommand('on', { hold: 15 });
+    for (const level of [0, 100]) site.reportLevel(level);
+    expect(site.advanceTo('Mon 00:01').getStatus().cause.kind).toBe('hold');
+  });
+
   it('results from a late echo of a superseded write', () => {
     const site = createSiteWithWriteInFlight();
     site.saveConfig({ schedules: [createSchedule([createSlot('Tue 08:00-18:00')])] });

@@ -3,6 +3,7 @@ import { reconcileSchedule } from '../schedules/advanceSchedule';
 import type { DeviceContext } from '../transaction';
 import type { EngineCommand } from '../types';
 import { createDeviceState, type Standing } from './deviceState';
+import { DEBOUNCE_MS } from './reports';
 
 function reconcileStanding({ transaction, device }: DeviceContext, standing: Standing): Standing {
   const { config, clock } = transaction;
@@ -46,7 +47,9 @@ export function correctDeviceTimes({ transaction, state }: DeviceContext): void 
   if (activeCommand && !hasValidDeadline(activeCommand.command)) state.activeCommand = null;
   state.queuedCommands = state.queuedCommands.filter(hasValidDeadline);
   state.recentWrites = state.recentWrites.filter(({ sentAt }) => sentAt <= now);
-  if (state.debounceUntil !== null) state.debounceUntil = Math.min(state.debounceUntil, now);
+  if (state.debounceUntil !== null) {
+    state.debounceUntil = Math.min(state.debounceUntil, now + DEBOUNCE_MS);
+  }
   if (state.pendingWrite)
     state.pendingWrite = { ...state.pendingWrite, isInFlight: false, dueAt: now };
 }

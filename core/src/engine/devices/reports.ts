@@ -10,8 +10,11 @@ import type { DeviceState } from './deviceState';
 import { applyManualChange } from './manualChange';
 import { listRecentWrites, WRITE_TIMEOUT_MS } from './writes';
 
-/** Some dimmers confirm a write at once, and report the levels of their transition afterwards. */
-const DEBOUNCE_MS = 2 * SECOND_MS;
+/**
+ * A bridge may confirm a write at once, and pass on older or intermediate levels afterwards. Such
+ * an ambiguous report is a change at the device only if it persists for this long.
+ */
+export const DEBOUNCE_MS = 2 * SECOND_MS;
 
 const INITIAL_CAUSE: Cause = { kind: 'initial' };
 
@@ -22,7 +25,7 @@ type ReportKind =
   | 'noChange'
   | 'echo'
   | 'transition'
-  | 'possibleTransition'
+  | 'ambiguous'
   | 'changeAtDevice';
 
 function matchesDecision(state: DeviceState, level: number): boolean {
@@ -36,20 +39,19 @@ function classifyReport(state: DeviceState, level: number, now: number): ReportK
   if (!state.isReachable) return 'firstAfterUnreachable';
   if (level === reportedLevel || matchesDecision(state, level)) return 'noChange';
 
-  // A write that was already confirmed can explain a level, but never a switch on or off.
   const isLevelOnly = isOn(level) && isOn(reportedLevel);
   const recentWrites = listRecentWrites(state, now);
-  const isEcho = recentWrites.some(
-    (write) => matchesLevel(level, write.level) && (isLevelOnly || write.confirmedAt === null),
-  );
-  if (isEcho) return 'echo';
+  const matchingWrites = recentWrites.filter((write) => matchesLevel(level, write.level));
+  if (matchingWrites.some((write) => isLevelOnly || write.confirmedAt === null)) return 'echo';
+  // Either a second echo of a confirmed write, or a person who switched the device back.
+  if (matchingWrites.length > 0) return 'ambiguous';
 
   const isWriteInFlight = activeCommand !== null || pendingWrite?.isInFlight === true;
   if (isWriteInFlight && state.hasLevels && isOn(level)) return 'transition';
 
   const lastConfirmedAt = recentWrites.at(-1)?.confirmedAt ?? -Infinity;
   const isDebouncing = state.debounceUntil !== null || now - lastConfirmedAt < DEBOUNCE_MS;
-  return isLevelOnly && isDebouncing ? 'possibleTransition' : 'changeAtDevice';
+  return isLevelOnly && isDebouncing ? 'ambiguous' : 'changeAtDevice';
 }
 
 /** A first report that results from a write says nothing about the state before that write. */
@@ -114,7 +116,7 @@ export function handleReport(transaction: Transaction, device: CompiledDevice, o
     case 'transition':
       extendWriteTimeout(state, previousLevel, now);
       break;
-    case 'possibleTransition':
+    case 'ambiguous':
       state.debounceUntil = now + DEBOUNCE_MS;
       break;
     case 'changeAtDevice':

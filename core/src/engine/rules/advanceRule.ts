@@ -2,7 +2,7 @@ import { findEarliest, isDue, type Clock } from '../clock';
 import type { RuleTiming } from './compileRule';
 import { advanceHours } from './conditions';
 import { isSourceReporting, type Activation, type RuleState } from './ruleState';
-import { findTimeToFire, getTimerDueAt } from './timers';
+import { advanceTimer } from './timers';
 
 function isCauseActive(state: RuleState, now: number): boolean {
   return state.isConditionMet && state.hours.isActive && isSourceReporting(state, now);
@@ -25,14 +25,6 @@ function advanceSourceTrigger(rule: RuleTiming, state: RuleState, now: number): 
   return now;
 }
 
-/** Returns the scheduled time of the firing, or null. */
-function advanceTimerTrigger(rule: RuleTiming, state: RuleState, clock: Clock): number | null {
-  const dueAt = state.timerDueAt;
-  if (!clock.isTrusted || dueAt === null || dueAt > clock.now) return null;
-  state.timerDueAt = getTimerDueAt(rule, clock.now);
-  return findTimeToFire(rule, dueAt, clock.now);
-}
-
 function getRuleDueAt(state: RuleState, clock: Clock): number | null {
   const dueTimes = [state.runUntil];
   if (clock.isTrusted) dueTimes.push(state.timerDueAt);
@@ -53,7 +45,7 @@ export function advanceRule(rule: RuleTiming, state: RuleState, clock: Clock): A
   const causeEndedAt = Math.min(now, state.hours.until ?? now, state.reading?.expiresAt ?? now);
   const firedAt =
     rule.trigger.kind === 'timer'
-      ? advanceTimerTrigger(rule, state, clock)
+      ? advanceTimer(rule, state, clock)
       : advanceSourceTrigger(rule, state, now);
   let activation: Activation | null = firedAt === null ? null : { kind: 'fired', at: firedAt };
 

@@ -1,6 +1,7 @@
 import { addDaysToDate } from '../../time/calendar';
 import { DAY_MS, MINUTE_MS } from '../../time/durations';
 import { getLocalDate } from '../../time/zone';
+import type { Clock } from '../clock';
 import { isWithinActiveHours } from './activeHours';
 import type { RuleTiming } from './compileRule';
 import { findTimerTimeOfDate } from './timerTimes';
@@ -30,13 +31,22 @@ export function getTimerDueAt(rule: RuleTiming, now: number): number | null {
   return findNextTimerTime(rule, now) ?? now + RECHECK_INTERVAL_MS;
 }
 
-/** The latest time from `dueAt` to `now` that is within the rule's hours and not too late to fire. */
-export function findTimeToFire(rule: RuleTiming, dueAt: number, now: number): number | null {
-  let timeToFire: number | null = null;
-  let instant = findNextTimerTime(rule, Math.max(dueAt, now - MAX_LATENESS_MS) - 1);
+/**
+ * Moves `timerDueAt` past `clock.now`. Returns the latest time passed that is within the rule's
+ * hours and not too late to fire, or null.
+ */
+export function advanceTimer(
+  rule: RuleTiming,
+  state: { timerDueAt: number | null },
+  { now, isTrusted }: Clock,
+): number | null {
+  if (!isTrusted || state.timerDueAt === null || state.timerDueAt > now) return null;
+  let firedAt: number | null = null;
+  let instant = findNextTimerTime(rule, Math.max(state.timerDueAt, now - MAX_LATENESS_MS) - 1);
   while (instant !== null && instant <= now) {
-    if (isWithinActiveHours(rule, instant)) timeToFire = instant;
+    if (isWithinActiveHours(rule, instant)) firedAt = instant;
     instant = findNextTimerTime(rule, instant);
   }
-  return timeToFire;
+  state.timerDueAt = instant ?? now + RECHECK_INTERVAL_MS;
+  return firedAt;
 }
