@@ -109,6 +109,13 @@ describe('replacing', () => {
     expect((await pendingResponse).status).toBe(401);
   });
 
+  test('a write failure of the old hardware is cleared', async () => {
+    const { channel } = await site.addDevice();
+    await site.sendEvents({ kind: 'writeStatus', channel, failing: true });
+    await replaceController();
+    expect((await site.getLive()).devices).toMatchObject([{ writeFailedAt: null }]);
+  });
+
   test('the controller is offline and not synced until the new hardware calls', async () => {
     await site.syncConfig();
     expect(await replaceController()).toMatchObject({ online: false, syncStatus: 'pending' });

@@ -119,6 +119,14 @@ describe('rule statuses', () => {
     },
   );
 
+  test('a rule that is disabled and enabled again is not running', async () => {
+    await site.sendEvents({ kind: 'runStatus', ruleId, until: getRelativeTimestamp(15) });
+    for (const enabled of [false, true]) {
+      await site.admin.call(api.rules.update, { params: { id: ruleId }, body: { enabled } });
+    }
+    expect((await getRule()).runningUntil).toBeNull();
+  });
+
   test('another controller of the location cannot report on the rule', async () => {
     const otherSite = await addController(server, site);
     const { rejected } = await otherSite.sendEvents({ kind: 'ruleFired', ruleId });

@@ -42,6 +42,13 @@ test('sensors and inputs show their latest values', async () => {
   });
 });
 
+test('a metric that a sensor has stopped reporting is not shown beside its current ones', async () => {
+  const sensor = await site.addSensor();
+  await sendReadings(sensor, { co2: 900 }, '10:00');
+  await sendReadings(sensor, { temp: 21.5 });
+  expect((await site.getLive()).sensors).toMatchObject([{ co2Ppm: null, tempC: 21.5 }]);
+});
+
 describe('opening status', () => {
   const allDay = { open: '00:00', close: '24:00', closed: false };
 

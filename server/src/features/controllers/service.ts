@@ -14,7 +14,7 @@ import { generateSecret, hashSecret } from '../../lib/secrets';
 import { formatTimestamp } from '../../lib/timestamps';
 import { listRejections } from '../telemetry/rejections';
 import { formatUnit } from '../units/format';
-import { listControllerUnits, type UnitRow } from '../units/queries';
+import { clearControlStatuses, listControllerUnits, type UnitRow } from '../units/queries';
 import { listControllerStatuses } from '../units/statusQueries';
 import { changeConfiguration, publishConfiguration, type ChangeScope } from './configuration';
 import { deleteOperations, findLatestOperation } from './operations';
@@ -69,6 +69,7 @@ export function replaceController(
 ): Promise<ControllerWithKey> {
   return issueKey(pool, scope, serial, async (client, keyHash) => {
     await deleteOperations(client, controllerId);
+    await clearControlStatuses(client, controllerId);
     // The new version ends an inbox call that is still waiting with the old key.
     await publishConfiguration(client, [controllerId]);
     await updateCredentials(client, controllerId, { serial, keyHash });

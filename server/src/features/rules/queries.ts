@@ -62,9 +62,12 @@ export async function insertRule(
   return id;
 }
 
+/** Disabling a rule ends its run. */
 export async function updateRule(database: Database, rule: Rule): Promise<void> {
   await database.query(
-    `update rules set (${INPUT_COLUMNS}) = ($2, $3, $4, $5, $6), version = version + 1 where id = $1`,
+    `update rules set (${INPUT_COLUMNS}) = ($2, $3, $4, $5, $6), version = version + 1,
+       running_until = case when $6 then running_until end
+     where id = $1`,
     [rule.id, ...listInputValues(rule)],
   );
 }

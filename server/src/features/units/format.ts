@@ -2,7 +2,12 @@ import type { ControlStatus } from '@watthall/core/devices/control';
 import type { Device } from '@watthall/core/devices/schemas';
 import { supportsLevel } from '@watthall/core/devices/types';
 import type { ExternalInput } from '@watthall/core/inputs/schemas';
-import { MAX_READING_AGE_MS, METER_METRICS } from '@watthall/core/readings/metrics';
+import {
+  isRegisterMetric,
+  MAX_READING_AGE_MS,
+  METER_METRICS,
+  type Metric,
+} from '@watthall/core/readings/metrics';
 import type { Sensor } from '@watthall/core/sensors/schemas';
 import type { SwitchState, Unit } from '@watthall/core/units/schemas';
 
@@ -66,11 +71,21 @@ function formatControl({ cause, until, next }: ControlStatus, timeZone: string):
   };
 }
 
+/** Null for a metric that the unit no longer reports with its others; a register stays valid. */
+function getCurrentValue(latestReadings: LatestReadings, metric: Metric): number | null {
+  const reading = latestReadings[metric];
+  if (!reading) return null;
+  const isOutdated = Object.values(latestReadings).some(
+    ({ ts }) => ts - reading.ts > MAX_READING_AGE_MS,
+  );
+  return isOutdated && !isRegisterMetric(metric) ? null : reading.value;
+}
+
 function getMeterValues(latestReadings: LatestReadings): Device['readings'] {
   const values: Device['readings'] = {};
   for (const metric of METER_METRICS) {
-    const reading = latestReadings[metric];
-    if (reading) values[metric] = reading.value;
+    const value = getCurrentValue(latestReadings, metric);
+    if (value !== null) values[metric] = value;
   }
   return values;
 }
@@ -79,27 +94,30 @@ export function formatDevice(status: UnitStatus, now: number): Device {
   const { type, control, timeZone } = status;
   if (!type) throw new Error(`Unit ${status.id} has kind ${status.kind}, but device was expected`);
   const unit = formatUnit(status, now);
+  const { state, level } = getOutput(status, unit.reachable);
   return {
-    ...unit,
-    ...getOutput(status, unit.reachable),
     type,
+    state,
+    level,
     control: control && formatControl(control, timeZone),
     writeFailedAt: formatTimestamp(status.writeFailedAt, timeZone),
     countsInTotal: status.countsInTotal,
     maxKw: status.maxKw,
     readings: getMeterValues(status.latestReadings),
+    // Last, because V8 adds properties after a leading spread several times more slowly.
+    ...unit,
   };
 }
 
 export function formatSensor(status: UnitStatus, now: number): Sensor {
-  const { co2, temp, rh, pm25, tvoc } = status.latestReadings;
+  const { latestReadings } = status;
   return {
     ...formatUnit(status, now),
-    co2Ppm: co2?.value ?? null,
-    tempC: temp?.value ?? null,
-    rhPct: rh?.value ?? null,
-    pm25: pm25?.value ?? null,
-    tvoc: tvoc?.value ?? null,
+    co2Ppm: getCurrentValue(latestReadings, 'co2'),
+    tempC: getCurrentValue(latestReadings, 'temp'),
+    rhPct: getCurrentValue(latestReadings, 'rh'),
+    pm25: getCurrentValue(latestReadings, 'pm25'),
+    tvoc: getCurrentValue(latestReadings, 'tvoc'),
   };
 }
 

@@ -76,3 +76,14 @@ export async function updateUnit(database: Database, unit: UnitRow): Promise<voi
 export async function retireUnits(database: Database, unitIds: string[]): Promise<void> {
   await database.query('update units set retired_at = now() where id = any($1)', [unitIds]);
 }
+
+/** Clears the holds, causes and write failures that lived in the memory of a controller's hardware. */
+export async function clearControlStatuses(
+  database: Database,
+  controllerId: string,
+): Promise<void> {
+  await database.query(
+    'update units set control = null, write_failed_at = null where controller_id = $1',
+    [controllerId],
+  );
+}

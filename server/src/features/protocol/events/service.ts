@@ -3,7 +3,7 @@ import { MAX_BATCH_LENGTH, type BatchResult } from '@watthall/core/protocol/mess
 import type { ControllerCaller } from '../../../lib/authentication';
 import type { ServerContext } from '../../../lib/context';
 import { acquireTransactionLock, runInTransaction } from '../../../lib/database';
-import { ApiError } from '../../../lib/errors';
+import { assertWithinLimit } from '../../../lib/limits';
 import { insertAlerts } from '../../alerts/queries';
 import { acquireConfigurationReadLock } from '../../controllers/configuration';
 import { storeControllerEvents } from './controllerEvents';
@@ -16,11 +16,7 @@ export async function storeEvents(
   { controllerId, orgId }: ControllerCaller,
   entries: unknown[],
 ): Promise<BatchResult> {
-  if (entries.length > MAX_BATCH_LENGTH) {
-    const details = { count: entries.length, limit: MAX_BATCH_LENGTH };
-    const message = `The batch holds ${details.count} events; the limit is ${details.limit}`;
-    throw new ApiError(413, 'tooLarge', message, { details });
-  }
+  assertWithinLimit('events', entries.length, MAX_BATCH_LENGTH);
   const { events, rejections } = validateEvents(entries, clock.now());
   const unitEvents = events.filter((event) => 'channel' in event);
   const ruleEvents = events.filter((event) => 'ruleId' in event);
