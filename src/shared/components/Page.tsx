@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { guardNavigation } from '@/lib/forms/unsavedChanges';
@@ -64,7 +64,7 @@ export function Page({
       style={[
         styles.fill,
         { backgroundColor: colors.page, paddingTop: insets.top },
-        hasTabBar && !isFocused && styles.hidden,
+        Platform.OS === 'web' && !isFocused && styles.hidden,
       ]}
     >
       <View style={[sidePadding, { gap, paddingTop: gap + spacing.xs, paddingBottom: gap }]}>
@@ -92,8 +92,8 @@ export function Page({
             {actions}
           </View>
         </View>
-        {isOffline && <OfflineBanner updatedAt={updatedAt} />}
-        {banners}
+        {isFocused && isOffline && <OfflineBanner updatedAt={updatedAt} />}
+        {isFocused && banners}
       </View>
       {scroll ? (
         <ScrollArea contentStyle={[sidePadding, { paddingBottom }]}>{children}</ScrollArea>
@@ -106,7 +106,7 @@ export function Page({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // An inactive tab stays mounted, and its controls must not receive keyboard focus.
+  // Native navigators detach an inactive tab; in a browser it would still receive keyboard focus.
   hidden: { display: 'none' },
   header: {
     flexDirection: 'row',

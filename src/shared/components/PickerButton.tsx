@@ -45,16 +45,23 @@ export function PickerButton({
         },
       ]}
     >
-      <Text variant="label" muted={valueText === undefined} numberOfLines={1} style={styles.text}>
+      <Text
+        variant="label"
+        muted={disabled || valueText === undefined}
+        numberOfLines={1}
+        style={styles.text}
+      >
         {text}
       </Text>
-      <Icon name={icon} size={16} />
+      {!disabled && <Icon name={icon} size={16} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
+    // A disabled field is not dimmed, since viewers must be able to read its value.
+    opacity: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
-import { radii, spacing } from '@/lib/theme';
+import { radii, spacing, useTheme } from '@/lib/theme';
 
 import { Field, type CommonFieldProps } from './Field';
 import type { Option, OptionValue } from './option';
@@ -29,6 +29,7 @@ export function Select<Value extends OptionValue>({
   ...fieldProps
 }: SelectProps<Value>) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const usesMenu = options.length > 0 && options.length <= MAX_MENU_OPTION_COUNT;
   const closeOptions = () => setIsOpen(false);
@@ -54,7 +55,7 @@ export function Select<Value extends OptionValue>({
               anchor={<View style={styles.anchor} />}
               onDismiss={closeOptions}
               overlayAccessibilityLabel={t('actions.close')}
-              contentStyle={styles.menu}
+              contentStyle={[styles.menu, { borderColor: colors.track }]}
             >
               <View role="menu">
                 {options.map((option) => (
@@ -89,6 +90,7 @@ const styles = StyleSheet.create({
   anchor: { height: 1 },
   menu: {
     minWidth: 200,
+    borderWidth: 1,
     maxWidth: 304,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.control,

@@ -28,9 +28,9 @@ export function Touchable({ role = 'button', onPress, style, ...props }: Touchab
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.touchable,
+        props.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
       ]}
     />
   );

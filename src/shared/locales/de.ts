@@ -107,6 +107,8 @@ export const commonDe: Translation<typeof commonEn> = {
   problems: {
     controlCharacter: 'Entfernen Sie Zeilenumbrüche und unsichtbare Zeichen.',
     countsInTotalRequired: 'Wählen Sie, ob dieser Zähler in die Summe eingeht.',
+    databaseUnavailable:
+      'Der Server erreicht seine Datenbank nicht. Versuchen Sie es gleich erneut.',
     dateOutOfRange: 'Wählen Sie ein Datum zwischen 2000 und 2100.',
     duplicateWeekday: 'Jeder Wochentag darf nur einmal vorkommen.',
     emptyHours: 'Öffnungs- und Schließzeit müssen sich unterscheiden.',

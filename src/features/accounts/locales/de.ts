@@ -30,4 +30,5 @@ export const accountsDe: Translation<typeof accountsEn> = {
     firstLocation: 'Ihr erster Standort',
     create: 'Organisation anlegen',
   },
+  problems: { alreadyInOrganization: 'Sie gehören bereits einer Organisation an.' },
 };

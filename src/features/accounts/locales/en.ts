@@ -25,4 +25,5 @@ export const accountsEn = {
     firstLocation: 'Your first location',
     create: 'Create organisation',
   },
+  problems: { alreadyInOrganization: 'You already belong to an organisation.' },
 } as const;
