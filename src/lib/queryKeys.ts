@@ -27,4 +27,5 @@ export const queryKeys = {
   schedules: defineQueryKeys('schedules'),
   sensors: defineQueryKeys('sensors'),
   social: defineQueryKeys('social'),
+  usages: defineQueryKeys('usages'),
 } as const;

@@ -4,12 +4,16 @@ import { alertsDe } from '@/features/alerts/locales/de';
 import { alertsEn } from '@/features/alerts/locales/en';
 import { billsDe } from '@/features/bills/locales/de';
 import { billsEn } from '@/features/bills/locales/en';
+import { commandsDe } from '@/features/commands/locales/de';
+import { commandsEn } from '@/features/commands/locales/en';
 import { controllersDe } from '@/features/controllers/locales/de';
 import { controllersEn } from '@/features/controllers/locales/en';
 import { devicesDe } from '@/features/devices/locales/de';
 import { devicesEn } from '@/features/devices/locales/en';
 import { energyMixDe } from '@/features/energyMix/locales/de';
 import { energyMixEn } from '@/features/energyMix/locales/en';
+import { groupsDe } from '@/features/groups/locales/de';
+import { groupsEn } from '@/features/groups/locales/en';
 import { historyDe } from '@/features/history/locales/de';
 import { historyEn } from '@/features/history/locales/en';
 import { liveDe } from '@/features/live/locales/de';
@@ -48,9 +52,11 @@ export const namespaces = {
   alerts: { en: alertsEn, de: alertsDe },
   bills: { en: billsEn, de: billsDe },
   charts: { en: chartsEn, de: chartsDe },
+  commands: { en: commandsEn, de: commandsDe },
   controllers: { en: controllersEn, de: controllersDe },
   devices: { en: devicesEn, de: devicesDe },
   energyMix: { en: energyMixEn, de: energyMixDe },
+  groups: { en: groupsEn, de: groupsDe },
   history: { en: historyEn, de: historyDe },
   live: { en: liveEn, de: liveDe },
   locations: { en: locationsEn, de: locationsDe },

@@ -1,1 +1,3 @@
-export const schedulesEn = {} as const;
+export const schedulesEn = {
+  summary: { daily: 'Daily' },
+} as const;

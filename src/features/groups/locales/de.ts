@@ -1,0 +1,35 @@
+import type { Translation } from '@/lib/i18n/translation';
+
+import type { groupsEn } from './en';
+
+export const groupsDe: Translation<typeof groupsEn> = {
+  groupOfDevices_one: 'Gruppe mit {{count}} Gerät',
+  groupOfDevices_other: 'Gruppe mit {{count}} Geräten',
+  namesAndMore: '{{names}} und {{remainingCount}} mehr',
+  chooseTargets: 'Geräte oder Gruppen wählen',
+  onCount: '{{onCount}} von {{total}} ein',
+  unknownCount: '{{unknownCount}} unbekannt',
+  waiting: 'Warten auf die Geräte · {{confirmedCount}} von {{total}} bestätigt',
+  allOn: 'Alle ein',
+  allOff: 'Alle aus',
+  held_one: '{{count}} Gerät wird gehalten. Zeitpläne und Regeln schalten es nicht.',
+  held_other: '{{count}} Geräte werden gehalten. Zeitpläne und Regeln schalten sie nicht.',
+  members: 'Geräte',
+  add: 'Gruppe hinzufügen',
+  edit: 'Gruppe bearbeiten',
+  delete: 'Gruppe löschen',
+  name: 'Name',
+  chooseMembers: 'Geräte wählen',
+  empty: {
+    title: 'Noch keine Gruppen',
+    message:
+      'Eine Gruppe schaltet mehrere Geräte auf einmal, von Hand, per Zeitplan oder per Regel.',
+  },
+  problems: {
+    unknownTarget: 'Ein gewähltes Gerät oder eine Gruppe existiert nicht mehr. Wählen Sie erneut.',
+    overlap:
+      '„{{deviceName}}“ wäre gleichzeitig in „{{scheduleName}}“ und „{{otherScheduleName}}“ ({{start}}–{{end}}). Die Zeitfenster dürfen sich nicht überschneiden.',
+    multipleControllers:
+      '„{{unitName}}“ und „{{otherUnitName}}“ hängen an verschiedenen Controllern, aber die Regel „{{ruleName}}“ braucht alles an einem.',
+  },
+};
