@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -63,6 +64,7 @@ export function ChartFrame({
   message,
   minHeight = DEFAULT_MIN_HEIGHT,
 }: ChartFrameProps) {
+  const { t } = useTranslation('charts');
   const { fontScale } = useWindowDimensions();
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const plot = createPlot(size, valueAxis, Math.min(fontScale, MAX_AXIS_FONT_SCALE));
@@ -83,7 +85,11 @@ export function ChartFrame({
       >
         {scene && (
           <>
-            <ShapeCanvas shapes={scene.shapes} {...size} />
+            <ShapeCanvas
+              shapes={scene.shapes}
+              {...size}
+              errorFallback={!message && <ChartMessage message={t('loadFailed')} />}
+            />
             <ChartLabels plot={plot} labels={scene.labels} />
             {!message && <PointerLayer plot={plot} scene={scene} isLine={isLine} />}
           </>

@@ -15,12 +15,12 @@ import { HISTORY_PERIODS } from '../periods';
 
 export function PeriodPicker({ selection }: { selection: PeriodSelection }) {
   const { t } = useTranslation('history');
-  const { formatDate } = useFormatters();
+  const { formatDate, formatDateRange } = useFormatters();
   const { isPhone } = useLayout();
   const { period, range } = selection.scope;
   const rangeLabels = {
     day: formatDate(range.from),
-    week: `${formatDate(range.from, 'dayMonth')} – ${formatDate(range.to, 'dayMonth')}`,
+    week: formatDateRange(range.from, range.to),
     month: formatDate(range.from, 'monthYear'),
     year: String(getYear(range.from)),
   };

@@ -103,6 +103,8 @@ export function SensorsScreen() {
   const kindOptions = LIST_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }));
   const list = (
     <ListCard
+      // Remounting scrolls to the top and gives screen readers the rows in their new order.
+      key={`${sort.key}-${sort.direction}`}
       data={units}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => renderRow(item)}

@@ -1,8 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { ChartMessage } from '../ChartMessage';
 import type { ShapeCanvasProps } from './shapes';
 
 /** Skia's modules read CanvasKit when they are evaluated, so it has to load first. */
@@ -16,8 +14,7 @@ async function loadRasterizer() {
  * Skia's `Canvas` needs one WebGL context each. Browsers allow 16 of them, and none without a GPU,
  * so this version uses Skia's CPU backend and copies the pixels to a 2D canvas.
  */
-export function ShapeCanvas({ shapes, width, height }: ShapeCanvasProps) {
-  const { t } = useTranslation('charts');
+export function ShapeCanvas({ shapes, width, height, errorFallback }: ShapeCanvasProps) {
   const { scale: pixelRatio } = useWindowDimensions();
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const [rasterizer, setRasterizer] = useState<Awaited<ReturnType<typeof loadRasterizer>>>();
@@ -36,7 +33,7 @@ export function ShapeCanvas({ shapes, width, height }: ShapeCanvasProps) {
     canvas.getContext('2d')?.putImageData(new ImageData(image.pixels, image.width), 0, 0);
   }, [rasterizer, shapes, width, height, pixelRatio]);
 
-  if (hasLoadFailed) return <ChartMessage message={t('loadFailed')} />;
+  if (hasLoadFailed) return errorFallback;
   return (
     <canvas
       ref={canvasRef}

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 export interface Size {
   width: number;
   height: number;
@@ -27,6 +29,8 @@ export interface Shape {
 
 export interface ShapeCanvasProps extends Size {
   shapes: Shape[];
+  /** Shown in a browser that fails to download Skia. */
+  errorFallback?: ReactNode;
 }
 
 export function createPolylinePath(positions: Position[]): string {

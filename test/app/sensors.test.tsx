@@ -1,0 +1,69 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { addHistoryHandlers } from '../support/app/historyHandlers';
+import { buildInput } from '../support/app/liveRecords';
+import { buildLive, buildLocation, buildSensor, LOCATION_ID } from '../support/app/records';
+import { advanceTime, setUpApp } from '../support/app/setUpApp';
+
+const app = setUpApp();
+
+function openSensors(liveOverrides, query = '') {
+  app.server.live = buildLive(liveOverrides);
+  addHistoryHandlers(app.server);
+  return app.launchSignedIn(`/locations/${LOCATION_ID}/sensors${query}`, { device: 'tablet' });
+}
+
+function openSensor(overrides = {}) {
+  return openSensors({ sensors: [buildSensor(overrides)] });
+}
+
+async function selectStandard(name) {
+  fireEvent.press(screen.getByRole('button', { name: /^Standard:/ }));
+  await advanceTime(1);
+  fireEvent.press(screen.getByText(name));
+  await advanceTime(1);
+}
+
+it('rates a reading against the selected standard and the outdoor level', async () => {
+  app.server.locations = [buildLocation({ outdoorCo2Ppm: 450 })];
+  await openSensor({ co2Ppm: 1250 });
+  await selectStandard('EN 16798-1');
+  expect(screen.getByRole('img', { name: 'CO₂: 1,250 ppm, Good' })).toBeOnTheScreen();
+});
+
+it('says when the standard does not rate a pollutant', async () => {
+  await openSensor({ co2Ppm: 1250 });
+  await selectStandard('US EPA');
+  expect(
+    screen.getByRole('img', { name: 'CO₂: 1,250 ppm, Not rated by this standard' }),
+  ).toBeOnTheScreen();
+});
+
+it('marks only the limits that are a convention', async () => {
+  await openSensor();
+  await selectStandard('GB/T 18883');
+  expect(screen.getByText('Good ≤ 800*')).toBeOnTheScreen();
+  expect(screen.getByText('Moderate ≤ 1,000')).toBeOnTheScreen();
+});
+
+it('warns of a provisional standard', async () => {
+  await openSensor();
+  await selectStandard('T/ASC 02');
+  expect(screen.getByText(/These limits are provisional/)).toBeOnTheScreen();
+});
+
+it('does not rate the last reading of an unreachable sensor', async () => {
+  await openSensor({ co2Ppm: 650, reachable: false });
+  expect(screen.getByRole('img', { name: 'CO₂: 650 ppm, Not live' })).toBeOnTheScreen();
+});
+
+it('shows a sensor without a connection or readings as not connected', async () => {
+  await openSensor({ reachable: false, lastSeen: null, connection: null });
+  expect(screen.getByTestId('sensor-row')).toHaveTextContent(/Not connected/);
+});
+
+it('opens the inputs segment for a link to an input', async () => {
+  const input = buildInput({ name: 'Stair motion', state: 'on' });
+  await openSensors({ inputs: [input] }, `?selected=${input.id}`);
+  expect(screen.getByTestId('input-row')).toHaveTextContent(/Stair motion.*On$/);
+});
