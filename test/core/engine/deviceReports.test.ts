@@ -155,6 +155,13 @@ describe('a change at the device just after a write', () => {
     expect(site.listWrittenLevels()).toEqual([60]);
   });
 
+  it('keeps its cause across a restart during the debounce', () => {
+    const site = new TestSite({ schedules }).advanceTo('Mon 08:00');
+    site.reportLevel(25);
+    site.restart().advanceTo('Mon 08:01');
+    expect(site.listEvents('deviceChanged').at(-1).cause).toEqual({ kind: 'atDevice' });
+  });
+
   it('is not raised by a limit that starts during the debounce', () => {
     const limit = createRule(HIGH_POWER, { ...createAction(30), durationMin: 15, onlyLower: true });
     const site = new TestSite({ schedules, rules: [limit] }).advanceTo('Mon 08:00');

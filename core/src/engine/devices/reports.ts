@@ -111,7 +111,7 @@ export function handleReport(transaction: Transaction, device: CompiledDevice, o
       // Without a pending write, the decided level is written at once instead of after a back-off.
       state.pendingWrite = null;
       state.loggedLevel ??= level;
-      logReportedLevel(context, INITIAL_CAUSE);
+      if (level !== previousLevel) logReportedLevel(context, INITIAL_CAUSE);
       break;
     case 'transition':
       extendWriteTimeout(state, previousLevel, now);
