@@ -120,6 +120,15 @@ describe('import', () => {
     expect(problems).toMatchObject([{ code: 'unknownLocation' }]);
   });
 
+  test('a file in an unsupported encoding is refused with the cause', async () => {
+    const { admin } = await createOrganization(server);
+    const iso2022JpText = '\x1b$B!!\x1b(B';
+    expect(await readError(admin.send(api.bills.import, { body: iso2022JpText }))).toMatchObject({
+      status: 400,
+      code: 'unsupportedEncoding',
+    });
+  });
+
   test.each([
     ['bytes', 'x'.repeat(MAX_IMPORT_BYTES + 1), MAX_IMPORT_BYTES],
     [

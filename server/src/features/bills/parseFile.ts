@@ -24,7 +24,10 @@ function decodeText(bytes: Uint8Array): Promise<string> {
     minConfidence: 0.96,
     consumeSize: bytes.length,
   };
-  return readText(new AutoDetectDecoderStream(options).end(bytes));
+  return readText(new AutoDetectDecoderStream(options).end(bytes)).catch((cause: unknown) => {
+    const message = 'The encoding of the file is not supported; use UTF-8, UTF-16 or Windows-1252';
+    throw new ApiError(400, 'unsupportedEncoding', message, { cause });
+  });
 }
 
 function countLineBreaks(text: string): number {

@@ -100,6 +100,8 @@ export const billsDe: Translation<typeof billsEn> = {
     repeatedColumn: 'Die Kopfzeile enthält diese Spalte mehrfach.',
     tooManyBills: 'Diese Datei hat mehr als {{limit}} Zeilen. Teilen Sie sie auf.',
     tooManyColumns: 'Diese Datei hat mehr als {{limit}} Spalten. Entfernen Sie die überflüssigen.',
+    unsupportedEncoding:
+      'Der Text dieser Datei ist nicht lesbar. Speichern Sie sie als „CSV UTF-8“.',
     unknownLocation: 'Kein Standort heißt „{{value}}“. Die Vorlage enthält alle Namen.',
   },
 };

@@ -92,6 +92,7 @@ export const billsEn = {
     repeatedColumn: 'The header has this column more than once.',
     tooManyBills: 'This file has more than {{limit}} rows. Split it and import the parts.',
     tooManyColumns: 'This file has more than {{limit}} columns. Remove those that are not needed.',
+    unsupportedEncoding: 'The text in this file cannot be read. Save it as “CSV UTF-8”.',
     unknownLocation: 'No location is called “{{value}}”. The template lists their names.',
   },
 } as const;
