@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useDateRangeFormatter } from '@/features/locationSettings/hooks/useDateRangeFormatter';
 import { useFormatters } from '@/lib/format/useFormatters';
 import { Button } from '@/shared/components/Button';
 import { ListRow } from '@/shared/components/ListRow';
@@ -14,8 +13,7 @@ const PAGE_SIZE = 24;
 
 export function BillList({ bills, onEdit }: { bills: Bill[]; onEdit?: (bill: Bill) => void }) {
   const { t } = useTranslation(['bills', 'common']);
-  const { formatNumber, formatQuantity } = useFormatters();
-  const formatDateRange = useDateRangeFormatter();
+  const { formatDateRange, formatNumber, formatQuantity } = useFormatters();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const visibleBills = allocateBills(bills).reverse().slice(0, visibleCount);
 
@@ -25,14 +23,17 @@ export function BillList({ bills, onEdit }: { bills: Bill[]; onEdit?: (bill: Bil
         <ListRow
           key={bill.id}
           title={formatDateRange(bill.from, bill.to)}
-          subtitle={[
-            t('dayCount', { count: bill.dayCount }),
-            t('kwhPerDay', { kwh: formatNumber(bill.kwhPerDay, 1) }),
-            bill.reference,
-          ]
+          subtitle={[t('dayCount', { count: bill.dayCount }), bill.reference]
             .filter(Boolean)
             .join(' · ')}
-          trailing={<Text variant="strong">{formatQuantity(bill.kwh, 'kWh')}</Text>}
+          trailing={
+            <View style={styles.amounts}>
+              <Text variant="strong">{formatQuantity(bill.kwh, 'kWh')}</Text>
+              <Text variant="caption">
+                {t('kwhPerDay', { kwh: formatNumber(bill.kwhPerDay, 1) })}
+              </Text>
+            </View>
+          }
           onPress={onEdit && (() => onEdit(bill))}
         />
       ))}
@@ -46,3 +47,7 @@ export function BillList({ bills, onEdit }: { bills: Bill[]; onEdit?: (bill: Bil
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  amounts: { alignItems: 'flex-end' },
+});

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDateRangeFormatter } from '@/features/locationSettings/hooks/useDateRangeFormatter';
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
 import { requestConfirmation } from '@/lib/confirmation';
 import { useFormatters } from '@/lib/format/useFormatters';
@@ -30,8 +29,7 @@ interface BillSheetProps {
 
 export function BillSheet({ bill, storedBills, onClose }: BillSheetProps) {
   const { t } = useTranslation(['bills', 'common']);
-  const { formatDate } = useFormatters();
-  const formatDateRange = useDateRangeFormatter();
+  const { formatDate, formatDateRange } = useFormatters();
   const isOffline = useIsOffline();
   const saving = useSaveBill(useCurrentLocation().id, bill?.id);
   const deletion = useDeleteBill();

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDateRangeFormatter } from '@/features/locationSettings/hooks/useDateRangeFormatter';
 import { MISSING_VALUE } from '@/lib/format/numbers';
 import { useFormatters } from '@/lib/format/useFormatters';
 import { Badge } from '@/shared/components/Badge';
@@ -16,8 +15,7 @@ const AMBIGUITY_CODES = ['ambiguousDate', 'ambiguousNumber'];
 
 export function ImportPreview({ result }: { result: ImportResult }) {
   const { t } = useTranslation('bills');
-  const { formatNumber } = useFormatters();
-  const formatDateRange = useDateRangeFormatter();
+  const { formatDateRange, formatNumber } = useFormatters();
 
   const errors = result.problems.filter((problem) => !AMBIGUITY_CODES.includes(problem.code));
   if (errors.length > 0) return <ImportProblemList problems={errors} />;

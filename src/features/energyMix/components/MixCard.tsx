@@ -90,14 +90,16 @@ export function MixCard({ mix, nextMix, isFirst, isCurrent, onEdit }: MixCardPro
             }
           />
         ))}
-        <ListRow
-          title={t('blendedFactor')}
-          trailing={
-            <Text variant="strong">
-              {t('factor', { factor: formatNumber(getBlendedFactor(mix.sources), 3) })}
-            </Text>
-          }
-        />
+        {mix.sources.length > 1 && (
+          <ListRow
+            title={t('blendedFactor')}
+            trailing={
+              <Text variant="strong">
+                {t('factor', { factor: formatNumber(getBlendedFactor(mix.sources), 3) })}
+              </Text>
+            }
+          />
+        )}
       </View>
     </Card>
   );

@@ -6,6 +6,7 @@ import { usePermissions } from '@/features/accounts/hooks/usePermissions';
 import { useLive } from '@/features/live/hooks/useLive';
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
 import { requestConfirmation } from '@/lib/confirmation';
+import { useFormatters } from '@/lib/format/useFormatters';
 import { Badge } from '@/shared/components/Badge';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
@@ -14,7 +15,6 @@ import { IconButton } from '@/shared/components/IconButton';
 import { ListRow } from '@/shared/components/ListRow';
 import type { ClosedPeriod } from '@watthall/core/locations/schemas';
 
-import { useDateRangeFormatter } from '../hooks/useDateRangeFormatter';
 import { useChangeClosedDays } from '../hooks/useLocationSettings';
 import { ClosedPeriodSheet } from './ClosedPeriodSheet';
 
@@ -29,7 +29,7 @@ function sortPeriods(periods: ClosedPeriod[], today: string): ClosedPeriod[] {
 
 export function ClosedDaysSection() {
   const { t } = useTranslation(['locationSettings', 'common']);
-  const formatDateRange = useDateRangeFormatter();
+  const { formatDateRange } = useFormatters();
   const { canOperate, isOffline } = usePermissions();
   const { id, closedDays } = useCurrentLocation();
   const today = useLive().localTime.slice(0, 10);
@@ -55,7 +55,8 @@ export function ClosedDaysSection() {
           <Button
             variant="primary"
             icon="add"
-            label={t('closedDays.add')}
+            label={t('common:actions.add')}
+            accessibilityLabel={t('closedDays.add')}
             disabled={isOffline}
             onPress={() => setEditor({})}
           />

@@ -31,36 +31,30 @@ export function DayHoursRow({ day, error, onChange, onCopy }: DayHoursRowProps) 
   const isOffline = useIsOffline();
   const weekday = formatWeekday(day.weekday);
   const isAllDay = day.open === ALL_DAY.open && day.close === ALL_DAY.close;
+  const closesNextDay = !day.closed && day.close < day.open;
+  const note = error ?? (closesNextDay ? t('hours.closesNextDay') : undefined);
 
   const timeFields = !day.closed && (
-    <View style={[styles.times, !isPhone && styles.inlineTimes]}>
-      <Row>
-        <TimeField
-          hideLabel
-          label={t('hours.opens', { weekday })}
-          value={day.open}
-          disabled={isOffline}
-          onChange={(open) => onChange({ ...day, open })}
-          style={styles.timeField}
-        />
-        <Text muted>–</Text>
-        <TimeField
-          hideLabel
-          isEndTime
-          label={t('hours.closes', { weekday })}
-          value={day.close}
-          disabled={isOffline}
-          onChange={(close) => onChange({ ...day, close })}
-          style={styles.timeField}
-        />
-      </Row>
-      {day.close < day.open && <Text variant="caption">{t('hours.closesNextDay')}</Text>}
-      {error ? (
-        <Text variant="caption" tone="danger" aria-live="polite">
-          {error}
-        </Text>
-      ) : null}
-    </View>
+    <Row style={!isPhone && styles.inlineTimes}>
+      <TimeField
+        hideLabel
+        label={t('hours.opens', { weekday })}
+        value={day.open}
+        disabled={isOffline}
+        onChange={(open) => onChange({ ...day, open })}
+        style={styles.timeField}
+      />
+      <Text muted>–</Text>
+      <TimeField
+        hideLabel
+        isEndTime
+        label={t('hours.closes', { weekday })}
+        value={day.close}
+        disabled={isOffline}
+        onChange={(close) => onChange({ ...day, close })}
+        style={styles.timeField}
+      />
+    </Row>
   );
 
   return (
@@ -95,6 +89,16 @@ export function DayHoursRow({ day, error, onChange, onCopy }: DayHoursRowProps) 
         />
       </Row>
       {isPhone && timeFields}
+      {note ? (
+        <Text
+          variant="caption"
+          tone={error ? 'danger' : undefined}
+          aria-live="polite"
+          style={styles.note}
+        >
+          {note}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -102,7 +106,7 @@ export function DayHoursRow({ day, error, onChange, onCopy }: DayHoursRowProps) 
 const styles = StyleSheet.create({
   day: { gap: spacing.sm, paddingVertical: spacing.md, borderTopWidth: 1 },
   switch: { flexGrow: 1 },
-  times: { gap: spacing.xs },
+  note: { textAlign: 'right' },
   inlineTimes: { width: 290 },
   timeField: { flex: 1 },
   closed: { paddingHorizontal: spacing.sm },
