@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { ControllerClock } from '@watthall/controller/control/controllerClock';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@watthall/core/time/durations';
 import { expect, test } from 'vitest';
 
@@ -93,4 +94,14 @@ test('a system clock that is ahead at the start ends no hold', async () => {
   await site.start();
   await advanceAndTick(site, MINUTE_MS);
   expect(site.hardware.writes).toEqual([ON]);
+});
+
+test('timestamps stay in order after a burst has run ahead of the server', () => {
+  const clock = new ControllerClock(
+    { getSystemTime: () => START_TIME, getMonotonicTime: () => 0 },
+    0,
+  );
+  const timestamps = Array.from({ length: 10_000 }, () => clock.createTimestamp(1));
+  clock.followServerTime(START_TIME, 0);
+  expect(clock.createTimestamp(1)).toBeGreaterThan(timestamps.at(-1));
 });

@@ -61,6 +61,14 @@ describe('the backlog', () => {
     await expect.poll(() => server.getValues(SENSOR.channel, 'co2')).toEqual([401, 403, 404, 402]);
   });
 
+  test('a system clock that is a year ahead at the start drops nothing', async () => {
+    const site = await startTestSite();
+    site.systemClockErrorMs = 365 * DAY_MS;
+    await createBacklog(site, [401]);
+    site.network.restore();
+    await expect.poll(() => site.server.getValues(SENSOR.channel, 'co2')).toEqual([401]);
+  });
+
   test('it keeps 30 days, and reports that it dropped what was older', async () => {
     const site = await startTestSite();
     await createBacklog(site, [401]);

@@ -1,5 +1,7 @@
 /** Smaller differences are left alone, so that network jitter does not move the clock. */
-const TOLERANCE_MS = 500;
+const TOLERANCE_MS = 1000;
+/** After a step back up to this size the time stands still, which keeps timestamps in order. */
+const MAX_PAUSE_MS = 5000;
 
 export interface Clock {
   /** Epoch milliseconds by the operating system, which may be wrong and may jump. */
@@ -40,8 +42,7 @@ export class ControllerClock {
   }
 
   getTime(): number {
-    const time = Math.round(this.clock.getMonotonicTime() + this.monotonicOffsetMs);
-    return Math.max(time, this.latestTimestamp);
+    return Math.max(this.getBaseTime(), this.latestTimestamp);
   }
 
   /** Returns the time, advanced if necessary so that it is unique within `series`. */
@@ -56,12 +57,12 @@ export class ControllerClock {
   }
 
   getDriftMs(): number {
-    return Math.round(this.clock.getSystemTime() - this.getTime());
+    return Math.round(this.clock.getSystemTime() - this.getBaseTime());
   }
 
   /** The server's clock read `serverTime` at most `transitMs` ago. */
   followServerTime(serverTime: number, transitMs: number): ClockChange | null {
-    const differenceMs = serverTime + transitMs / 2 - this.getTime();
+    const differenceMs = serverTime + transitMs / 2 - this.getBaseTime();
     const change = this.adjustTime(differenceMs, TOLERANCE_MS + transitMs / 2);
     this.hasServerTime = true;
     return change;
@@ -71,7 +72,12 @@ export class ControllerClock {
   followSystemTime(): ClockChange | null {
     const systemTime = this.clock.getSystemTime();
     if (this.hasServerTime || systemTime < this.lastStoredTime) return null;
-    return this.adjustTime(systemTime - this.getTime(), TOLERANCE_MS);
+    return this.adjustTime(systemTime - this.getBaseTime(), TOLERANCE_MS);
+  }
+
+  /** Returns the time without the advance that a burst of timestamps causes. */
+  private getBaseTime(): number {
+    return Math.round(this.clock.getMonotonicTime() + this.monotonicOffsetMs);
   }
 
   private adjustTime(differenceMs: number, toleranceMs: number): ClockChange | null {
@@ -79,7 +85,7 @@ export class ControllerClock {
     if (jumpMs === 0 && this.isTrusted) return null;
     this.isTrusted = true;
     this.monotonicOffsetMs += jumpMs;
-    if (jumpMs < 0) {
+    if (jumpMs < -MAX_PAUSE_MS) {
       this.latestTimestamp = 0;
       this.latestTimestamps.clear();
     }

@@ -29,7 +29,7 @@ export class BacklogSender {
   /** Messages that the server refused in this pass. They stay on disk for the next one. */
   private skippedCount = 0;
   private nextPassAt: number | null = null;
-  private nextExpiryCheckAt = 0;
+  private nextExpiryCheckAt: number;
   private uncompactedBytes = 0;
   private readonly backoff = new Backoff();
   private readonly passBackoff = new Backoff(SECOND_MS, 30 * MINUTE_MS);
@@ -44,6 +44,8 @@ export class BacklogSender {
     this.cursor = log.keyPrefix;
     this.endKey = log.lastKey;
     this.sleeper = new Sleeper(context.signal);
+    // Not at the start, when the clock may be wrong and the server is about to answer.
+    this.nextExpiryCheckAt = context.clock.getMonotonicTime() + EXPIRY_CHECK_INTERVAL_MS;
     this.reader = new RangeReader(context.store, BATCH_LIMITS.bytes);
   }
 
