@@ -22,7 +22,8 @@ const positionalFormat = new Intl.NumberFormat('en-US', {
 
 /** Writes every digit of `value`, without grouping or an exponent. */
 export function formatCsvNumber(value: number, { decimalMark }: CsvFormat): string {
-  const shortestText = String(value);
+  // The same digits as String(value), which V8 allocates in the old generation for its cache.
+  const shortestText = JSON.stringify(value);
   const text = shortestText.includes('e') ? positionalFormat.format(value) : shortestText;
   return decimalMark === '.' ? text : text.replace('.', decimalMark);
 }

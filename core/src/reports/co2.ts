@@ -39,7 +39,7 @@ interface MixPeriod extends DateRange {
   emissions: Emission[];
 }
 
-export function calculateEmission(totalKwh: number | null, source: EnergySource): Emission {
+function calculateEmission(totalKwh: number | null, source: EnergySource): Emission {
   if (totalKwh === null) return { source, kwh: null, co2Kg: null };
   const kwh = (totalKwh * source.sharePct) / 100;
   return { source, kwh, co2Kg: kwh * source.kgCO2PerKWh };

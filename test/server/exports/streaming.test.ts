@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { api } from '@watthall/core/endpoints';
 import { MAX_EXPORTS_PER_ORGANIZATION } from '@watthall/server/features/exports/download';
+import { refreshHistory } from '@watthall/server/features/history/refresh';
 import { createPool } from '@watthall/server/lib/database';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { openPack } from '../../support/auditor/packReader';
-import { addSteadyMeter, createUtcSite, JUNE, getReport } from '../../support/reports/fixtures';
+import { addSteadyMeter, createUtcSite, JUNE } from '../../support/reports/fixtures';
 import { readError } from '../../support/server/responses';
 import { setUpTestServer } from '../../support/server/setUpTestServer';
 
@@ -57,7 +58,7 @@ beforeEach(async () => {
   abortController = new AbortController();
   site = await createUtcSite(server);
   meter = await addSteadyMeter(site, '2025-06-02T08:00Z', 2, 1);
-  await getReport(site, 'scorecard', JUNE);
+  await refreshHistory(server.pool, [site.location.id]);
 });
 
 afterEach(async () => {
@@ -76,6 +77,24 @@ test('a finished pack has a progress of 100', async () => {
   const exportId = randomUUID();
   await (await startPack({ exportId })).arrayBuffer();
   await expect.poll(() => getProgressPct(site.admin, exportId)).toBe(100);
+});
+
+test('a pack is refused while late readings keep arriving', async ({ onTestFinished }) => {
+  // Queues each range again as it is rolled up, as a continuing upload does.
+  await server.pool.query(`
+    create function requeue_range() returns trigger language plpgsql as $$ begin
+      insert into dirty_ranges (location_id, metric_group, stage, series_ids, start_ts, end_ts)
+      values (old.location_id, old.metric_group, old.stage, old.series_ids, old.start_ts, old.end_ts);
+      return null;
+    end $$;
+    create trigger requeue_range after delete on dirty_ranges
+      for each row execute function requeue_range()`);
+  onTestFinished(async () => {
+    await server.pool.query('drop function requeue_range cascade');
+    await refreshHistory(server.pool, [site.location.id]);
+  });
+  await site.sendReadings(meter, { kWh: 1003 }, '2025-06-02T11:00:00Z');
+  expect(await readError(startPack())).toMatchObject({ status: 409, code: 'historyUpdating' });
 });
 
 describe('a pack that is blocked before its raw readings', () => {

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { Readable, Writable } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { splitBatches } from '@watthall/server/features/exports/splitBatches';
 import { writeZipWithChecksums } from '@watthall/server/features/exports/zipWriter';
@@ -32,7 +33,7 @@ test('the ZIP writer reads only a bounded amount ahead of its destination', asyn
   let writtenBytes = 0;
   let maxBufferedBytes = 0;
   function* generateIncompressibleContent() {
-    while (producedBytes < 12 * MEBIBYTE) {
+    while (producedBytes < 4 * MEBIBYTE) {
       const chunk = randomBytes(64 * 1024);
       producedBytes += chunk.length;
       yield chunk;
@@ -46,9 +47,25 @@ test('the ZIP writer reads only a bounded amount ahead of its destination', asyn
     },
   });
   const entries = Readable.from([{ path: 'data.bin', content: generateIncompressibleContent() }]);
-  await writeZipWithChecksums(entries, slowDestination, {
-    modifiedAt: new Date(),
-    signal: new AbortController().signal,
-  });
-  expect(maxBufferedBytes).toBeLessThan(4 * MEBIBYTE);
+  await writeZipWithChecksums(entries, slowDestination, new Date());
+  expect(maxBufferedBytes).toBeLessThan(2 * MEBIBYTE);
+});
+
+test('the ZIP writer has stopped reading when it rejects for a closed destination', async () => {
+  let isReading = true;
+  const destination = new Writable({ write: (_chunk, _encoding, callback) => callback() });
+  async function* generateEndlessContent() {
+    try {
+      while (true) {
+        yield randomBytes(64 * 1024);
+        destination.destroy();
+        await sleep(5);
+      }
+    } finally {
+      isReading = false;
+    }
+  }
+  const entries = Readable.from([{ path: 'data.bin', content: generateEndlessContent() }]);
+  await expect(writeZipWithChecksums(entries, destination, new Date())).rejects.toThrow();
+  expect(isReading).toBe(false);
 });

@@ -40,7 +40,7 @@ export const healthReportSchema = z.object({
   /** The shares are those of `overall`: the gauge. */
   total: healthSharesSchema.extend({
     metrics: z.array(metricSharesSchema),
-    /** The first date of the period with a rated reading. */
+    /** The first open day of the period with air readings. */
     measuredSince: localDateSchema.nullable(),
     missingLocations: z.array(locationRefSchema),
   }),

@@ -8,7 +8,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 const LINE_END = '\r\n';
 
 /** Bounds the time for which encoding blocks the event loop to about a millisecond. */
-const ROWS_PER_CHUNK = 1000;
+const CHUNK_LENGTH = 48 * 1024;
 
 type RowBatches<Row> = Iterable<Row[]> | AsyncIterable<Row[]>;
 
@@ -47,10 +47,9 @@ export async function* encodeCsv<Key extends string>(
 
   let text = BYTE_ORDER_MARK + keys.join(format.delimiter) + LINE_END;
   for await (const batch of batches) {
-    for (let start = 0; start < batch.length; start += ROWS_PER_CHUNK) {
-      for (const row of batch.slice(start, start + ROWS_PER_CHUNK)) {
-        for (const { key, encode } of columns) text += encode(row[key]);
-      }
+    for (const row of batch) {
+      for (const { key, encode } of columns) text += encode(row[key]);
+      if (text.length < CHUNK_LENGTH) continue;
       yield Buffer.from(text);
       text = '';
       await yieldToEventLoop();

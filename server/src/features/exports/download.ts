@@ -14,7 +14,7 @@ import { resolveLocationIds } from '../../lib/scope';
 import { getUser } from '../accounts/queries';
 
 // Each export holds a pooled connection while it runs; the others stay free for commands.
-export const MAX_EXPORTS_PER_SERVER = 4;
+const MAX_EXPORTS_PER_SERVER = 4;
 export const MAX_EXPORTS_PER_ORGANIZATION = 3;
 
 /** A client that reads nothing for this long is disconnected, which ends its snapshot. */
@@ -28,11 +28,9 @@ interface DownloadRequest {
   response: Response;
 }
 
-export interface Download {
+interface Download {
   locationIds: string[];
   format: CsvFormat;
-  /** Aborts when the connection to the client closes. */
-  signal: AbortSignal;
 }
 
 function assertBelowLimit(activeCount: number, limit: number, owner: string): void {
@@ -67,15 +65,12 @@ export async function runDownload(
   assertBelowLimit(organizationDownloads.length, MAX_EXPORTS_PER_ORGANIZATION, 'organization');
   assertBelowLimit(activeDownloads.size, MAX_EXPORTS_PER_SERVER, 'server');
 
-  const abortController = new AbortController();
-  response.once('close', () => abortController.abort());
   response.setTimeout(IDLE_TIMEOUT_MS);
   activeDownloadsByPool.set(pool, activeDownloads.add(request));
   try {
     await send({
       locationIds: await resolveLocationIds(pool, caller.orgId, query.locationIds),
       format: getCsvFormat(await resolveLocale(pool, request)),
-      signal: abortController.signal,
     });
   } finally {
     activeDownloads.delete(request);

@@ -1,11 +1,11 @@
 import type { TableRow } from '@watthall/core/exports/tables';
+import { createTimestampFormatter } from '@watthall/core/exports/timestampFormatter';
 import { getOpenSecondsByQuarterHour } from '@watthall/core/history/openTime';
 import { AIR_METRICS, isRegisterMetric, type Metric } from '@watthall/core/readings/metrics';
 import { getRangeInterval } from '@watthall/core/reports/elapsedTime';
 import { splitByMonth, type DateRange } from '@watthall/core/reports/periods';
 import { PARTNER_PACK_METRICS } from '@watthall/core/reports/requirements';
 import { QUARTER_HOUR_MS, type Interval } from '@watthall/core/time/durations';
-import { formatLocalIso } from '@watthall/core/time/zone';
 
 import { queryRow, queryRows, type Database } from '../../lib/database';
 import { listRawReadings } from '../history/rawReadings';
@@ -14,7 +14,7 @@ import { READING_FLAG_SQL } from '../reports/samples';
 import { isReported, listReportedSeries, type Series, type Source } from '../reports/sources';
 
 const QUARTER_HOUR_METRICS: Metric[] = ['kWh', 'kWhExport', ...AIR_METRICS];
-const READINGS_PER_BATCH = 5000;
+const READINGS_PER_BATCH = 2000;
 
 /** 8 decimals, so that a year of quarter-hours adds up to its figure within 0.001. */
 const SAMPLE_SCALE = 1e8;
@@ -28,26 +28,25 @@ function roundSample(value: number): number {
 
 function buildQuarterHourRows(
   { id, location }: Source,
-  days: UnitDay[],
+  { metric, date, quarterHours }: UnitDay,
 ): TableRow<'quarterHours'>[] {
+  const { start, values, estimatedKwh, coveredSeconds } = quarterHours;
+  const openSeconds = getOpenSecondsByQuarterHour(location, date);
+  const formatTimestamp = createTimestampFormatter(location.timeZone);
   const rows: TableRow<'quarterHours'>[] = [];
-  for (const { metric, date, quarterHours } of days) {
-    const { start, values, estimatedKwh, coveredSeconds } = quarterHours;
-    const openSeconds = getOpenSecondsByQuarterHour(location, date);
-    values.forEach((value, index) => {
-      if (Number.isNaN(value)) return;
-      rows.push({
-        locationName: location.name,
-        sourceId: id,
-        metric,
-        periodStart: formatLocalIso(start + index * QUARTER_HOUR_MS, location.timeZone),
-        value: roundSample(value),
-        estimatedKwh: isRegisterMetric(metric) ? roundSample(estimatedKwh[index]!) : null,
-        coveredSeconds: roundSample(coveredSeconds[index]!),
-        openSeconds: openSeconds[index]!,
-      });
+  values.forEach((value, index) => {
+    if (Number.isNaN(value)) return;
+    rows.push({
+      locationName: location.name,
+      sourceId: id,
+      metric,
+      periodStart: formatTimestamp(start + index * QUARTER_HOUR_MS),
+      value: roundSample(value),
+      estimatedKwh: isRegisterMetric(metric) ? roundSample(estimatedKwh[index]!) : null,
+      coveredSeconds: roundSample(coveredSeconds[index]!),
+      openSeconds: openSeconds[index]!,
     });
-  }
+  });
   return rows;
 }
 
@@ -63,7 +62,8 @@ async function* streamQuarterHours(
       metrics: [metric],
       ...month,
     });
-    yield buildQuarterHourRows(source, days);
+    // Rows that live briefly stay out of the old generation, which keeps the heap from growing.
+    for (const day of days) yield buildQuarterHourRows(source, day);
   }
 }
 
@@ -137,6 +137,7 @@ async function includeAdjacentReadings(
 async function* streamReadings(database: Database, series: Series, range: DateRange) {
   const { source, metric } = series;
   const { name, timeZone } = source.location;
+  const formatTimestamp = createTimestampFormatter(timeZone);
   const remaining = await includeAdjacentReadings(
     database,
     series,
@@ -160,7 +161,7 @@ async function* streamReadings(database: Database, series: Series, range: DateRa
       locationName: name,
       sourceId: source.id,
       metric,
-      ts: formatLocalIso(ts, timeZone),
+      ts: formatTimestamp(ts),
       value,
       flag: flagsByTs.get(ts) ?? null,
     }));

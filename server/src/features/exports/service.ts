@@ -104,12 +104,12 @@ export function sendPartnerPack(
 ): Promise<void> {
   const { caller, query, response } = request;
   const onProgress = createProgressRecorder(context.pool, caller.orgId, query.exportId);
-  return runDownload(context.pool, request, async ({ locationIds, format, signal }) => {
+  return runDownload(context.pool, request, async ({ locationIds, format }) => {
     assertRowLimit(locationIds.length * countMonths(query));
     await runInConsistentScope(context, locationIds, query, (scope) => {
       response.attachment(buildFileName('partner-pack', query, 'zip'));
       const entries = listPackEntries({ scope, query, format, onProgress });
-      return writeZipWithChecksums(entries, response, { modifiedAt: new Date(scope.now), signal });
+      return writeZipWithChecksums(entries, response, new Date(scope.now));
     });
     await onProgress(1);
   });

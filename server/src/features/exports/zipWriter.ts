@@ -8,58 +8,50 @@ import { ZipFile } from 'yazl';
 const COMPRESSION_LEVEL = 1;
 
 /** Lets the next chunks be encoded while zlib's thread compresses the previous ones. */
-const ENTRY_BUFFER_BYTES = 1024 * 1024;
+const ENTRY_BUFFER_BYTES = 128 * 1024;
 
 export interface ZipEntry {
   path: string;
   content: Iterable<Buffer> | AsyncIterable<Buffer>;
 }
 
-interface ZipOptions {
-  modifiedAt: Date;
-  /** Aborts when `destination` closes. */
-  signal: AbortSignal;
-}
-
-/** Returns the SHA-256 digest of the entry's content, once all of it has been consumed. */
-async function addEntry(
-  zipFile: ZipFile,
-  entry: ZipEntry,
-  { modifiedAt, signal }: ZipOptions,
-): Promise<string> {
-  const hash = createHash('sha256');
-  async function* hashContent() {
-    for await (const chunk of entry.content) {
-      hash.update(chunk);
-      yield chunk;
-    }
-  }
-  const input = new PassThrough({ highWaterMark: ENTRY_BUFFER_BYTES });
-  zipFile.addReadStream(input, entry.path, {
-    mtime: modifiedAt,
-    compressionLevel: COMPRESSION_LEVEL,
-  });
-  await pipeline(hashContent, input, { signal });
-  return hash.digest('hex');
-}
-
 /**
- * Streams `entries` and then `SHA256SUMS`. A failure rejects before the ZIP's central directory
- * is written, so a broken archive does not open.
+ * Streams `entries` and then `SHA256SUMS`. A failure rejects before the ZIP's central directory is
+ * written, so a broken archive does not open. The promise settles only once `entries` is no longer
+ * being read, so the caller can then release what it reads from.
  */
 export async function writeZipWithChecksums(
   entries: AsyncIterable<ZipEntry>,
   destination: Writable,
-  options: ZipOptions,
+  modifiedAt: Date,
 ): Promise<void> {
   const zipFile = new ZipFile();
-  async function addAllEntries() {
-    let checksums = '';
-    for await (const entry of entries) {
-      checksums += `${await addEntry(zipFile, entry, options)}  ${entry.path}\n`;
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const outputClosed = pipeline(zipFile.outputStream, destination).catch((error: unknown) =>
+    abortController.abort(error),
+  );
+
+  /** Returns the SHA-256 digest of the content. */
+  async function addEntry({ path, content }: ZipEntry): Promise<string> {
+    const hash = createHash('sha256');
+    async function* hashContent() {
+      for await (const chunk of content) {
+        hash.update(chunk);
+        yield chunk;
+      }
     }
-    await addEntry(zipFile, { path: 'SHA256SUMS', content: [Buffer.from(checksums)] }, options);
-    zipFile.end();
+    signal.throwIfAborted();
+    const input = new PassThrough({ highWaterMark: ENTRY_BUFFER_BYTES });
+    zipFile.addReadStream(input, path, { mtime: modifiedAt, compressionLevel: COMPRESSION_LEVEL });
+    await pipeline(hashContent, input, { signal });
+    return hash.digest('hex');
   }
-  await Promise.all([pipeline(zipFile.outputStream, destination), addAllEntries()]);
+
+  let checksums = '';
+  for await (const entry of entries) checksums += `${await addEntry(entry)}  ${entry.path}\n`;
+  await addEntry({ path: 'SHA256SUMS', content: [Buffer.from(checksums)] });
+  zipFile.end();
+  await outputClosed;
+  signal.throwIfAborted();
 }
