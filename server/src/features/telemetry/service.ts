@@ -14,7 +14,7 @@ import type pg from 'pg';
 
 import type { ControllerCaller } from '../../lib/authentication';
 import type { Database } from '../../lib/database';
-import { ApiError } from '../../lib/errors';
+import { assertWithinLimit } from '../../lib/limits';
 import { insertReadings, type SeriesBatch } from './queries';
 import { recordRejections } from './rejections';
 import {
@@ -57,12 +57,6 @@ export async function storeUnitReadings(
   if (readings.length === 0 || checkTimestamp(ts, now)) return;
   const unit = await prepareUnit(database, unitId, readings);
   if (unit) await insertReadings(database, createBatches(unit, readings));
-}
-
-function assertWithinLimit(itemName: string, count: number, limit: number): void {
-  if (count <= limit) return;
-  const message = `The batch holds ${count} ${itemName}; the limit is ${limit}`;
-  throw new ApiError(413, 'tooLarge', message, { details: { count, limit } });
 }
 
 function rejectUnknownChannel({ index, sourceChannel, metric }: ValidReading): Rejection {
