@@ -89,6 +89,12 @@ describe('deriveSocialFigures', () => {
     );
   });
 
+  test('a custom indicator is not combined with a catalogue field of a similar name', () => {
+    expect(deriveFigure('TrainingHours', [{ TrainingHours: 1 }, { trainingHours: 2 }]).value).toBe(
+      1,
+    );
+  });
+
   test('custom text is not combined', () => {
     expect(deriveFigure('Canteen', [{ Canteen: 'Organic' }, { Canteen: 2 }])).toMatchObject({
       method: 'byLocation',

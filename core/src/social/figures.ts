@@ -85,10 +85,14 @@ function getCustomKey(entry: SocialEntry): string {
 
 /** Custom indicators match by category and name, in any letter case. Only numbers are summed. */
 function deriveCustomFigures(entriesByLocation: SocialEntry[][]): SocialFigure[] {
-  const customEntries = entriesByLocation.flat().filter((entry) => !isSocialField(entry.indicator));
-  const entryByKey = new Map(customEntries.map((entry) => [getCustomKey(entry), entry]));
+  const customEntriesByLocation = entriesByLocation.map((entries) =>
+    entries.filter((entry) => !isSocialField(entry.indicator)),
+  );
+  const entryByKey = new Map(
+    customEntriesByLocation.flat().map((entry) => [getCustomKey(entry), entry]),
+  );
   return [...entryByKey].map(([key, { category, indicator }]) => {
-    const values = entriesByLocation.map(
+    const values = customEntriesByLocation.map(
       (entries) => entries.find((entry) => getCustomKey(entry) === key)?.value,
     );
     const method = values.some((value) => typeof value === 'string') ? 'byLocation' : 'sum';

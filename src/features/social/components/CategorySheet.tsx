@@ -53,9 +53,16 @@ export function CategorySheet({
     return error && isSocialField(indicator) ? [`${t(`fields.${indicator}`)}: ${error}`] : [];
   });
 
-  function getRowError(row: EntryValues, key: 'indicator' | 'value'): string | undefined {
+  function getRowError(row: EntryValues, key: keyof SocialEntry): string | undefined {
     const index = rows.filter(hasValue).indexOf(row);
     return index < 0 ? undefined : form.errors[`records.${otherEntries.length + index}.${key}`];
+  }
+
+  /** A custom name that equals a field of another category fails that field's category check. */
+  function getNameError(row: EntryValues): string | undefined {
+    return getRowError(row, 'category')
+      ? t('problems.reservedIndicator')
+      : getRowError(row, 'indicator');
   }
 
   function updateRow(target: EntryValues, changes: Partial<EntryValues>) {
@@ -93,7 +100,7 @@ export function CategorySheet({
             <CustomIndicatorFields
               key={index}
               values={row}
-              nameError={getRowError(row, 'indicator')}
+              nameError={getNameError(row)}
               valueError={getRowError(row, 'value')}
               onChange={(changes) => updateRow(row, changes)}
               onRemove={() => form.setValues({ rows: rows.filter((other) => other !== row) })}
