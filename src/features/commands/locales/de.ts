@@ -10,6 +10,10 @@ export const commandsDe: Translation<typeof commandsEn> = {
     level: 'auf {{level}} stellen',
     limited: 'auf {{level}} begrenzen',
   },
+  buttons: {
+    device: { on: 'Einschalten', off: 'Ausschalten' },
+    group: { on: 'Alle ein', off: 'Alle aus' },
+  },
   unknown: 'Unbekannt',
   levelLabel: 'Stufe von {{name}}',
   waiting: {
@@ -18,7 +22,6 @@ export const commandsDe: Translation<typeof commandsEn> = {
     level: 'Warten auf das Gerät · war {{level}}',
     unknown: 'Warten auf das Gerät',
   },
-  confirmed: 'Vom Gerät bestätigt',
   noResponse: 'Gerät hat nicht geantwortet',
   unconfirmed: 'Befehl nicht bestätigt',
   unconfirmedHint: 'Die Verbindung brach ab. Ob {{name}} geschaltet hat, ist unbekannt.',

@@ -6,6 +6,10 @@ export const commandsEn = {
     level: 'set to {{level}}',
     limited: 'limit to {{level}}',
   },
+  buttons: {
+    device: { on: 'Switch on', off: 'Switch off' },
+    group: { on: 'All on', off: 'All off' },
+  },
   unknown: 'Unknown',
   levelLabel: 'Level of {{name}}',
   waiting: {
@@ -14,7 +18,6 @@ export const commandsEn = {
     level: 'Waiting for the device · was {{level}}',
     unknown: 'Waiting for the device',
   },
-  confirmed: 'Confirmed by the device',
   noResponse: 'Device did not respond',
   unconfirmed: 'Command not confirmed',
   unconfirmedHint: 'The connection was lost, so {{name}} may or may not have switched.',

@@ -31,6 +31,7 @@ export const devicesDe: Translation<typeof devicesEn> = {
   },
   badges: {
     pending: 'Wartet',
+    confirmed: 'Vom Gerät bestätigt',
     held: 'Gehalten',
     rule: 'Regel',
     noResponse: 'Keine Antwort',
@@ -39,16 +40,8 @@ export const devicesDe: Translation<typeof devicesEn> = {
     neverSeen: 'Unbekannt',
     notConnected: 'Nicht verbunden',
   },
-  hints: {
-    unreachable:
-      'Der Zustand ist unbekannt, letzte Meldung: {{time}}. Prüfen Sie die Stromversorgung und die Verbindung zum Controller.',
-    controllerOffline: 'Der Zustand ist unbekannt, solange der Controller offline ist.',
-    neverSeen:
-      'Das Gerät hat sich noch nicht gemeldet. Prüfen Sie, ob es Strom hat und der Controller online ist.',
-    notConnected: 'Nicht verbunden. Ein Admin kann beim Bearbeiten angeben, wo die Hardware ist.',
-    writeFailed:
-      'Das Gerät folgt seit {{time}} einem Zeitplan oder einer Regel nicht. Der Controller versucht es weiter.',
-  },
+  writeFailed:
+    'Das Gerät folgt seit {{time}} einem Zeitplan oder einer Regel nicht. Der Controller versucht es weiter.',
   reason: {
     states: { on: 'Ein', off: 'Aus', level: 'Auf {{level}}', limited: 'Auf {{level}} begrenzt' },
     heldStates: {

@@ -26,6 +26,7 @@ export const devicesEn = {
   },
   badges: {
     pending: 'Pending',
+    confirmed: 'Confirmed by the device',
     held: 'Held',
     rule: 'Rule',
     noResponse: 'No response',
@@ -34,16 +35,8 @@ export const devicesEn = {
     neverSeen: 'Unknown',
     notConnected: 'Not connected',
   },
-  hints: {
-    unreachable:
-      'Its state is unknown: it last reported at {{time}}. Check its power supply and its link to the controller.',
-    controllerOffline: 'Its state is unknown while its controller is offline.',
-    neverSeen:
-      'It has not reported yet. Check that it has power and that its controller is online.',
-    notConnected: 'Not connected. An admin can edit it to say where its hardware is.',
-    writeFailed:
-      'It has not followed a schedule or rule since {{time}}. The controller keeps trying.',
-  },
+  writeFailed:
+    'It has not followed a schedule or rule since {{time}}. The controller keeps trying.',
   reason: {
     states: { on: 'On', off: 'Off', level: 'At {{level}}', limited: 'Limited to {{level}}' },
     heldStates: { on: 'Held on', off: 'Held off', level: 'Held at {{level}}' },

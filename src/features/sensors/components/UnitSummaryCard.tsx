@@ -13,9 +13,10 @@ import { useUnitStatus } from '../hooks/useUnitStatus';
 interface UnitSummaryCardProps {
   unit: Unit;
   actions?: ReactNode;
+  children?: ReactNode;
 }
 
-export function UnitSummaryCard({ unit, actions }: UnitSummaryCardProps) {
+export function UnitSummaryCard({ unit, actions, children }: UnitSummaryCardProps) {
   const { t } = useTranslation('sensors');
   const { formatNearbyTime } = useFormatters();
   const { isPhone } = useLayout();
@@ -40,6 +41,7 @@ export function UnitSummaryCard({ unit, actions }: UnitSummaryCardProps) {
           })}
         </Notice>
       )}
+      {children}
     </Card>
   );
 }

@@ -1,0 +1,73 @@
+import { DeviceControls } from '@/features/commands/components/DeviceControls';
+import { Readout } from '@/features/commands/components/Readout';
+import { useControlState } from '@/features/commands/hooks/useControlState';
+import { sendDeviceCommand } from '@/features/commands/services/sendCommand';
+import { DeviceHistory } from '@/features/history/components/DeviceHistory';
+import { UnitSummaryCard } from '@/features/sensors/components/UnitSummaryCard';
+import { Columns } from '@/shared/components/Columns';
+import { Switch } from '@/shared/components/Switch';
+import { METRIC_FORMATS } from '@/shared/measurements/metricFormats';
+import { useMeasurementText } from '@/shared/measurements/useMeasurementText';
+import type { Device } from '@watthall/core/devices/schemas';
+
+import { ActivityCard } from './ActivityCard';
+import { ReasonNotice } from './ReasonNotice';
+import { UsedByCard } from './UsedByCard';
+
+const MIN_CARD_WIDTH = 280;
+
+interface DeviceDetailProps {
+  device: Device;
+}
+
+function MeterCards({ device }: DeviceDetailProps) {
+  const { formatMetricNumber } = useMeasurementText();
+  const powerKw = device.reachable ? device.readings.kW : null;
+  return (
+    <>
+      <UnitSummaryCard unit={device}>
+        <Readout value={formatMetricNumber('kW', powerKw)} unit={METRIC_FORMATS.kW.unit} />
+      </UnitSummaryCard>
+      <UsedByCard usedId={device.id} />
+    </>
+  );
+}
+
+function SwitchableDeviceCards({ device }: DeviceDetailProps) {
+  const { canOperate, getStatus, acceptsCommands } = useControlState();
+  const { displayedOutput, hold } = getStatus(device);
+  const deviceSwitch = canOperate && displayedOutput && (
+    <Switch
+      hideLabel
+      label={device.name}
+      value={displayedOutput.state === 'on'}
+      disabled={!acceptsCommands(device)}
+      onChange={(isOn) => sendDeviceCommand(device, { action: isOn ? 'on' : 'off', hold })}
+    />
+  );
+  return (
+    <>
+      <UnitSummaryCard unit={device} actions={deviceSwitch}>
+        <DeviceControls device={device} />
+        <ReasonNotice device={device} />
+      </UnitSummaryCard>
+      <Columns minColumnWidth={MIN_CARD_WIDTH}>
+        <UsedByCard usedId={device.id} />
+        <ActivityCard device={device} />
+      </Columns>
+    </>
+  );
+}
+
+export function DeviceDetail({ device }: DeviceDetailProps) {
+  return (
+    <>
+      {device.type === 'meter' ? (
+        <MeterCards device={device} />
+      ) : (
+        <SwitchableDeviceCards device={device} />
+      )}
+      <DeviceHistory device={device} />
+    </>
+  );
+}
