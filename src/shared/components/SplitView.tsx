@@ -36,7 +36,7 @@ export function SplitView({ list, detail, listWidth = '40%' }: SplitViewProps) {
       {/* A hidden detail stays mounted while dirty, so that rotating a tablet loses no edits. */}
       {(showsDetail || hasUnsavedChanges) && (
         <View testID="detail-pane" style={showsDetail ? styles.fill : styles.hidden}>
-          <ScrollArea>{detail}</ScrollArea>
+          <ScrollArea key={selectedId}>{detail}</ScrollArea>
         </View>
       )}
     </View>

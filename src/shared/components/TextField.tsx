@@ -1,9 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, radii, useTheme } from '@/lib/theme';
 
 import { Field, type CommonFieldProps } from './Field';
+import { Text } from './Text';
 
 type InputProps = Pick<
   TextInputProps,
@@ -40,31 +42,45 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { colors } = useTheme();
+  const [unitWidth, setUnitWidth] = useState(0);
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={error} style={style}>
-      <TextInput
-        {...inputProps}
-        dense
-        mode="outlined"
-        accessibilityLabel={label}
-        aria-invalid={Boolean(error)}
-        aria-disabled={disabled}
-        editable={!disabled}
-        error={Boolean(error)}
-        onChangeText={onChange}
-        outlineColor={colors.control}
-        textColor={disabled ? colors.textMuted : colors.text}
-        placeholderTextColor={colors.textMuted}
-        right={unit ? <TextInput.Affix text={unit} accessibilityLabel="" /> : undefined}
-        outlineStyle={styles.outline}
-        contentStyle={styles.content}
-        style={[!inputProps.multiline && styles.singleLine, { backgroundColor: colors.control }]}
-      />
+      <View style={styles.container}>
+        <TextInput
+          {...inputProps}
+          dense
+          mode="outlined"
+          accessibilityLabel={label}
+          aria-invalid={Boolean(error)}
+          aria-disabled={disabled}
+          editable={!disabled}
+          error={Boolean(error)}
+          onChangeText={onChange}
+          outlineColor={colors.control}
+          textColor={disabled ? colors.textMuted : colors.text}
+          placeholderTextColor={colors.textMuted}
+          outlineStyle={styles.outline}
+          contentStyle={[styles.content, unit ? { paddingRight: unitWidth } : null]}
+          style={[!inputProps.multiline && styles.singleLine, { backgroundColor: colors.control }]}
+        />
+        {/* Paper's own affix is hidden while the field is empty. */}
+        {unit ? (
+          <Text
+            muted
+            style={styles.unit}
+            onLayout={({ nativeEvent }) => setUnitWidth(nativeEvent.layout.width)}
+          >
+            {unit}
+          </Text>
+        ) : null}
+      </View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { justifyContent: 'center' },
+  unit: { position: 'absolute', right: 0, paddingLeft: 4, paddingRight: 12, pointerEvents: 'none' },
   outline: { borderRadius: radii.control },
   content: { minWidth: 0 },
   singleLine: { height: MIN_TOUCH_SIZE },

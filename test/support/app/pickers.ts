@@ -12,7 +12,7 @@ export async function pickDate(label: string, date: Date) {
   }
   fireEvent.press(screen.getByRole('button', { name: new RegExp(`^${label}:`) }));
   if (Platform.OS === 'ios') {
-    fireEvent(await screen.findByTestId('date-time-picker'), 'change', event);
+    fireEvent(await screen.findByTestId('date-time-picker'), 'change', event, date);
     fireEvent.press(screen.getByRole('button', { name: 'Done' }));
   }
 }

@@ -1,15 +1,23 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { Tabs, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LocationProvider } from '@/features/locations/components/LocationProvider';
 import { guardNavigation, useHasUnsavedChanges } from '@/lib/forms/unsavedChanges';
 import { createTabOptions, PillTabBar } from '@/shared/components/PillTabBar';
+import { useSelection } from '@/shared/hooks/useSelection';
 
 export function LocationTabs() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const navigation = useNavigation();
+  const { selectedId, replaceSelection } = useSelection();
+
+  // A link also copies `selected` to this layout's route, from where it would reach every tab's URL.
+  useEffect(() => {
+    if (selectedId) replaceSelection(null);
+  }, [selectedId, replaceSelection]);
   usePreventRemove(useHasUnsavedChanges(), ({ data }) =>
     guardNavigation(() => navigation.dispatch(data.action)),
   );
