@@ -63,6 +63,8 @@ create table dirty_ranges (
   -- Null means the whole history.
   start_ts timestamptz,
   end_ts timestamptz,
+  -- When the readings arrived; null for other work.
+  received_at timestamptz,
   primary key (location_id, metric_group, id)
 ) with (autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 5000);
 

@@ -9,16 +9,21 @@ import { METRIC_GROUPS } from './rollup/tasks';
 /** Queries roll up what they need at once, so the job lets fresh readings accumulate this long. */
 const ROLLUP_DELAY_MS = 5 * MINUTE_MS;
 
+// While a backlog is still arriving, the same days would be worked out again after every batch.
+const SELECT_DUE_LOCATIONS = `
+  select location_id as id from dirty_ranges where start_ts is null or start_ts < $1
+  group by location_id
+  having max(received_at) is null or max(received_at) < now() - interval '2 seconds'
+    or min(received_at) < now() - interval '1 minute'`;
+
 /** Gives each location with due work one step. Returns true when one of them needs another. */
 async function runRollupPass(
   { pool, clock, logger }: ServerContext,
   signal: AbortSignal,
 ): Promise<boolean> {
-  const dueLocations = await queryRows<{ id: string }>(
-    pool,
-    'select distinct location_id as id from dirty_ranges where start_ts is null or start_ts < $1',
-    [new Date(clock.now() - ROLLUP_DELAY_MS)],
-  );
+  const dueLocations = await queryRows<{ id: string }>(pool, SELECT_DUE_LOCATIONS, [
+    new Date(clock.now() - ROLLUP_DELAY_MS),
+  ]);
   let hasUnfinishedWork = false;
   for (const { id } of dueLocations) {
     if (signal.aborted) return false;

@@ -23,8 +23,9 @@ const INSERT_READINGS = prepareStatement(`
     on conflict (series_id) do update set ts = excluded.ts, value = excluded.value
     where (excluded.ts, excluded.value) > (latest_readings.ts, latest_readings.value)
   ), dirty as (
-    insert into dirty_ranges (location_id, metric_group, stage, series_ids, start_ts, end_ts)
-    select location_id, metric_group, 'received', series_ids, start_ts, end_ts
+    insert into dirty_ranges
+      (location_id, metric_group, stage, series_ids, start_ts, end_ts, received_at)
+    select location_id, metric_group, 'received', series_ids, start_ts, end_ts, now()
     from json_populate_recordset(null::dirty_ranges, $7)
   )
   insert into readings (series_id, ts, value)
