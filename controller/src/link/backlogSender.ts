@@ -5,7 +5,7 @@ import { Backoff } from '../lib/backoff';
 import { Sleeper } from '../lib/sleeper';
 import { getErrorMessage } from '../lib/text';
 import { RangeReader } from '../store/rangeReader';
-import type { StoreEntry } from '../store/store';
+import type { KeyRange, StoreEntry } from '../store/store';
 import type { MessageLog } from './messageLog';
 import { isContentError } from './serverLink';
 
