@@ -28,7 +28,7 @@ export const billsDe: Translation<typeof billsEn> = {
   deleteMessage: 'Berichte zählen sie für {{period}} dann nicht mehr.',
   deleteConfirm: 'Rechnung löschen',
   import: {
-    open: 'CSV-Import',
+    open: 'Import',
     title: 'Rechnungen importieren',
     introduction:
       'Eine CSV-Datei kann die Rechnungen aller Standorte enthalten. Sie sehen zuerst eine Vorschau; bereits gespeicherte Rechnungen werden übersprungen.',

@@ -65,7 +65,7 @@ export const energyMixDe: Translation<typeof energyMixEn> = {
   estimate: 'Schätzwert',
   estimateNote: 'Schätzwert für einen typischen Generator',
   addSource: 'Quelle hinzufügen',
-  shareTotal: 'Summe {{total}} %',
+  shareTotal: '{{total}} %',
   problems: {
     factorInGrams: 'Geben Sie Kilogramm ein, höchstens 2. 380 g sind zum Beispiel 0,38 kg.',
     mixDateInUse:

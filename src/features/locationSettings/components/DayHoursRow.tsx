@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +14,7 @@ import { useIsOffline } from '@/shared/hooks/useIsOffline';
 import { useLayout } from '@/shared/hooks/useLayout';
 import type { DayHours } from '@watthall/core/locations/schemas';
 
+const SINGLE_LINE_MIN_WIDTH = 560;
 const ALL_DAY = { open: '00:00', close: '24:00' };
 const OFFICE_HOURS = { open: '08:00', close: '18:00' };
 
@@ -29,13 +31,16 @@ export function DayHoursRow({ day, error, onChange, onCopy }: DayHoursRowProps) 
   const { colors } = useTheme();
   const { isPhone } = useLayout();
   const isOffline = useIsOffline();
+  const [width, setWidth] = useState(0);
+  // Beside the menu, a small tablet leaves the row no more room than a phone.
+  const isStacked = width > 0 ? width < SINGLE_LINE_MIN_WIDTH : isPhone;
   const weekday = formatWeekday(day.weekday);
   const isAllDay = day.open === ALL_DAY.open && day.close === ALL_DAY.close;
   const closesNextDay = !day.closed && day.close < day.open;
   const note = error ?? (closesNextDay ? t('hours.closesNextDay') : undefined);
 
   const timeFields = !day.closed && (
-    <Row style={!isPhone && styles.inlineTimes}>
+    <Row style={!isStacked && styles.inlineTimes}>
       <TimeField
         hideLabel
         label={t('hours.opens', { weekday })}
@@ -58,7 +63,10 @@ export function DayHoursRow({ day, error, onChange, onCopy }: DayHoursRowProps) 
   );
 
   return (
-    <View style={[styles.day, { borderTopColor: colors.divider }]}>
+    <View
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[styles.day, { borderTopColor: colors.divider }]}
+    >
       <Row>
         <Switch
           label={weekday}
@@ -67,7 +75,7 @@ export function DayHoursRow({ day, error, onChange, onCopy }: DayHoursRowProps) 
           onChange={(isOpen) => onChange({ ...day, closed: !isOpen })}
           style={styles.switch}
         />
-        {!isPhone && timeFields}
+        {!isStacked && timeFields}
         {day.closed ? (
           <Text muted style={styles.closed}>
             {t('hours.closed')}
@@ -88,7 +96,7 @@ export function DayHoursRow({ day, error, onChange, onCopy }: DayHoursRowProps) 
           onPress={onCopy}
         />
       </Row>
-      {isPhone && timeFields}
+      {isStacked && timeFields}
       {note ? (
         <Text
           variant="caption"

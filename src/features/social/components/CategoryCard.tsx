@@ -39,7 +39,7 @@ export function CategoryCard(props: CategoryData) {
     {
       key: 'indicator',
       title: t('indicator'),
-      minWidth: 140,
+      minWidth: 112,
       renderCell: (indicator) => (
         <Text>{isSocialField(indicator) ? t(`fields.${indicator}`) : indicator}</Text>
       ),
@@ -48,14 +48,14 @@ export function CategoryCard(props: CategoryData) {
       key: 'year',
       title: String(year),
       align: 'right',
-      minWidth: 88,
+      minWidth: 76,
       renderCell: (indicator) => <Text variant="strong">{formatValue(entries, indicator)}</Text>,
     },
     {
       key: 'previousYear',
       title: String(year - 1),
       align: 'right',
-      minWidth: 88,
+      minWidth: 76,
       renderCell: (indicator) => <Text muted>{formatValue(previousEntries, indicator)}</Text>,
     },
   ];
