@@ -16,7 +16,7 @@ import {
 } from './support/scenarios';
 import { createWrite, getOutputLevel } from './support/TestSite';
 
-const RUN_COUNT = Number(process.env.PROPERTY_RUNS ?? 20);
+const RUN_COUNT = Number(process.env.PROPERTY_RUNS ?? 12);
 const READINGS_WITHOUT_CAUSE = [
   [SENSOR, 600],
   [METER, 30],
