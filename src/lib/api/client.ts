@@ -30,7 +30,7 @@ export function setServerUrl(serverUrl: string): void {
 
 interface CallOptions<E extends Endpoint> extends Pick<
   AxiosRequestConfig,
-  'signal' | 'timeout' | 'responseType'
+  'signal' | 'timeout' | 'responseType' | 'adapter'
 > {
   params?: PathParams<E>;
   query?: EndpointInput<E, 'query'>;

@@ -2,6 +2,8 @@ import { accountsDe } from '@/features/accounts/locales/de';
 import { accountsEn } from '@/features/accounts/locales/en';
 import { alertsDe } from '@/features/alerts/locales/de';
 import { alertsEn } from '@/features/alerts/locales/en';
+import { automationDe } from '@/features/automation/locales/de';
+import { automationEn } from '@/features/automation/locales/en';
 import { billsDe } from '@/features/bills/locales/de';
 import { billsEn } from '@/features/bills/locales/en';
 import { commandsDe } from '@/features/commands/locales/de';
@@ -12,6 +14,8 @@ import { devicesDe } from '@/features/devices/locales/de';
 import { devicesEn } from '@/features/devices/locales/en';
 import { energyMixDe } from '@/features/energyMix/locales/de';
 import { energyMixEn } from '@/features/energyMix/locales/en';
+import { exportsDe } from '@/features/exports/locales/de';
+import { exportsEn } from '@/features/exports/locales/en';
 import { groupsDe } from '@/features/groups/locales/de';
 import { groupsEn } from '@/features/groups/locales/en';
 import { historyDe } from '@/features/history/locales/de';
@@ -38,6 +42,8 @@ import { socialDe } from '@/features/social/locales/de';
 import { socialEn } from '@/features/social/locales/en';
 import { teamDe } from '@/features/team/locales/de';
 import { teamEn } from '@/features/team/locales/en';
+import { unitsDe } from '@/features/units/locales/de';
+import { unitsEn } from '@/features/units/locales/en';
 import { chartsDe } from '@/shared/charts/locales/de';
 import { chartsEn } from '@/shared/charts/locales/en';
 import { commonDe } from '@/shared/locales/de';
@@ -50,12 +56,14 @@ export const namespaces = {
   common: { en: commonEn, de: commonDe },
   accounts: { en: accountsEn, de: accountsDe },
   alerts: { en: alertsEn, de: alertsDe },
+  automation: { en: automationEn, de: automationDe },
   bills: { en: billsEn, de: billsDe },
   charts: { en: chartsEn, de: chartsDe },
   commands: { en: commandsEn, de: commandsDe },
   controllers: { en: controllersEn, de: controllersDe },
   devices: { en: devicesEn, de: devicesDe },
   energyMix: { en: energyMixEn, de: energyMixDe },
+  exports: { en: exportsEn, de: exportsDe },
   groups: { en: groupsEn, de: groupsDe },
   history: { en: historyEn, de: historyDe },
   live: { en: liveEn, de: liveDe },
@@ -70,4 +78,5 @@ export const namespaces = {
   settings: { en: settingsEn, de: settingsDe },
   social: { en: socialEn, de: socialDe },
   team: { en: teamEn, de: teamDe },
+  units: { en: unitsEn, de: unitsDe },
 } as const;

@@ -1,0 +1,51 @@
+export const exportsEn = {
+  start: 'Export',
+  running: 'Exporting. Keep Watthall open.',
+  progress: 'Export progress',
+  finished: 'Export finished',
+  failed: 'No file was exported. {{cause}}',
+  interrupted: 'The download broke off. Check your connection and free storage, then try again.',
+  cancel: 'Cancel export',
+  cancelTitle: 'Cancel the export?',
+  cancelMessage: 'It is still running. No file will be saved.',
+  continue: 'Keep exporting',
+  csv: { title: 'Export CSV' },
+  locale: {
+    label: 'Number format',
+    commaHint: '1234,5 with semicolons between columns',
+    pointHint: '1234.5 with commas between columns',
+  },
+  pack: {
+    title: 'Partner pack',
+    explanation:
+      'One ZIP file from which an auditor can work out every figure again: totals, factors, bills, limits, samples and the method.',
+    standard: 'Air quality standard',
+    includeRaw: 'Include raw readings',
+    includeRawHint: 'Makes the file larger. Quarter-hour values are always included.',
+  },
+  readiness: {
+    complete: 'Nothing is missing for these locations and dates.',
+    issueCount_one: '{{count}} thing is missing. You can still export.',
+    issueCount_other: '{{count}} things are missing. You can still export.',
+    issues: {
+      noEnergy: 'No meter readings or bills',
+      lowEnergyCoverage: 'Readings and bills cover {{share}} of the period',
+      noMix: 'No energy mix, so no CO₂ footprint',
+      noFloorArea: 'No floor area, so no kWh/m²',
+      lowAirCoverage: 'Air readings cover {{share}} of open hours',
+      noSocialData: 'No social data',
+    },
+    links: {
+      noEnergy: 'Add bills',
+      lowEnergyCoverage: 'Add bills',
+      noMix: 'Set mix',
+      noFloorArea: 'Enter area',
+      lowAirCoverage: 'Check sensors',
+      noSocialData: 'Enter data',
+    },
+  },
+  problems: {
+    tooManyExports: '{{limit}} exports are already running. Try again when one has finished.',
+    historyUpdating: 'A controller is still uploading older readings. Try again in a few minutes.',
+  },
+} as const;

@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '@/lib/format/useFormatters';
+import { BarChart } from '@/shared/charts/BarChart';
+import { LineChart } from '@/shared/charts/LineChart';
+import { groupBy } from '@watthall/core/reports/groupBy';
+import type { CustomReport, CustomRow } from '@watthall/core/reports/responses/custom';
+import {
+  REPORT_METRIC_UNITS,
+  type ReportInterval,
+  type ReportMetric,
+} from '@watthall/core/reports/schemas';
+
+import { useCustomText } from '../../hooks/useCustomText';
+import { useReportText } from '../../hooks/useReportText';
+import { SUMMED_METRICS } from '../../services/customMetrics';
+
+/** The number of series colors. With more locations, the chart shows their total. */
+const MAX_LOCATION_SERIES_COUNT = 8;
+
+interface MetricChartProps {
+  metric: ReportMetric;
+  interval: ReportInterval;
+  rows: CustomRow[];
+  totals: CustomReport['total'];
+}
+
+function getLocalDate({ periodStart }: { periodStart: string }): string {
+  return periodStart.slice(0, 10);
+}
+
+/** One series for each location with data, aligned with `totals` by local date. */
+function listLocationSeries(rows: CustomRow[], totals: CustomReport['total']) {
+  const rowsByLocation = groupBy(
+    rows.filter(({ value }) => value !== null),
+    (row) => row.locationId,
+  );
+  return [...rowsByLocation.values()].map((locationRows) => {
+    const valueByDate = new Map(locationRows.map((row) => [getLocalDate(row), row.value]));
+    return {
+      label: locationRows[0].locationName,
+      values: totals.map((total) => valueByDate.get(getLocalDate(total)) ?? null),
+    };
+  });
+}
+
+export function MetricChart({ metric, interval, rows, totals }: MetricChartProps) {
+  const { t } = useTranslation('reports');
+  const { formatDate } = useFormatters();
+  const { formatShare, getMetricLabel } = useReportText();
+  const { formatPeriodStart } = useCustomText(interval);
+  const title = getMetricLabel(metric);
+  const chartProps = { title, unit: REPORT_METRIC_UNITS[metric], fractionDigits: 1 };
+  const isSummed = SUMMED_METRICS.includes(metric);
+
+  const totalSeries = [{ label: title, values: totals.map(({ value }) => value) }];
+  const locationSeries = interval === 'hour' ? [] : listLocationSeries(rows, totals);
+  const showsLocations =
+    locationSeries.length > 0 && locationSeries.length <= MAX_LOCATION_SERIES_COUNT;
+  const series = showsLocations ? locationSeries : totalSeries;
+
+  const from = totals[0]?.periodStart;
+  const to = totals.at(-1)?.periodStart;
+  if (from && to && from !== to && (interval === 'hour' || !isSummed)) {
+    return (
+      <LineChart
+        {...chartProps}
+        from={from}
+        to={to}
+        scale={isSummed || metric === 'kW' ? 'zero' : 'fit'}
+        formatTimestamp={formatPeriodStart}
+        series={series.map(({ label, values }) => ({
+          label,
+          points: totals.map(({ periodStart }, index) => ({
+            ts: periodStart,
+            value: values[index] ?? null,
+          })),
+        }))}
+      />
+    );
+  }
+
+  // Means cannot be stacked, so the bar of a single period shows the mean of all locations.
+  const stackedSeries = isSummed ? series : totalSeries;
+  return (
+    <BarChart
+      {...chartProps}
+      series={stackedSeries}
+      bars={totals.map(({ periodStart, coveragePct }, index) => ({
+        label: formatDate(periodStart, interval === 'month' ? 'monthShort' : 'dayMonth'),
+        title: formatPeriodStart(periodStart),
+        note: t('coverage.share', { share: formatShare(coveragePct) }),
+        values: stackedSeries.map(({ values }) => values[index] ?? null),
+      }))}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { BarChart } from '@/shared/charts/BarChart';
+import { Card } from '@/shared/components/Card';
+import { Columns } from '@/shared/components/Columns';
+import { Notice } from '@/shared/components/Notice';
+import { Text } from '@/shared/components/Text';
+import { BANDS } from '@watthall/core/health/limits';
+
+import { useReportText } from '../../hooks/useReportText';
+import { CardPair, cardPairStyles } from '../CardPair';
+import type { ReportViewProps } from '../reportViewProps';
+import { HealthGaugeCard } from './HealthGaugeCard';
+import { LocationSharesCard, MetricSharesCard } from './HealthTables';
+import { LimitsCard } from './LimitsCard';
+import { WorstSensorsCard } from './WorstSensorsCard';
+
+const MIN_TABLE_CARD_WIDTH = 540;
+
+export function HealthView({ report, settings, locations }: ReportViewProps<'health'>) {
+  const { t } = useTranslation(['reports', 'measurements']);
+  const { describeMonthBar } = useReportText();
+  return (
+    <>
+      {report.isProvisional && <Notice tone="warning">{t('measurements:provisionalHint')}</Notice>}
+      <CardPair>
+        <HealthGaugeCard report={report} range={settings.range} />
+        <Card
+          title={t('byMonth')}
+          actions={<Text variant="caption">{t('health.shareOfOpenHours')}</Text>}
+          style={cardPairStyles.wide}
+        >
+          <BarChart
+            title={t('byMonth')}
+            unit="%"
+            fractionDigits={0}
+            emptyMessage={t('health.noReadingsHint')}
+            series={BANDS.map((band) => ({ label: t(`measurements:bands.${band}`), color: band }))}
+            bars={report.months.map((month) => ({
+              ...describeMonthBar(month),
+              values: BANDS.map((band) => month[`${band}Pct`]),
+            }))}
+          />
+        </Card>
+      </CardPair>
+      <Columns minColumnWidth={MIN_TABLE_CARD_WIDTH}>
+        <LocationSharesCard report={report} />
+        <MetricSharesCard report={report} />
+      </Columns>
+      {report.worstSensors.length > 0 && <WorstSensorsCard sensors={report.worstSensors} />}
+      <LimitsCard standard={report.standard} locations={locations} />
+    </>
+  );
+}
