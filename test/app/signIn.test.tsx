@@ -71,6 +71,6 @@ test('does not resume a session whose token has expired', async () => {
 test('returns to Sign-in after a 401', async () => {
   await app.launchSignedIn();
   app.server.validToken = null;
-  fireEvent.press(screen.getByText('Harbour Office'));
+  fireEvent(screen.getByText('Harbour Office'), 'calloutPress');
   expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
 });

@@ -62,3 +62,26 @@ jest.mock('expo-crypto', () => {
       createHash(algorithm).update(text).digest(encoding),
   };
 });
+
+// A marker renders its title as text, as the platform's callout does.
+jest.mock('react-native-maps', () => {
+  const { createElement, useImperativeHandle } = jest.requireActual('react');
+  const fitToCoordinates = jest.fn();
+  const animateToRegion = jest.fn();
+  function MapView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ fitToCoordinates, animateToRegion }));
+    return createElement('MapView', props);
+  }
+  function Marker({ children, ...props }) {
+    return createElement('Marker', props, children ?? createElement('Text', null, props.title));
+  }
+  return { __esModule: true, default: MapView, Marker, fitToCoordinates, animateToRegion };
+});
+
+// The configuration of a build with a maps key.
+jest.mock('expo-constants', () => {
+  const constants = jest.requireActual('expo-constants');
+  const { expo } = jest.requireActual('../../../app.json');
+  const expoConfig = { ...expo, extra: { hasAndroidMapsKey: true } };
+  return { ...constants, __esModule: true, default: { ...constants.default, expoConfig } };
+});

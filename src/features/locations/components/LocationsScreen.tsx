@@ -3,23 +3,65 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/features/accounts/hooks/useAccount';
 import { usePermissions } from '@/features/accounts/hooks/usePermissions';
+import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { HeaderAction } from '@/shared/components/HeaderAction';
-import { ListCard } from '@/shared/components/ListCard';
-import { ListRow } from '@/shared/components/ListRow';
 import { Page } from '@/shared/components/Page';
 import { QueryBoundary } from '@/shared/components/QueryBoundary';
+import { Segments } from '@/shared/components/Segments';
+import { useLayout } from '@/shared/hooks/useLayout';
+import type { Location } from '@watthall/core/locations/schemas';
 
 import { useLocations } from '../hooks/useLocations';
-import { openLocation } from '../services/locationRoutes';
+import { isMapAvailable } from '../map/isMapAvailable';
 import { AddLocationSheet } from './AddLocationSheet';
+import { LocationMap } from './LocationMap';
+import { LocationTable } from './LocationTable';
 
 export function LocationsScreen() {
   const { t } = useTranslation(['locations', 'common']);
   const { canAdminister, isOffline } = usePermissions();
+  const { isPhone } = useLayout();
   const organization = useAccount().data?.organization;
   const locationsQuery = useLocations();
   const [isAdding, setIsAdding] = useState(false);
+  const [view, setView] = useState<'map' | 'table'>(isMapAvailable() ? 'map' : 'table');
+  const hasLocations = Boolean(locationsQuery.data?.length);
+
+  const addButtonProps = {
+    variant: 'primary',
+    icon: 'add',
+    label: t('list.add'),
+    disabled: isOffline,
+    onPress: () => setIsAdding(true),
+  } as const;
+
+  const viewToggle = isMapAvailable() && hasLocations && (
+    <Segments
+      label={t('views.label')}
+      options={[
+        { value: 'map', label: t('views.map'), icon: 'map-outline' },
+        { value: 'table', label: t('views.table'), icon: 'list' },
+      ]}
+      value={view}
+      onChange={setView}
+    />
+  );
+
+  function renderLocations(locations: Location[]) {
+    if (locations.length === 0) {
+      return (
+        <EmptyState
+          icon="business"
+          title={t('list.empty')}
+          message={t(canAdminister ? 'list.emptyHint' : 'list.emptyAskAdmin')}
+          action={canAdminister && <Button {...addButtonProps} />}
+        />
+      );
+    }
+    if (view === 'map') return <LocationMap locations={locations} />;
+    return <LocationTable locations={locations} />;
+  }
 
   return (
     <Page
@@ -27,41 +69,14 @@ export function LocationsScreen() {
       title={t('common:tabs.locations')}
       subtitle={organization?.name}
       actions={
-        canAdminister && (
-          <HeaderAction
-            icon="add"
-            label={t('list.add')}
-            disabled={isOffline}
-            onPress={() => setIsAdding(true)}
-          />
-        )
+        <>
+          {!isPhone && viewToggle}
+          {canAdminister && hasLocations && <HeaderAction {...addButtonProps} />}
+        </>
       }
     >
-      <QueryBoundary query={locationsQuery}>
-        {(locations) => (
-          <ListCard
-            data={locations}
-            keyExtractor={(location) => location.id}
-            renderItem={({ item, index }) => (
-              <ListRow
-                icon="business"
-                tone="success"
-                title={item.name}
-                subtitle={item.address}
-                divider={index > 0}
-                onPress={() => openLocation(item.id)}
-              />
-            )}
-            ListEmptyComponent={
-              <EmptyState
-                icon="business"
-                title={t('list.empty')}
-                message={t(canAdminister ? 'list.emptyHint' : 'list.emptyAskAdmin')}
-              />
-            }
-          />
-        )}
-      </QueryBoundary>
+      {isPhone && viewToggle}
+      <QueryBoundary query={locationsQuery}>{renderLocations}</QueryBoundary>
       {isAdding && canAdminister && <AddLocationSheet onClose={() => setIsAdding(false)} />}
     </Page>
   );

@@ -18,6 +18,13 @@ export const locationsDe: Translation<typeof locationsEn> = {
     emptyAskAdmin:
       'Nur Admins können Standorte hinzufügen. Wenden Sie sich an einen Admin Ihrer Organisation.',
   },
+  views: { label: 'Ansicht', map: 'Karte', table: 'Tabelle' },
+  map: {
+    cluster: '{{count}} Standorte in diesem Gebäude',
+    zoomIn: 'Vergrößern',
+    zoomOut: 'Verkleinern',
+  },
+  table: { name: 'Name', floorArea: 'Fläche' },
   fields: {
     name: 'Name des Standorts',
     address: 'Adresse',

@@ -13,6 +13,9 @@ export const locationsEn = {
     emptyHint: 'A location is a building, or a part of one, with its own devices and reports.',
     emptyAskAdmin: 'Only admins can add locations. Ask one in your organisation.',
   },
+  views: { label: 'View', map: 'Map', table: 'Table' },
+  map: { cluster: '{{count}} locations in this building', zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
+  table: { name: 'Name', floorArea: 'Floor area' },
   fields: {
     name: 'Location name',
     address: 'Address',
