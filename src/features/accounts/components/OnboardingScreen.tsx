@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { Redirect } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { guardNavigation } from '@/lib/forms/unsavedChanges';
+import { queryClient } from '@/lib/queryClient';
 import { queryKeys } from '@/lib/queryKeys';
 import { Button } from '@/shared/components/Button';
 import { OfflineBanner } from '@/shared/components/OfflineBanner';
@@ -17,6 +18,13 @@ import { InvitationList } from './InvitationList';
 import { OrganizationForm } from './OrganizationForm';
 import { WelcomePage } from './WelcomePage';
 
+/** Someone who left a team, or was removed, must not see its cached data in their next one. */
+function removeOrganizationQueries(): void {
+  queryClient.removeQueries({
+    predicate: ({ queryKey }) => queryKey[0] !== queryKeys.account.all[0],
+  });
+}
+
 function Onboarding({ account }: { account: Account }) {
   const { t } = useTranslation(['accounts', 'common']);
   const isOffline = useIsOffline();
@@ -28,10 +36,13 @@ function Onboarding({ account }: { account: Account }) {
     meta: { inlineError: true, invalidates: [queryKeys.account.all] },
   });
 
+  useEffect(() => {
+    if (!account.organization) removeOrganizationQueries();
+  }, [account.organization]);
+
   if (account.organization && !creation.isPending) {
-    return (
-      <Redirect withAnchor href={creation.data ? `/locations/${creation.data.location.id}` : '/'} />
-    );
+    if (!creation.data) return <Redirect href="/" />;
+    return <Redirect withAnchor href={`/locations/${creation.data.location.id}`} />;
   }
   return (
     <WelcomePage

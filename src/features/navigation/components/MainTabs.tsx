@@ -2,11 +2,28 @@ import { Tabs } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { usePermissions } from '@/features/accounts/hooks/usePermissions';
+import { useAlertChannel } from '@/features/alerts/hooks/useAlertChannel';
+import { useUnreadAlertCount } from '@/features/alerts/hooks/useAlerts';
 import { createTabOptions, PillTabBar } from '@/shared/components/PillTabBar';
+
+import { useRouteParamRemoval } from '../hooks/useRouteParamRemoval';
+
+/** A deep link to a location also copies its parameters to this route, which is its anchor. */
+const LOCATION_PARAMS = ['id', 'selected'];
+const MAX_BADGE_COUNT = 99;
+
+function formatBadge(count: number): string | undefined {
+  if (count === 0) return undefined;
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+}
 
 export function MainTabs() {
   const { t } = useTranslation();
   const { canAdminister } = usePermissions();
+  const unreadAlertCount = useUnreadAlertCount();
+  useAlertChannel();
+  useRouteParamRemoval(LOCATION_PARAMS);
+
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <PillTabBar {...props} />}>
       <Tabs.Screen
@@ -19,7 +36,10 @@ export function MainTabs() {
       />
       <Tabs.Screen
         name="alerts"
-        options={createTabOptions(t('tabs.alerts'), 'notifications', 'notifications-outline')}
+        options={{
+          ...createTabOptions(t('tabs.alerts'), 'notifications', 'notifications-outline'),
+          tabBarBadge: formatBadge(unreadAlertCount),
+        }}
       />
       <Tabs.Protected guard={canAdminister}>
         <Tabs.Screen

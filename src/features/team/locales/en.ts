@@ -1,1 +1,53 @@
-export const teamEn = {} as const;
+export const teamEn = {
+  personCount_one: '{{count}} person',
+  personCount_other: '{{count}} people',
+  inviteHint: 'Invite the people who run your buildings or report on them.',
+  editHint: 'Choose someone to change their role or remove them.',
+  you: 'You',
+  invited: 'Invited',
+  role: 'Role',
+  status: { active: 'Member of the team', invited: 'Invited, but has not joined yet' },
+  permissions: {
+    viewer: 'Sees every location, and runs and exports reports. Cannot change anything.',
+    operator: 'Switches devices, and edits schedules, rules, reports and location settings.',
+    admin: 'Does all that an operator does, adds locations and hardware, and manages the team.',
+  },
+  ownRoleWarning: 'You will no longer manage the team. Only another admin can undo this.',
+  invite: {
+    action: 'Invite',
+    title: 'Invite someone',
+    email: 'E-mail address',
+    emailHint: 'They join by signing in with this address.',
+    send: 'Send invitation',
+    resend: 'Send again',
+    sent: 'Invitation sent to {{email}}',
+  },
+  removal: {
+    active: {
+      action: 'Remove from team',
+      question: 'Remove this person?',
+      consequence: '{{email}} loses access at once. You can invite them again later.',
+      confirm: 'Remove',
+      done: '{{email}} was removed',
+    },
+    invited: {
+      action: 'Withdraw invitation',
+      question: 'Withdraw this invitation?',
+      consequence: '{{email}} will no longer be able to join.',
+      confirm: 'Withdraw',
+      done: 'Invitation withdrawn',
+    },
+    currentUser: {
+      action: 'Leave the team',
+      question: 'Leave the team?',
+      consequence: 'You lose access at once, and need a new invitation to come back.',
+      confirm: 'Leave',
+      done: 'You have left the team',
+    },
+  },
+  problems: {
+    alreadyMember: 'This person is already on the team or has been invited.',
+    lastAdmin: 'Your organisation needs at least one admin. Make another member an admin first.',
+    mailUnavailable: 'The e-mail could not be sent. Try again in a few minutes.',
+  },
+} as const;
