@@ -12,7 +12,7 @@ type Problem = ReturnType<typeof describeProblem>;
 
 const PROFILE_PATH = ['connection', 'profile'];
 
-function listSupportedMetrics(type: UnitType): readonly Metric[] {
+export function listSupportedMetrics(type: UnitType): readonly Metric[] {
   if (type === 'meter') return METER_METRICS;
   if (type === 'sensor') return AIR_METRICS;
   return type !== 'input' && supportsLevel(type) ? ['state', 'level'] : ['state'];

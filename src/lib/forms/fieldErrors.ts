@@ -57,9 +57,19 @@ export function translateIssue(issue: z.core.$ZodIssue, { formatNumber }: Format
   }
 }
 
+/** Replaces a union's issue with those of the member whose outer type matched, if there is one. */
+function unwrapUnionIssue(issue: z.core.$ZodIssue): z.core.$ZodIssue[] {
+  if (issue.code !== 'invalid_union') return [issue];
+  const memberIssues = issue.errors.find((issues) => issues.every(({ path }) => path.length > 0));
+  return (
+    memberIssues?.map((inner) => ({ ...inner, path: [...issue.path, ...inner.path] })) ?? [issue]
+  );
+}
+
 export function translateIssues(issues: z.core.$ZodIssue[], formatters: Formatters): FieldErrors {
   const errors: FieldErrors = {};
-  for (const issue of issues) errors[issue.path.join('.')] ??= translateIssue(issue, formatters);
+  for (const issue of issues.flatMap(unwrapUnionIssue))
+    errors[issue.path.join('.')] ??= translateIssue(issue, formatters);
   return errors;
 }
 

@@ -2,4 +2,149 @@ import type { Translation } from '@/lib/i18n/translation';
 
 import type { controllersEn } from './en';
 
-export const controllersDe: Translation<typeof controllersEn> = {};
+export const controllersDe: Translation<typeof controllersEn> = {
+  title: 'Controller',
+  add: 'Controller hinzufügen',
+  rename: 'Controller umbenennen',
+  delete: 'Controller löschen',
+  deleteMessage: 'Sein Schlüssel wird sofort ungültig. Das lässt sich nicht rückgängig machen.',
+  servedLocations: 'Versorgte Standorte',
+  empty: {
+    title: 'Hier gibt es noch keinen Controller',
+    message:
+      'Ein Controller ist ein kleiner Linux-Rechner, der mit der Hardware im Gebäude spricht und Zeitpläne und Regeln ausführt. Standorte in einem Gebäude können sich einen teilen: Wählen Sie ihn beim Hinzufügen eines Geräts.',
+    askAdmin:
+      'Ein Admin kann den kleinen Rechner hinzufügen, der mit der Hardware im Gebäude spricht.',
+  },
+  status: {
+    online: 'Online',
+    offline: 'Offline',
+    neverConnected: 'Ausstehend',
+    unknown: 'Unbekannt',
+  },
+  syncStatus: {
+    synced: 'Einstellungen aktuell',
+    pending: 'Änderungen noch nicht erhalten',
+    error: 'Änderungen abgelehnt',
+  },
+  hints: {
+    neverConnected:
+      'Er erscheint wenige Sekunden nach dem Start mit Seriennummer und Schlüssel als online. Bei verlorenem Schlüssel erzeugt „Controller ersetzen“ einen neuen.',
+    offline:
+      'Prüfen Sie Strom und Netzwerk. Solange er Strom hat, laufen Zeitpläne und Regeln weiter, und Messwerte bleiben gespeichert.',
+  },
+  form: {
+    addHint: 'Den Schlüssel erhalten Sie im nächsten Schritt.',
+    serial: 'Seriennummer',
+    serialHint: 'Die Aufschrift des Rechners oder eine eigene Kennung wie WH-0001.',
+    name: 'Name',
+    optionalName: 'Name (optional)',
+    nameHint: 'Zum Beispiel der Einbauort.',
+  },
+  key: {
+    title: 'Rechner verbinden',
+    instructions:
+      'Speichern Sie diese Einstellungen auf dem Rechner als {{path}} und starten Sie dann den Dienst watthall-controller.',
+    shownOnce:
+      'Der Schlüssel wird nur dieses eine Mal angezeigt. Sichern Sie ihn, bevor Sie diesen Standort schließen.',
+    copySettings: 'Einstellungen kopieren',
+    copyKey: 'Schlüssel kopieren',
+    copied: 'Kopiert',
+    copyFailed: 'Das Kopieren ist fehlgeschlagen. Markieren und kopieren Sie den Text von Hand.',
+    hide: 'Schlüssel ausblenden',
+    hideTitle: 'Haben Sie den Schlüssel gesichert?',
+    hideMessage: 'Er lässt sich nicht noch einmal anzeigen.',
+  },
+  replace: {
+    title: 'Controller ersetzen',
+    message:
+      'Der neue Rechner erhält einen neuen Schlüssel und übernimmt alle Komponenten, Zeitpläne und Regeln. Der Verlauf bleibt erhalten.',
+    warning:
+      'Der alte Schlüssel wird sofort ungültig; gehaltene Zustände und nicht gesendete Messwerte des alten Rechners gehen verloren. Schalten Sie ihn aus, sonst führt er seine Zeitpläne und Regeln weiter aus.',
+    serial: 'Seriennummer des neuen Rechners',
+    serialHint: 'Für einen neuen Schlüssel auf demselben Rechner geben Sie {{serial}} ein.',
+    submit: 'Ersetzen',
+  },
+  operations: {
+    restartTitle: '„{{name}}“ neu starten?',
+    restartMessage:
+      'Befehle warten einige Sekunden. Die Geräte bleiben, wie sie sind; gehaltene Zustände und laufende Regeln gelten weiter.',
+    restart: {
+      action: 'Neu starten',
+      pending: 'Neustart läuft. Warten auf den Controller …',
+      completed: 'Neustart abgeschlossen · {{time}}',
+      timedOut:
+        'Der Controller hat den Neustart nicht bestätigt ({{time}}). Prüfen Sie Strom und Netzwerk.',
+    },
+    sync: {
+      action: 'Alles abgleichen',
+      pending: 'Alle Einstellungen werden gesendet und alle Komponenten gelesen …',
+      completed: 'Abgleich abgeschlossen · {{time}}',
+      timedOut:
+        'Der Controller hat den Abgleich nicht bestätigt ({{time}}). Prüfen Sie Strom und Netzwerk.',
+    },
+  },
+  discovery: {
+    title_one: '{{count}} neue Komponente gefunden',
+    title_other: '{{count}} neue Komponenten gefunden',
+    review: 'Prüfen und hinzufügen',
+    loadFailed: 'Die neu gefundenen Komponenten konnten nicht geladen werden.',
+  },
+  health: {
+    reportedAt: 'Letzte Meldung: {{time}}',
+    reachable: 'Erreichbar',
+    ofTotal: 'von {{total}}',
+    silent_one: '{{count}} antwortet nicht',
+    silent_other: '{{count}} antworten nicht',
+    noneSilent: 'Keine Komponente fehlt',
+    backlog: 'Rückstand',
+    messages_one: 'Nachricht',
+    messages_other: 'Nachrichten',
+    backlogWaiting: 'Noch zu senden',
+    backlogEmpty: 'Alles ist gesendet',
+    clockDrift: 'Uhrabweichung',
+    clock: {
+      accurate: 'Seine Uhr geht richtig',
+      ahead: 'Geht vor; es gilt die Serverzeit',
+      behind: 'Geht nach; es gilt die Serverzeit',
+    },
+  },
+  faults: {
+    title: 'Störungen',
+    configError:
+      'Er hat die letzten Änderungen abgelehnt und nutzt weiter die vorherigen Einstellungen. Aktualisieren Sie seine Software und gleichen Sie dann alles ab. Seine Begründung: {{reason}}',
+    diskFull:
+      'Sein Speicher ist voll. Die Steuerung läuft weiter, aber Messwerte können verloren gehen. Schaffen Sie Platz auf dem Rechner.',
+    bufferFull:
+      'Sein Puffer ist voll, daher wurden die ältesten nicht gesendeten Messwerte verworfen. Prüfen Sie das Netzwerk.',
+    driver: 'Alle Komponenten an {{driver}}',
+    channel: 'Kanal {{channel}}',
+    namedChannel: '{{name}} (Kanal {{channel}})',
+  },
+  rejections: {
+    title: 'Abgelehnte Messwerte',
+    hint: 'Sie erscheinen in keinem Diagramm oder Bericht.',
+    lastAt: 'zuletzt {{time}}',
+    reasons: {
+      malformed: 'Unlesbare Nachricht',
+      wrongSerial: 'Der Rechner nutzt eine andere Seriennummer',
+      unknownChannel: 'Keine Komponente auf diesem Kanal',
+      impossibleValue: 'Unmöglicher Wert',
+      tooOld: 'Zeitstempel zu weit in der Vergangenheit',
+      inFuture: 'Zeitstempel in der Zukunft',
+    },
+  },
+  units: {
+    title: 'Geräteeinstellungen',
+    total_one: '{{count}} Komponente',
+    total_other: '{{count}} Komponenten',
+    empty:
+      'In Zigbee2MQTT angelernte Komponenten werden gefunden, sobald der Controller online ist. Modbus-Komponenten fügt ein Admin einzeln hinzu.',
+  },
+  problems: {
+    serialInUse: 'Ein anderer Controller hat schon die Seriennummer {{serial}}.',
+    controllerInUse:
+      'Dieser Controller hat noch Komponenten ({{unitCount}}). Löschen Sie diese zuerst oder wählen Sie für einen neuen Rechner „Controller ersetzen“.',
+    unknownController: 'Diesen Controller gibt es nicht mehr. Wählen Sie einen anderen.',
+  },
+};

@@ -1,9 +1,12 @@
+import { StyleSheet } from 'react-native';
+
 import { DeviceControls } from '@/features/commands/components/DeviceControls';
 import { Readout } from '@/features/commands/components/Readout';
 import { useControlState } from '@/features/commands/hooks/useControlState';
 import { sendDeviceCommand } from '@/features/commands/services/sendCommand';
 import { DeviceHistory } from '@/features/history/components/DeviceHistory';
 import { UnitSummaryCard } from '@/features/sensors/components/UnitSummaryCard';
+import { UnitActions } from '@/features/units/components/UnitActions';
 import { Columns } from '@/shared/components/Columns';
 import { Switch } from '@/shared/components/Switch';
 import { METRIC_FORMATS } from '@/shared/measurements/metricFormats';
@@ -25,9 +28,10 @@ function MeterCards({ device }: DeviceDetailProps) {
   const powerKw = device.reachable ? device.readings.kW : null;
   return (
     <>
-      <UnitSummaryCard unit={device}>
+      <UnitSummaryCard unit={device} actions={<UnitActions unit={device} type={device.type} />}>
         <Readout value={formatMetricNumber('kW', powerKw)} unit={METRIC_FORMATS.kW.unit} />
       </UnitSummaryCard>
+      <DeviceHistory device={device} />
       <UsedByCard usedId={device.id} />
     </>
   );
@@ -36,6 +40,7 @@ function MeterCards({ device }: DeviceDetailProps) {
 function SwitchableDeviceCards({ device }: DeviceDetailProps) {
   const { canOperate, getStatus, acceptsCommands } = useControlState();
   const { displayedOutput, hold } = getStatus(device);
+  const isAdjustable = canOperate && displayedOutput !== null && acceptsCommands(device);
   const deviceSwitch = canOperate && displayedOutput && (
     <Switch
       hideLabel
@@ -47,27 +52,33 @@ function SwitchableDeviceCards({ device }: DeviceDetailProps) {
   );
   return (
     <>
-      <UnitSummaryCard unit={device} actions={deviceSwitch}>
-        <DeviceControls device={device} />
+      <UnitSummaryCard
+        unit={device}
+        actions={
+          <>
+            <UnitActions unit={device} type={device.type} />
+            {deviceSwitch}
+          </>
+        }
+      >
+        {/* The key discards a drag whose slider is disabled or removed before its release. */}
+        <DeviceControls key={String(isAdjustable)} device={device} />
         <ReasonNotice device={device} />
       </UnitSummaryCard>
       <Columns minColumnWidth={MIN_CARD_WIDTH}>
-        <UsedByCard usedId={device.id} />
-        <ActivityCard device={device} />
+        <UsedByCard usedId={device.id} style={styles.columnCard} />
+        <ActivityCard device={device} style={styles.columnCard} />
       </Columns>
+      <DeviceHistory device={device} />
     </>
   );
 }
 
 export function DeviceDetail({ device }: DeviceDetailProps) {
-  return (
-    <>
-      {device.type === 'meter' ? (
-        <MeterCards device={device} />
-      ) : (
-        <SwitchableDeviceCards device={device} />
-      )}
-      <DeviceHistory device={device} />
-    </>
-  );
+  if (device.type === 'meter') return <MeterCards device={device} />;
+  return <SwitchableDeviceCards device={device} />;
 }
+
+const styles = StyleSheet.create({
+  columnCard: { flexGrow: 1 },
+});

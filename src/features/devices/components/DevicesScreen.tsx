@@ -7,6 +7,8 @@ import { GroupSheet } from '@/features/groups/components/GroupSheet';
 import { useGroups } from '@/features/groups/hooks/useGroups';
 import { useLive } from '@/features/live/hooks/useLive';
 import { LocationPage } from '@/features/locations/components/LocationPage';
+import { AddUnitSheet } from '@/features/units/components/AddUnitSheet';
+import { useAddUnitAction } from '@/features/units/hooks/useAddUnitAction';
 import { useFormatters } from '@/lib/format/useFormatters';
 import { sortRows } from '@/lib/sorting';
 import { Button } from '@/shared/components/Button';
@@ -28,6 +30,7 @@ export function DevicesScreen() {
   const { canAdminister, canOperate, isOffline } = usePermissions();
   const { devices } = useLive();
   const groupsQuery = useGroups();
+  const addUnitAction = useAddUnitAction('device');
   const { selectedId, selectItem } = useSelection();
   const [chosenKind, setChosenKind] = useState<ListKind>('device');
   const [isAddingGroup, setIsAddingGroup] = useState(false);
@@ -65,6 +68,7 @@ export function DevicesScreen() {
           icon={DEVICE_ICONS.light}
           title={t('empty.title')}
           message={t(canAdminister ? 'empty.message' : 'empty.askAdmin')}
+          action={canAdminister && <Button {...addUnitAction.buttonProps} />}
         />
       );
     return (
@@ -95,7 +99,10 @@ export function DevicesScreen() {
           )}
         </QueryBoundary>
       );
-    if (isGroup(detailItem)) return <GroupDetail key={detailItem.id} group={detailItem} />;
+    if (isGroup(detailItem))
+      return (
+        <GroupDetail key={detailItem.id} group={detailItem} onDeleted={() => selectKind('group')} />
+      );
     return <DeviceDetail key={detailItem.id} device={detailItem} />;
   }
 
@@ -111,7 +118,11 @@ export function DevicesScreen() {
   return (
     <LocationPage
       scroll={false}
-      actions={kind === 'group' && canOperate && <HeaderAction {...addGroupProps} />}
+      actions={
+        kind === 'group'
+          ? canOperate && <HeaderAction {...addGroupProps} />
+          : canAdminister && <HeaderAction {...addUnitAction.buttonProps} />
+      }
     >
       {items.length === 0 ? (
         list
@@ -119,6 +130,7 @@ export function DevicesScreen() {
         <SplitView list={list} listWidth="42%" detail={renderDetail()} />
       )}
       {isAddingGroup && <GroupSheet onClose={() => setIsAddingGroup(false)} />}
+      {addUnitAction.sheetProps && <AddUnitSheet {...addUnitAction.sheetProps} />}
     </LocationPage>
   );
 }

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useLive } from '@/features/live/hooks/useLive';
 import { LocationPage } from '@/features/locations/components/LocationPage';
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
+import { AddUnitSheet } from '@/features/units/components/AddUnitSheet';
+import { useAddUnitAction } from '@/features/units/hooks/useAddUnitAction';
 import { spacing } from '@/lib/theme';
 import { Card } from '@/shared/components/Card';
 import { Columns } from '@/shared/components/Columns';
@@ -21,6 +23,7 @@ export function OverviewScreen() {
   const { isPhone, isWide, gap } = useLayout();
   const { id } = useCurrentLocation();
   const live = useLive();
+  const addUnitAction = useAddUnitAction('device');
   const hasUnits = live.devices.length + live.sensors.length + live.inputs.length > 0;
   // On a narrow screen, the setup steps come before the empty chart.
   const stackDirection = hasUnits ? 'column' : 'column-reverse';
@@ -48,7 +51,7 @@ export function OverviewScreen() {
               <AttentionSection />
             </>
           ) : (
-            <SetupSection />
+            <SetupSection addDeviceProps={addUnitAction.buttonProps} />
           )}
         </Card>
       </View>
@@ -58,6 +61,7 @@ export function OverviewScreen() {
           <AirTile />
         </Columns>
       )}
+      {addUnitAction.sheetProps && <AddUnitSheet {...addUnitAction.sheetProps} />}
     </LocationPage>
   );
 }

@@ -2,17 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePermissions } from '@/features/accounts/hooks/usePermissions';
+import { openAddController } from '@/features/controllers/services/controllerRoutes';
 import { useLive } from '@/features/live/hooks/useLive';
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
 import { openLocation } from '@/features/locations/services/locationRoutes';
 import { Badge } from '@/shared/components/Badge';
-import { Button } from '@/shared/components/Button';
+import { Button, type ButtonProps } from '@/shared/components/Button';
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 
 /** Leads through the hardware setup of a location that has no units. */
-export function SetupSection() {
+export function SetupSection({ addDeviceProps }: { addDeviceProps: ButtonProps }) {
   const { t } = useTranslation('overview');
   const { id } = useCurrentLocation();
   const { canAdminister, canOperate, isOffline } = usePermissions();
@@ -41,13 +42,16 @@ export function SetupSection() {
           subtitle={t('setup.devices.message')}
         />
       </View>
-      {canAdminister && (
+      {canAdminister && hasController && (
+        <Button {...addDeviceProps} label={t('setup.devices.action')} />
+      )}
+      {canAdminister && !hasController && (
         <Button
           variant="primary"
           icon="add"
-          label={hasController ? t('setup.devices.action') : t('setup.controller.action')}
+          label={t('setup.controller.action')}
           disabled={isOffline}
-          onPress={() => openLocation(id, hasController ? 'devices' : 'controllers')}
+          onPress={() => openAddController(id)}
         />
       )}
       {canOperate && (

@@ -4,6 +4,7 @@ import {
   MetricHistoryCard,
   type MetricGroup,
 } from '@/features/history/components/MetricHistoryCard';
+import { UnitActions } from '@/features/units/components/UnitActions';
 import { useMeasurementText } from '@/shared/measurements/useMeasurementText';
 import { getLimit } from '@watthall/core/health/limits';
 import { AIR_METRICS, type AirMetric } from '@watthall/core/readings/metrics';
@@ -35,7 +36,10 @@ export function SensorDetail(props: Omit<AirQualityCardProps, 'isLive'>) {
 
   return (
     <>
-      <UnitSummaryCard unit={sensor} />
+      <UnitSummaryCard
+        unit={sensor}
+        actions={<UnitActions key={sensor.id} unit={sensor} type="sensor" />}
+      />
       <AirQualityCard {...props} isLive={isLive} />
       {firstGroup && (
         <MetricHistoryCard

@@ -2,12 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { usePermissions } from '@/features/accounts/hooks/usePermissions';
 import { useLive } from '@/features/live/hooks/useLive';
 import { LocationPage } from '@/features/locations/components/LocationPage';
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
+import { AddUnitSheet } from '@/features/units/components/AddUnitSheet';
+import { useAddUnitAction } from '@/features/units/hooks/useAddUnitAction';
 import { useFormatters } from '@/lib/format/useFormatters';
 import { sortRows } from '@/lib/sorting';
+import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
+import { HeaderAction } from '@/shared/components/HeaderAction';
 import { ListCard } from '@/shared/components/ListCard';
 import { Row } from '@/shared/components/Row';
 import { Segments } from '@/shared/components/Segments';
@@ -40,6 +45,7 @@ export function SensorsScreen() {
   const { locale } = useFormatters();
   const { isWide } = useLayout();
   const { outdoorCo2Ppm } = useCurrentLocation();
+  const { canAdminister } = usePermissions();
   const { sensors, inputs } = useLive();
   const { selectedId, selectItem } = useSelection();
   const [chosenKind, setChosenKind] = useState<ListKind>('sensor');
@@ -50,6 +56,7 @@ export function SensorsScreen() {
   const selectedUnit = [...sensors, ...inputs].find(({ id }) => id === selectedId);
   const selectedKind = selectedUnit && (isInput(selectedUnit) ? 'input' : 'sensor');
   const kind = selectedKind ?? chosenKind;
+  const addUnitAction = useAddUnitAction(kind);
   const unitsByName = sortRows<ListedUnit>(
     kind === 'input' ? inputs : sensors,
     ({ name }) => name,
@@ -108,7 +115,12 @@ export function SensorsScreen() {
       data={units}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => renderRow(item)}
-      ListEmptyComponent={<NoUnitsState kind={kind} />}
+      ListEmptyComponent={
+        <NoUnitsState
+          kind={kind}
+          action={canAdminister && <Button {...addUnitAction.buttonProps} />}
+        />
+      }
       toolbar={
         <Row style={styles.toolbar}>
           <Segments
@@ -126,8 +138,12 @@ export function SensorsScreen() {
   );
 
   return (
-    <LocationPage scroll={false}>
+    <LocationPage
+      scroll={false}
+      actions={canAdminister && <HeaderAction {...addUnitAction.buttonProps} />}
+    >
       {units.length === 0 ? list : <SplitView list={list} detail={renderDetail()} />}
+      {addUnitAction.sheetProps && <AddUnitSheet {...addUnitAction.sheetProps} />}
     </LocationPage>
   );
 }

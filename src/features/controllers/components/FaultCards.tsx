@@ -1,0 +1,113 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLive } from '@/features/live/hooks/useLive';
+import { useFormatters } from '@/lib/format/useFormatters';
+import { Badge } from '@/shared/components/Badge';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { ListRow } from '@/shared/components/ListRow';
+import { Notice } from '@/shared/components/Notice';
+import type { ControllerDetail } from '@watthall/core/controllers/schemas';
+import { METRICS } from '@watthall/core/readings/metrics';
+import { REJECTION_REASONS } from '@watthall/core/readings/validation';
+
+const COLLAPSED_ROW_COUNT = 5;
+
+interface FaultCardProps {
+  controller: ControllerDetail;
+}
+
+function CollapsibleRows({ children: rows }: { children: ReactElement[] }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
+  return (
+    <View>
+      {visibleRows}
+      {visibleRows.length < rows.length && (
+        <Button label={t('actions.loadMore')} onPress={() => setIsExpanded(true)} />
+      )}
+    </View>
+  );
+}
+
+function useChannelFormatter({ units }: ControllerDetail) {
+  const { t } = useTranslation('controllers');
+  return function formatChannel(channel: number): string {
+    const unit = units.find((candidate) => candidate.channel === channel);
+    return unit
+      ? t('faults.namedChannel', { name: unit.name, channel })
+      : t('faults.channel', { channel });
+  };
+}
+
+export function FaultsCard({ controller }: FaultCardProps) {
+  const { t } = useTranslation('controllers');
+  const { formatNearbyTime } = useFormatters();
+  const { localTime } = useLive();
+  const formatChannel = useChannelFormatter(controller);
+  const { health, configError } = controller;
+  const driverFaults = health?.driverFaults ?? [];
+  if (!configError && !health?.storageFault && driverFaults.length === 0) return null;
+
+  const subtitle = health
+    ? t('health.reportedAt', { time: formatNearbyTime(health.reportedAt, localTime) })
+    : undefined;
+  return (
+    <Card title={t('faults.title')} subtitle={subtitle}>
+      {configError ? (
+        <Notice tone="danger">{t('faults.configError', { reason: configError })}</Notice>
+      ) : null}
+      {health?.storageFault && <Notice tone="danger">{t(`faults.${health.storageFault}`)}</Notice>}
+      {driverFaults.length > 0 && (
+        <CollapsibleRows>
+          {driverFaults.map(({ driver, channel, message }, index) => (
+            <ListRow
+              key={index}
+              icon="warning"
+              tone="danger"
+              title={channel === null ? t('faults.driver', { driver }) : formatChannel(channel)}
+              subtitle={message}
+            />
+          ))}
+        </CollapsibleRows>
+      )}
+    </Card>
+  );
+}
+
+export function RejectionsCard({ controller }: FaultCardProps) {
+  const { t } = useTranslation(['controllers', 'measurements']);
+  const { formatNumber, formatNearbyTime } = useFormatters();
+  const { localTime } = useLive();
+  const formatChannel = useChannelFormatter(controller);
+  if (controller.rejections.length === 0) return null;
+
+  function renderRejection(rejection: ControllerDetail['rejections'][number], index: number) {
+    const reason = REJECTION_REASONS.find((candidate) => candidate === rejection.reason);
+    const metric = METRICS.find((candidate) => candidate === rejection.metric);
+    const subtitleParts = [
+      rejection.channel !== null && formatChannel(rejection.channel),
+      metric ? t(`measurements:metrics.${metric}`) : rejection.metric,
+      t('rejections.lastAt', { time: formatNearbyTime(rejection.lastAt, localTime) }),
+    ];
+    return (
+      <ListRow
+        key={index}
+        icon="remove-circle"
+        tone="warning"
+        title={reason ? t(`rejections.reasons.${reason}`) : rejection.reason}
+        subtitle={subtitleParts.filter(Boolean).join(' · ')}
+        trailing={<Badge label={`${formatNumber(rejection.count)}×`} />}
+      />
+    );
+  }
+
+  return (
+    <Card title={t('rejections.title')} subtitle={t('rejections.hint')}>
+      <CollapsibleRows>{controller.rejections.map(renderRejection)}</CollapsibleRows>
+    </Card>
+  );
+}

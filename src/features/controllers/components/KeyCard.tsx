@@ -1,0 +1,71 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { httpClient } from '@/lib/api/client';
+import { requestConfirmation } from '@/lib/confirmation';
+import { radii, spacing, useTheme } from '@/lib/theme';
+import { showToast } from '@/lib/toast';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { Notice } from '@/shared/components/Notice';
+import { Row } from '@/shared/components/Row';
+import { Text } from '@/shared/components/Text';
+import type { ControllerWithKey } from '@watthall/core/controllers/schemas';
+
+import { ENVIRONMENT_FILE_PATH, formatEnvironmentFile } from '../services/environmentFile';
+
+interface KeyCardProps {
+  controller: ControllerWithKey;
+  onDismiss: () => void;
+}
+
+/** Shows a newly issued key within the settings that the box needs. */
+export function KeyCard({ controller, onDismiss }: KeyCardProps) {
+  const { t } = useTranslation('controllers');
+  const { colors } = useTheme();
+  const settings = formatEnvironmentFile(httpClient.getUri(), controller.serial, controller.key);
+
+  async function copyText(text: string) {
+    if (await setStringAsync(text)) showToast(t('key.copied'));
+    else showToast(t('key.copyFailed'), 'danger');
+  }
+
+  async function confirmDismissal() {
+    const isConfirmed = await requestConfirmation({
+      title: t('key.hideTitle'),
+      message: t('key.hideMessage'),
+      confirmLabel: t('key.hide'),
+    });
+    if (isConfirmed) onDismiss();
+  }
+
+  return (
+    <Card title={t('key.title')} subtitle={t('key.instructions', { path: ENVIRONMENT_FILE_PATH })}>
+      <View style={[styles.settings, { backgroundColor: colors.control }]}>
+        <Text selectable testID="controller-settings" style={styles.code}>
+          {settings}
+        </Text>
+      </View>
+      <Notice tone="warning" icon="key">
+        {t('key.shownOnce')}
+      </Notice>
+      <Row>
+        <Button
+          variant="primary"
+          icon="copy-outline"
+          label={t('key.copySettings')}
+          onPress={() => copyText(settings)}
+        />
+        <Button label={t('key.copyKey')} onPress={() => copyText(controller.key)} />
+        <Button label={t('key.hide')} onPress={confirmDismissal} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  settings: { padding: spacing.lg, borderRadius: radii.control },
+  // Inter draws I and l alike, and a key may have to be typed by hand.
+  code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+});
