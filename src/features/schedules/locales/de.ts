@@ -3,5 +3,65 @@ import type { Translation } from '@/lib/i18n/translation';
 import type { schedulesEn } from './en';
 
 export const schedulesDe: Translation<typeof schedulesEn> = {
-  summary: { daily: 'Täglich' },
+  add: 'Neuer Zeitplan',
+  delete: 'Zeitplan löschen',
+  deleteMessage:
+    'Seine Geräte bleiben, wie sie jetzt sind. Das lässt sich nicht rückgängig machen.',
+  showSettings: 'Einstellungen des Zeitplans',
+  hideSettings: 'Einstellungen des Zeitplans ausblenden',
+  deviceCount_one: '{{count}} Gerät',
+  deviceCount_other: '{{count}} Geräte',
+  moreTargets: '{{remainingCount}} weitere',
+  copyDay: '{{weekday}} auf andere Tage kopieren',
+  noSlots: 'Fügen Sie der Woche mindestens ein Zeitfenster hinzu.',
+  slotsError: 'Zeitfenster: {{error}}',
+  startFromHours: 'Mit den Betriebszeiten beginnen',
+  empty: {
+    title: 'Noch keine Zeitpläne',
+    message:
+      'Ein Zeitplan schaltet und dimmt Geräte jede Woche zu festen Zeiten, auch wenn diese App geschlossen ist.',
+  },
+  closedDays: { none: 'Keine geplant', noneHint: 'Feiertage stehen in den Einstellungen' },
+  day: { open: 'Geöffnet {{time}}', closed: 'Geschlossen' },
+  slot: {
+    add: 'Neues Zeitfenster',
+    addAt: 'Zeitfenster am {{time}} hinzufügen',
+    edit: 'Zeitfenster bearbeiten',
+    remove: 'Zeitfenster entfernen',
+    apply: 'Übernehmen',
+    start: 'Beginn',
+    end: 'Ende',
+    endsNextDay: 'Endet am nächsten Tag',
+    until: 'bis {{time}}',
+    continued: 'Fortsetzung von {{slot}}',
+    actions: { on: 'An', off: 'Aus', setLevel: 'Stufe setzen' },
+    onHint: 'Am Ende gehen die Geräte aus, sofern dann kein anderes Zeitfenster beginnt.',
+    offHint: 'Zu Beginn gehen die Geräte aus. Am Ende wird nichts eingeschaltet.',
+    levelHint: 'Geräte ohne Stufen gehen bei jeder Stufe über 0 an.',
+  },
+  overlap: {
+    withDevices: '{{slot}} überschneidet sich mit {{other}} für {{devices}}.',
+    withoutDevices: '{{slot}} überschneidet sich mit {{other}}.',
+    inSchedule: '{{time}} in „{{name}}“',
+    more_one: 'Es gibt {{count}} weitere Überschneidung.',
+    more_other: 'Es gibt {{count}} weitere Überschneidungen.',
+  },
+  options: {
+    enabled: 'Aktiviert',
+    enabledHint: 'Beim Deaktivieren bleiben die Geräte, wie sie sind.',
+    runsOnClosedDays: 'Auch an Schließtagen',
+    runsOnClosedDaysHint: 'Sonst startet er an Feiertagen nichts.',
+    sweep: 'Vergessene Geräte ausschalten',
+    sweepHint: 'Außerhalb der Zeitfenster von Hand eingeschaltet? Wieder aus nach:',
+    sweepMin: 'Wieder aus nach',
+  },
+  summary: {
+    daily: 'Täglich',
+    disabled: 'Dieser Zeitplan ist deaktiviert und schaltet nichts.',
+    runsOnClosedDays: 'Läuft auch an Schließtagen.',
+    skipsClosedDays: 'Startet an Schließtagen nichts.',
+    sweep:
+      'Ein außerhalb der Zeitfenster von Hand eingeschaltetes Gerät geht nach {{duration}} aus.',
+  },
+  problems: { emptySlot: 'Beginn und Ende müssen sich unterscheiden.' },
 };

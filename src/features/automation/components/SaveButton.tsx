@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/shared/components/Button';
+import { useIsOffline } from '@/shared/hooks/useIsOffline';
+
+import type { VersionedFormState } from '../hooks/useVersionedForm';
+
+export function SaveButton({ form, disabled }: { form: VersionedFormState; disabled?: boolean }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const hasChanges = form.isNew || form.isDirty;
+  return (
+    <Button
+      variant="primary"
+      label={t('actions.save')}
+      loading={form.isSubmitting}
+      disabled={disabled || isOffline || !hasChanges}
+      onPress={form.submit}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import isEqual from 'fast-deep-equal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { useForm, type Form, type FormState } from '@/lib/forms/useForm';
+import { showToast } from '@/lib/toast';
+import { useSelection } from '@/shared/hooks/useSelection';
+
+interface VersionedFormOptions<Values, Schema extends z.ZodType> {
+  schema: Schema;
+  /** The latest server data. `version` is undefined for a record that is not saved yet. */
+  latest: { values: Values; version: number | undefined };
+  toInput: (values: Values) => unknown;
+  /** `version` is the one on which the edits are based. */
+  saveRecord: (change: {
+    input: z.output<Schema>;
+    version: number | undefined;
+  }) => Promise<{ id: string }>;
+}
+
+export interface VersionedFormState extends FormState {
+  isNew: boolean;
+  /** True when the server has a newer version than the one on which the edits are based. */
+  isOutdated: boolean;
+}
+
+/** A form that follows a polled record while clean, and keeps its base version while dirty. */
+export function useVersionedForm<Values extends object, Schema extends z.ZodType>({
+  schema,
+  latest,
+  toInput,
+  saveRecord,
+}: VersionedFormOptions<Values, Schema>): Form<Values> & VersionedFormState {
+  const { t } = useTranslation();
+  const { replaceSelection } = useSelection();
+  const [base, setBase] = useState(latest);
+  const form = useForm({
+    schema,
+    initialValues: base.values,
+    toInput,
+    onSubmit: (input) => saveRecord({ input, version: base.version }),
+    onSuccess: ({ id }) => {
+      showToast(t('states.saved'));
+      replaceSelection(id);
+    },
+  });
+
+  const hasNewerVersion = latest.version !== base.version;
+  if (hasNewerVersion && !form.isDirty) {
+    setBase(latest);
+    form.reset();
+  } else if (hasNewerVersion && isEqual(latest.values, base.values)) {
+    // Only a field outside the form changed, such as a rule's `enabled`, so there is no conflict.
+    setBase(latest);
+  }
+
+  return {
+    ...form,
+    isNew: base.version === undefined,
+    isOutdated: hasNewerVersion && !form.isSubmitting,
+  };
+}

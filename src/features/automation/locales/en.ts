@@ -1,0 +1,18 @@
+export const automationEn = {
+  name: 'Name',
+  targets: 'Devices and groups',
+  weekdays: 'Days',
+  action: 'Action',
+  level: 'Level',
+  minutes: 'minutes',
+  disabled: 'Disabled',
+  noLevels: 'None of these devices has levels. Switch them on or off instead.',
+  syncStatus: { synced: 'Synced', pending: 'Pending', error: 'Sync failed' },
+  syncFailed: 'The controller did not accept this version and still runs the previous one.',
+  openControllers: 'Open controllers',
+  outdated: 'Someone else changed this while you were editing. Reload to see their version.',
+  saveRefused: 'Not saved: someone else changed this first. Reload to see their version.',
+  reload: 'Reload',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleted: '“{{name}}” deleted',
+} as const;

@@ -1,0 +1,162 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EditorHeader } from '@/features/automation/components/EditorHeader';
+import { SaveButton } from '@/features/automation/components/SaveButton';
+import { SaveNotice } from '@/features/automation/components/SaveNotice';
+import { SyncErrorNotice } from '@/features/automation/components/SyncStatus';
+import { useConfirmedDeletion } from '@/features/automation/hooks/useConfirmedDeletion';
+import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
+import { CopyDaySheet } from '@/features/locationSettings/components/CopyDaySheet';
+import { queryKeys } from '@/lib/queryKeys';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { IconButton } from '@/shared/components/IconButton';
+import { Notice } from '@/shared/components/Notice';
+import { Row } from '@/shared/components/Row';
+import { useIsOffline } from '@/shared/hooks/useIsOffline';
+import { useLayout } from '@/shared/hooks/useLayout';
+import {
+  copyDaySlots,
+  createSlotsFromHours,
+  suggestTimeRange,
+} from '@watthall/core/schedules/editing';
+import type { Schedule, Slot } from '@watthall/core/schedules/schemas';
+
+import { useScheduleForm } from '../hooks/useScheduleForm';
+import { deleteSchedule } from '../services/schedules.service';
+import { OptionsSummary } from './OptionsSummary';
+import { NameAndTargetFields, OptionFields } from './ScheduleFields';
+import { SlotSheet } from './SlotSheet';
+import { TargetBadges } from './TargetBadges';
+import { Week } from './Week';
+
+const MONDAY = 1;
+
+/** Edits `schedule`, or creates a schedule when it is undefined. */
+export function ScheduleEditor({ schedule }: { schedule?: Schedule }) {
+  const { t } = useTranslation('schedules');
+  const { hours } = useCurrentLocation();
+  const { isPhone } = useLayout();
+  const { form, input, allowsLevel, overlaps, findOverlaps } = useScheduleForm(schedule);
+  const { confirmDeletion, isDeleting } = useConfirmedDeletion({
+    message: t('deleteMessage'),
+    queryKey: queryKeys.schedules.all,
+    deleteRecord: deleteSchedule,
+  });
+  const [showsSettings, setShowsSettings] = useState(false);
+  const [editedSlot, setEditedSlot] = useState<Slot | null>(null);
+  const [copiedWeekday, setCopiedWeekday] = useState<number | null>(null);
+
+  const disabled = useIsOffline() || form.isSubmitting;
+  const { slots, targetIds } = form.values;
+  const openHoursSlots = createSlotsFromHours(hours);
+  const setSlots = (newSlots: Slot[]) => form.setValues({ slots: newSlots });
+  const optionFields = (
+    <OptionFields form={form} disabled={disabled} hasSweep={input.sweepMin !== null} />
+  );
+
+  const hasSettingsError = Boolean(
+    form.errors.name ?? form.errors.targetIds ?? form.errors.sweepMin,
+  );
+  if (hasSettingsError && !showsSettings) setShowsSettings(true);
+
+  function addSlot(weekday: number, range = suggestTimeRange(slots, hours, weekday)) {
+    setEditedSlot({ weekday, ...range, action: 'on' });
+  }
+
+  return (
+    <Card>
+      <EditorHeader
+        title={schedule?.name ?? t('add')}
+        badges={schedule && !isPhone && <TargetBadges targetIds={targetIds} />}
+        actions={
+          <>
+            {schedule && (
+              <IconButton
+                icon={showsSettings ? 'chevron-up' : 'options-outline'}
+                label={t(showsSettings ? 'hideSettings' : 'showSettings')}
+                onPress={() => setShowsSettings(!showsSettings)}
+              />
+            )}
+            {!isPhone && (
+              <Button
+                icon="add"
+                label={t('slot.add')}
+                disabled={disabled}
+                onPress={() => addSlot(MONDAY)}
+              />
+            )}
+            <SaveButton form={form} disabled={overlaps.length > 0} />
+          </>
+        }
+      />
+      {schedule && isPhone && (
+        <Row>
+          <TargetBadges targetIds={targetIds} />
+        </Row>
+      )}
+      <SaveNotice form={form} />
+      <SyncErrorNotice syncStatus={schedule?.syncStatus} />
+      {!schedule && <NameAndTargetFields form={form} disabled={disabled} />}
+      {schedule && showsSettings && (
+        <>
+          <NameAndTargetFields form={form} disabled={disabled} />
+          {optionFields}
+          <Row>
+            <Button
+              icon="trash-outline"
+              label={t('delete')}
+              loading={isDeleting}
+              disabled={disabled}
+              onPress={() => confirmDeletion(schedule)}
+            />
+          </Row>
+        </>
+      )}
+      {slots.length === 0 && (
+        <Notice
+          tone={form.errors.slots ? 'danger' : 'info'}
+          action={
+            openHoursSlots.length > 0 && !disabled
+              ? { label: t('startFromHours'), onPress: () => setSlots(openHoursSlots) }
+              : undefined
+          }
+        >
+          {t('noSlots')}
+        </Notice>
+      )}
+      {slots.length > 0 && form.errors.slots ? (
+        <Notice tone="danger">{t('slotsError', { error: form.errors.slots })}</Notice>
+      ) : null}
+      <Week
+        slots={slots}
+        overlaps={overlaps}
+        actions={{
+          disabled,
+          onAddSlot: addSlot,
+          onEditSlot: setEditedSlot,
+          onCopyDay: setCopiedWeekday,
+        }}
+      />
+      {schedule ? <OptionsSummary schedule={input} /> : optionFields}
+      {editedSlot && (
+        <SlotSheet
+          slot={editedSlot}
+          slots={slots}
+          allowsLevel={allowsLevel}
+          findOverlaps={findOverlaps}
+          onChange={setSlots}
+          onClose={() => setEditedSlot(null)}
+        />
+      )}
+      {copiedWeekday !== null && (
+        <CopyDaySheet
+          sourceWeekday={copiedWeekday}
+          onCopy={(weekdays) => setSlots(copyDaySlots(slots, copiedWeekday, weekdays))}
+          onClose={() => setCopiedWeekday(null)}
+        />
+      )}
+    </Card>
+  );
+}
