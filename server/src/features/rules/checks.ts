@@ -1,3 +1,4 @@
+import { findControllerMismatch } from '@watthall/core/rules/controllers';
 import { MAX_RULES_PER_LOCATION, type RuleInput } from '@watthall/core/rules/schemas';
 import type { SourceEvent } from '@watthall/core/rules/source';
 
@@ -31,15 +32,15 @@ export function assertSingleController(
   status: 400 | 409,
 ): void {
   const targets = listTargetDevices(automation, rule.action.targetIds);
-  const firstUnit =
-    rule.event.kind === 'timer' ? targets[0] : resolveSource(automation, rule.event);
-  const otherUnit = targets.find((target) => target.controllerId !== firstUnit?.controllerId);
-  if (!firstUnit || !otherUnit) return;
+  const sources = rule.event.kind === 'timer' ? [] : [resolveSource(automation, rule.event)];
+  const mismatch = findControllerMismatch([...sources, ...targets]);
+  if (!mismatch) return;
 
-  const message = `The source and targets of rule "${rule.name}" must be on one controller, but "${firstUnit.name}" and "${otherUnit.name}" are not`;
+  const { unit, otherUnit } = mismatch;
+  const message = `The source and targets of rule "${rule.name}" must be on one controller, but "${unit.name}" and "${otherUnit.name}" are not`;
   throw new ApiError(status, 'multipleControllers', message, {
     fields: { 'action.targetIds': message },
-    details: { ruleName: rule.name, unitName: firstUnit.name, otherUnitName: otherUnit.name },
+    details: { ruleName: rule.name, unitName: unit.name, otherUnitName: otherUnit.name },
   });
 }
 

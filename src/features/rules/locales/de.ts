@@ -3,6 +3,144 @@ import type { Translation } from '@/lib/i18n/translation';
 import type { rulesEn } from './en';
 
 export const rulesDe: Translation<typeof rulesEn> = {
+  add: 'Neue Regel',
+  enable: '{{name}} aktivieren',
+  deleteMessage:
+    'Läuft sie gerade, kehren ihre Geräte zu dem zurück, was sonst gilt. Das lässt sich nicht rückgängig machen.',
+  moreOptions: 'Mehr Optionen',
+  fewerOptions: 'Weniger Optionen',
+  askAdmin: 'Bitten Sie einen Admin, einen hinzuzufügen.',
+  controllerHint:
+    'Eine Regel läuft auf dem Controller, auch wenn diese App geschlossen ist. Was sie überwacht und was sie schaltet, muss am selben Controller hängen.',
+  controllerMismatch:
+    '„{{name}}“ und „{{otherName}}“ hängen an verschiedenen Controllern. Was eine Regel überwacht und was sie schaltet, muss am selben Controller hängen.',
+  limitHint: 'Senkt die Stufe nur. Erhöht sie nie und schaltet nichts ein.',
+  intervalHint: 'Ab Mitternacht gezählt',
+  delayHint: 'So lange muss der Grenzwert verletzt sein, bevor die Regel auslöst.',
+  noDurationHint: 'Ohne Dauer bleiben die Geräte so, bis etwas anderes sie schaltet.',
+  rearm: {
+    gt: 'Kann erneut auslösen, sobald der Wert wieder auf {{value}} gefallen ist.',
+    lt: 'Kann erneut auslösen, sobald der Wert wieder auf {{value}} gestiegen ist.',
+  },
+  empty: {
+    title: 'Noch keine Regeln',
+    message:
+      'Eine Regel reagiert auf die Luft, die Leistung, einen Eingang oder die Uhrzeit und startet zum Beispiel bei hohem CO₂ einen Lüfter.',
+  },
+  status: {
+    running: 'Läuft bis {{endTime}} · ausgelöst {{firedTime}}',
+    lastFired: 'Zuletzt ausgelöst {{firedTime}}',
+    neverFired: 'Noch nie ausgelöst',
+  },
+  order: {
+    hint: 'Gelten zwei, gewinnt die obere',
+    change: 'Reihenfolge ändern',
+    finish: 'Sortieren beenden',
+    moveUp: '{{name}} nach oben',
+    moveDown: '{{name}} nach unten',
+  },
+  clauses: { when: 'Wenn', on: 'Am', then: 'Dann', for: 'Für' },
+  fields: {
+    kind: 'Ereignis',
+    metric: 'Messwert',
+    comparator: 'Richtung',
+    threshold: 'Grenzwert',
+    inputValue: 'Wechsel',
+    timeOfDay: 'Uhrzeit',
+    intervalMin: 'Abstand',
+    offsetDirection: 'Versatz',
+    offsetMin: 'Versatz um',
+    durationMin: 'Dauer',
+    activeHours: 'Gilt',
+    repeatWhileTrue: 'Weiter, solange es anhält',
+    deadBand: 'Hysterese',
+    delayMin: 'Verzögerung',
+  },
+  kinds: {
+    sensor: {
+      label: 'Sensor',
+      description: 'Ein Luftwert passiert eine Grenze',
+      choose: 'Sensor wählen',
+      missing: 'Dieser Standort hat noch keinen Luftsensor.',
+      add: 'Sensor hinzufügen',
+    },
+    meter: {
+      label: 'Zähler',
+      description: 'Die Leistung passiert eine Grenze',
+      choose: 'Zähler wählen',
+      missing: 'Dieser Standort hat noch keinen Zähler.',
+      add: 'Zähler hinzufügen',
+    },
+    input: {
+      label: 'Eingang',
+      description: 'Bewegung, Tür oder anderes Signal',
+      choose: 'Eingang wählen',
+      missing:
+        'Dieser Standort hat noch keinen Eingang, etwa einen Bewegungsmelder oder Türkontakt.',
+      add: 'Eingang hinzufügen',
+    },
+    timer: { label: 'Timer', description: 'Uhrzeit, Sonne oder Betriebszeiten' },
+  },
+  comparators: { gt: 'steigt über', lt: 'fällt unter' },
+  inputChanges: { on: 'geht an', off: 'geht aus' },
+  timerModes: {
+    timeOfDay: 'zur Uhrzeit',
+    interval: 'wiederholt alle',
+    sunrise: 'bei Sonnenaufgang',
+    sunset: 'bei Sonnenuntergang',
+    opening: 'bei Öffnung',
+    closing: 'bei Schließung',
+  },
+  offsetDirections: { at: 'genau', before: 'früher um', after: 'später um' },
+  actions: {
+    on: 'einschalten',
+    off: 'ausschalten',
+    setLevel: 'setzen auf',
+    limit: 'begrenzen auf',
+  },
+  activeHours: { always: 'jederzeit', open: 'wenn geöffnet', closed: 'wenn geschlossen' },
+  view: {
+    delay: 'mindestens {{duration}} lang',
+    noDuration: 'Bis zur nächsten Änderung',
+    repeats: 'läuft weiter, solange es anhält',
+  },
+  starters: {
+    hint: 'Wählen Sie eine Vorlage. Sie können alles daran ändern.',
+    freshAir: {
+      name: 'Frischluft',
+      description: 'Einen Lüfter laufen lassen, solange das CO₂ hoch ist',
+    },
+    peakGuard: {
+      name: 'Spitzenwächter',
+      description: 'Licht und Motoren drosseln, solange die Leistung über einer Grenze liegt',
+    },
+    motionLight: { name: 'Bewegungslicht', description: 'Licht anlassen, solange jemand da ist' },
+    offAtClosing: {
+      name: 'Aus bei Schließung',
+      description: 'Geräte ausschalten, wenn der Standort schließt',
+    },
+    blank: { name: 'Ohne Vorlage', description: 'Ereignis und Aktion selbst wählen' },
+  },
+  tryOut: {
+    title: 'An den letzten 7 Tagen erprobt',
+    fired_one: 'Hätte einmal ausgelöst',
+    fired_other: 'Hätte {{count}}-mal ausgelöst',
+    total: 'insgesamt {{duration}}',
+    notFired: 'Hätte nicht ausgelöst',
+    updating: 'Wird aktualisiert …',
+    incomplete: 'Vervollständigen Sie den Satz oben',
+    incompleteHint: 'Dann sehen Sie schon vor dem Speichern, wann diese Regel gelaufen wäre.',
+    offline: 'Wieder verfügbar, sobald Sie online sind',
+    noReadings: 'Aus den letzten 7 Tagen gibt es keine Messwerte zum Erproben.',
+    noTimes: 'Dieser Timer hätte nicht ausgelöst. Prüfen Sie seine Tage und Zeiten.',
+  },
+  problems: {
+    unknownSource: 'Was diese Regel überwacht, gibt es nicht mehr. Wählen Sie neu.',
+    wrongSourceKind: '„{{sourceName}}“ passt nicht zu dieser Art von Ereignis. Wählen Sie neu.',
+    staleRuleOrder:
+      'Inzwischen hat jemand eine Regel hinzugefügt oder gelöscht. Versuchen Sie es erneut.',
+    tooManyRules: 'Ein Standort kann höchstens {{limit}} Regeln haben. Löschen Sie zuerst eine.',
+  },
   summary: {
     sensor: { gt: '{{metric}} über {{value}}', lt: '{{metric}} unter {{value}}' },
     meter: { gt: 'Über {{value}}', lt: 'Unter {{value}}' },
