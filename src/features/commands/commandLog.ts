@@ -4,12 +4,17 @@ import type { Command, CommandInput } from '@watthall/core/commands/schemas';
 import type { ControlStatus } from '@watthall/core/devices/control';
 import { SECOND_MS } from '@watthall/core/time/durations';
 
-const RESULT_LIFETIME_MS = 8 * SECOND_MS;
-
 export type CommandRequest = CommandInput | { action: 'release'; hold?: undefined };
 
 /** `unconfirmed` means that the app could not learn the result, so the device may have switched. */
 export type CommandStatus = 'pending' | 'confirmed' | 'noResponse' | 'unconfirmed';
+
+const RESULT_LIFETIMES_MS: Record<CommandStatus, number> = {
+  pending: Infinity,
+  confirmed: 8 * SECOND_MS,
+  noResponse: 30 * SECOND_MS,
+  unconfirmed: 30 * SECOND_MS,
+};
 
 export interface DeviceResult {
   status: CommandStatus;
@@ -35,21 +40,22 @@ let lastEntryId = 0;
 
 /** A result expires by `pollTime` rather than a timer, so it stays while polls are failing. */
 export function isResultCurrent({ status, lastPollTime }: DeviceResult, pollTime: number): boolean {
-  return status === 'pending' || pollTime - lastPollTime < RESULT_LIFETIME_MS;
+  return pollTime - lastPollTime < RESULT_LIFETIMES_MS[status];
 }
 
 export function isEntryCurrent({ resultsByDeviceId }: LogEntry, pollTime: number): boolean {
   return [...resultsByDeviceId.values()].some((result) => isResultCurrent(result, pollTime));
 }
 
-/** Appends `entry`, drops those of its location that have expired at `pollTime`, and returns its id. */
+/** Appends `entry` and returns its id. A location's entries are dropped once all have expired. */
 export function addLogEntry(entry: Omit<LogEntry, 'id'>, pollTime: number): number {
+  const { entries } = useCommandLog.getState();
+  const isSameLocation = (other: LogEntry) => other.locationId === entry.locationId;
+  const hasCurrentEntry = entries.some(
+    (other) => isSameLocation(other) && isEntryCurrent(other, pollTime),
+  );
+  const keptEntries = hasCurrentEntry ? entries : entries.filter((other) => !isSameLocation(other));
   lastEntryId += 1;
-  const keptEntries = useCommandLog
-    .getState()
-    .entries.filter(
-      (other) => other.locationId !== entry.locationId || isEntryCurrent(other, pollTime),
-    );
   useCommandLog.setState({ entries: [...keptEntries, { ...entry, id: lastEntryId }] });
   return lastEntryId;
 }

@@ -47,15 +47,18 @@ function getCauseKind(request: CommandRequest): Cause['kind'] {
 }
 
 function listRecentCommands(deviceId: string, entries: LogEntry[], pollTime: number) {
-  return entries.flatMap(({ request, resultsByDeviceId }) => {
+  const commands = entries.flatMap(({ request, resultsByDeviceId }) => {
     const result = resultsByDeviceId.get(deviceId);
-    if (!result || !isResultCurrent(result, pollTime)) return [];
+    if (!result) return [];
     const isPolled = pollTime > result.lastPollTime;
     // The output after a release is unknown until a poll reports it.
     const awaitsOutput = request.action === 'release' && result.status === 'confirmed' && !isPolled;
     const status: CommandStatus = awaitsOutput ? 'pending' : result.status;
     return { ...result, request, isPolled, status };
   });
+  // An earlier failure must not reappear when a later confirmation expires.
+  const lastExpiredIndex = commands.findLastIndex((result) => !isResultCurrent(result, pollTime));
+  return commands.slice(lastExpiredIndex + 1);
 }
 
 /** `pollTime` is the `localTime`, in epoch ms, of the poll that returned `device`. */

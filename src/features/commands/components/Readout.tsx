@@ -26,7 +26,7 @@ export function Readout({ value, unit, badge }: ReadoutProps) {
         {value}
         {unit ? <Text variant="label" muted>{` ${unit}`}</Text> : null}
       </Text>
-      <Row role="status" aria-live="polite">
+      <Row role="status" aria-live="polite" style={styles.badges}>
         {badge}
         {isStale && (
           <Badge icon="time-outline" label={t('notLive', { time: formatTime(localTime) })} />
@@ -38,4 +38,6 @@ export function Readout({ value, unit, badge }: ReadoutProps) {
 
 const styles = StyleSheet.create({
   row: { columnGap: spacing.md },
+  // The space is reserved, so that a badge does not move the controls below it.
+  badges: { flexGrow: 1, flexShrink: 1, flexBasis: 200, minHeight: 26 },
 });

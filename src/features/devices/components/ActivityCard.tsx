@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { useLive } from '@/features/live/hooks/useLive';
 import { Button } from '@/shared/components/Button';
@@ -13,14 +13,14 @@ import { useRecentActivity } from '../hooks/useActivity';
 import { ActivityRow } from './ActivityRow';
 import { ActivitySheet } from './ActivitySheet';
 
-export function ActivityCard({ device }: { device: Device }) {
+export function ActivityCard({ device, style }: { device: Device; style?: ViewStyle }) {
   const { t } = useTranslation('devices');
   const { localTime } = useLive();
   const query = useRecentActivity(device.id);
   const [isLogOpen, setIsLogOpen] = useState(false);
 
   return (
-    <Card title={t('activity.title')} style={styles.card}>
+    <Card title={t('activity.title')} style={style}>
       <QueryBoundary query={query}>
         {({ items, nextCursor }) => (
           <View>
@@ -42,7 +42,3 @@ export function ActivityCard({ device }: { device: Device }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
-});

@@ -10,6 +10,7 @@ import { Badge } from '@/shared/components/Badge';
 import { ListRow } from '@/shared/components/ListRow';
 import { Switch } from '@/shared/components/Switch';
 import { Text } from '@/shared/components/Text';
+import { useLayout } from '@/shared/hooks/useLayout';
 import { useSelection } from '@/shared/hooks/useSelection';
 import { useMeasurementText } from '@/shared/measurements/useMeasurementText';
 import type { Device } from '@watthall/core/devices/schemas';
@@ -111,12 +112,14 @@ const RowContent = memo(function RowContent({
 
 export function DeviceRow({ device, selected }: DeviceRowProps) {
   const { t } = useTranslation(['devices', 'commands']);
+  const { isPhone } = useLayout();
   const { formatReading } = useMeasurementText();
   const { isLive, lastSeenText } = useUnitStatus(device);
   const { canOperate, getStatus, acceptsCommands } = useControlState();
   const status = getStatus(device);
   const output = device.type === 'meter' ? null : status.displayedOutput;
   const firmwareText = device.firmware && t('list.firmware', { version: device.firmware });
+  const modelText = [t(`types.${device.type}`), firmwareText].filter(Boolean).join(' · ');
 
   function getValueText(): string | null {
     if (device.type === 'meter')
@@ -129,7 +132,7 @@ export function DeviceRow({ device, selected }: DeviceRowProps) {
     <RowContent
       device={device}
       selected={selected}
-      subtitle={[t(`types.${device.type}`), firmwareText, lastSeenText].filter(Boolean).join(' · ')}
+      subtitle={[modelText, lastSeenText].join(isPhone ? '\n' : ' · ')}
       tone={getIconTone(device, status)}
       badgeKind={getBadgeKind(device, status)}
       valueText={getValueText()}

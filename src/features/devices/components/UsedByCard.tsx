@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { useGroups } from '@/features/groups/hooks/useGroups';
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
@@ -61,14 +61,14 @@ function ReferenceRow({ kind, record, summary }: ReferenceRowProps) {
 }
 
 /** `usedId` is the id of a device or group. */
-export function UsedByCard({ usedId }: { usedId: string }) {
+export function UsedByCard({ usedId, style }: { usedId: string; style?: ViewStyle }) {
   const { t } = useTranslation('devices');
   const { summarizeSchedule } = useScheduleSummary();
   const { summarizeRule } = useRuleSummary();
   const query = useReferences(usedId);
 
   return (
-    <Card title={t('usedBy.title')} style={styles.card}>
+    <Card title={t('usedBy.title')} style={style}>
       <QueryBoundary query={query}>
         {({ schedules, rules }) => (
           <View>
@@ -90,7 +90,3 @@ export function UsedByCard({ usedId }: { usedId: string }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
-});

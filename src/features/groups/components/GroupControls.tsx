@@ -6,9 +6,11 @@ import { HoldPicker } from '@/features/commands/components/HoldPicker';
 import { OnOffButtons } from '@/features/commands/components/OnOffButtons';
 import { Readout } from '@/features/commands/components/Readout';
 import { sendDeviceCommand, sendGroupCommand } from '@/features/commands/services/sendCommand';
+import { useFormatters } from '@/lib/format/useFormatters';
 import { Badge } from '@/shared/components/Badge';
 import { LevelSlider } from '@/shared/components/LevelSlider';
 import { Notice } from '@/shared/components/Notice';
+import { Row } from '@/shared/components/Row';
 import { Text } from '@/shared/components/Text';
 import type { Hold } from '@watthall/core/commands/schemas';
 import { supportsLevel } from '@watthall/core/devices/types';
@@ -39,6 +41,7 @@ export function GroupControls({ group }: { group: Group }) {
     progress,
     disabled,
   } = useGroupStatus(group);
+  const { formatPercent } = useFormatters();
   const [hold, setHold] = useState<Hold | null>(null);
   const [previewLevel, setPreviewLevel] = useState<number | null>(null);
 
@@ -51,8 +54,7 @@ export function GroupControls({ group }: { group: Group }) {
   return (
     <>
       <Readout
-        value={previewLevel ?? t('onCount', { onCount, total: members.length })}
-        unit={previewLevel === null ? undefined : '%'}
+        value={t('onCount', { onCount, total: members.length })}
         badge={
           <>
             {progress && <ProgressBadge progress={progress} />}
@@ -62,11 +64,14 @@ export function GroupControls({ group }: { group: Group }) {
       />
       {canOperate && (
         <>
-          <OnOffButtons
-            targetKind="group"
-            disabled={disabled}
-            onPress={(action) => sendGroupCommand(group, members, { action, hold })}
-          />
+          <Row>
+            <OnOffButtons
+              targetKind="group"
+              disabled={disabled}
+              onPress={(action) => sendGroupCommand(group, members, { action, hold })}
+            />
+            {previewLevel !== null && <Text variant="title">{formatPercent(previewLevel)}</Text>}
+          </Row>
           {members.some(({ type }) => supportsLevel(type)) && (
             <LevelSlider
               label={t('commands:levelLabel', { name: group.name })}

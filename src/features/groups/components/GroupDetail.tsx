@@ -9,7 +9,6 @@ import { UsedByCard } from '@/features/devices/components/UsedByCard';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { IconButton } from '@/shared/components/IconButton';
-import { useSelection } from '@/shared/hooks/useSelection';
 import type { Group } from '@watthall/core/groups/schemas';
 
 import { useTargets } from '../hooks/useTargets';
@@ -39,10 +38,9 @@ function MembersCard({ group }: { group: Group }) {
   );
 }
 
-export function GroupDetail({ group }: { group: Group }) {
+export function GroupDetail({ group, onDeleted }: { group: Group; onDeleted: () => void }) {
   const { t } = useTranslation('groups');
   const { canOperate, isOffline } = usePermissions();
-  const { replaceSelection } = useSelection();
   const [openSheet, setOpenSheet] = useState<'edit' | 'delete' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -79,7 +77,7 @@ export function GroupDetail({ group }: { group: Group }) {
           collection="groups"
           record={group}
           onClose={closeSheet}
-          onDeleted={() => replaceSelection(null)}
+          onDeleted={onDeleted}
         />
       )}
     </>

@@ -42,10 +42,7 @@ export function useGroupStatus(group: Group) {
   const memberIds = new Set(group.deviceIds);
   const members = devices.filter(({ id }) => memberIds.has(id));
   const statuses = members.map(getStatus);
-  const progress = entry && getProgress(entry, members);
-  // A failure stays until the next command, so that there is time to read the names.
-  const showsProgress =
-    entry && (progress?.status === 'noResponse' || isEntryCurrent(entry, Date.parse(localTime)));
+  const isRecent = entry !== undefined && isEntryCurrent(entry, Date.parse(localTime));
 
   return {
     canOperate,
@@ -59,7 +56,7 @@ export function useGroupStatus(group: Group) {
       0,
       ...statuses.map(({ displayedOutput }) => displayedOutput?.level ?? 0),
     ),
-    progress: showsProgress ? progress : undefined,
+    progress: isRecent ? getProgress(entry, members) : undefined,
     disabled: !members.some(acceptsCommands),
   };
 }
