@@ -85,10 +85,8 @@ test('acceptance 11: offline, cached values appear and controls are disabled', a
 }) => {
   const { site, light } = await createLitSite(server, startSimulation);
   const detail = await openDetail(page, site.admin, light);
-  await page.waitForFunction(
-    (name) => sessionStorage.getItem('watthall.cache')?.includes(name),
-    light.name,
-  );
+  const readCache = () => page.evaluate(() => sessionStorage.getItem('watthall.cache') ?? '');
+  await expect.poll(readCache, { intervals: [200] }).toContain(light.name);
 
   await page.route('**/api/**', (route) => route.abort('internetdisconnected'));
   await page.reload();

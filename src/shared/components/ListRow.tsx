@@ -14,6 +14,8 @@ const HIGHLIGHT_OUTSET = 10;
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Further content below the title and subtitle. */
+  details?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   /** Badges and values, inside the pressable area. */
@@ -30,6 +32,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  details,
   icon,
   tone,
   trailing,
@@ -48,6 +51,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {details}
       </View>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>

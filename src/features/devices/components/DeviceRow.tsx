@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { DeviceStatus } from '@/features/commands/deviceStatus';
 import { useControlState } from '@/features/commands/hooks/useControlState';
@@ -17,6 +18,9 @@ import type { Device } from '@watthall/core/devices/schemas';
 import { getConnectionProblem } from '@watthall/core/live/attention';
 
 import { DEVICE_ICONS } from '../icons';
+
+/** In a narrower window, the list beside the detail is about as wide as a phone. */
+const MIN_SINGLE_LINE_WINDOW_WIDTH = 1200;
 
 const BADGE_TONES = {
   pending: 'warning',
@@ -52,7 +56,8 @@ interface DeviceRowProps {
 }
 
 interface RowContentProps extends DeviceRowProps {
-  subtitle: string;
+  modelText: string;
+  lastSeenText: string;
   tone: Tone;
   badgeKind: BadgeKind | null;
   valueText: string | null;
@@ -66,7 +71,8 @@ interface RowContentProps extends DeviceRowProps {
 const RowContent = memo(function RowContent({
   device,
   selected,
-  subtitle,
+  modelText,
+  lastSeenText,
   tone,
   badgeKind,
   valueText,
@@ -76,18 +82,39 @@ const RowContent = memo(function RowContent({
 }: RowContentProps) {
   const { t } = useTranslation('devices');
   const { selectItem } = useSelection();
+  const { isPhone, isWide } = useLayout();
+  const { width } = useWindowDimensions();
+  const isNarrow = isPhone || (isWide && width < MIN_SINGLE_LINE_WINDOW_WIDTH);
+  const badge = badgeKind && (
+    <Badge tone={BADGE_TONES[badgeKind]} label={t(`badges.${badgeKind}`)} />
+  );
+
+  // The badge replaces a line, since a row that grew would move the next switch under the finger.
+  const narrowDetails = (
+    <>
+      <View style={styles.badgeLine}>
+        {badge ?? (
+          <Text variant="caption" numberOfLines={1}>
+            {modelText}
+          </Text>
+        )}
+      </View>
+      <Text variant="caption">{lastSeenText}</Text>
+    </>
+  );
   return (
     <ListRow
       testID="device-row"
       icon={DEVICE_ICONS[device.type]}
       tone={tone}
       title={device.name}
-      subtitle={subtitle}
+      subtitle={isNarrow ? undefined : `${modelText} · ${lastSeenText}`}
+      details={isNarrow && narrowDetails}
       selected={selected}
       onPress={() => selectItem(device.id)}
       trailing={
         <>
-          {badgeKind && <Badge tone={BADGE_TONES[badgeKind]} label={t(`badges.${badgeKind}`)} />}
+          {!isNarrow && badge}
           {valueText !== null && (
             <Text variant={isValueMuted ? 'caption' : 'strong'}>{valueText}</Text>
           )}
@@ -112,7 +139,6 @@ const RowContent = memo(function RowContent({
 
 export function DeviceRow({ device, selected }: DeviceRowProps) {
   const { t } = useTranslation(['devices', 'commands']);
-  const { isPhone } = useLayout();
   const { formatReading } = useMeasurementText();
   const { isLive, lastSeenText } = useUnitStatus(device);
   const { canOperate, getStatus, acceptsCommands } = useControlState();
@@ -132,7 +158,8 @@ export function DeviceRow({ device, selected }: DeviceRowProps) {
     <RowContent
       device={device}
       selected={selected}
-      subtitle={[modelText, lastSeenText].join(isPhone ? '\n' : ' · ')}
+      modelText={modelText}
+      lastSeenText={lastSeenText}
       tone={getIconTone(device, status)}
       badgeKind={getBadgeKind(device, status)}
       valueText={getValueText()}
@@ -142,3 +169,7 @@ export function DeviceRow({ device, selected }: DeviceRowProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  badgeLine: { minHeight: 26, flexDirection: 'row', alignItems: 'center' },
+});
