@@ -5,8 +5,6 @@ import type { HealthDurations } from './durations';
 import { BANDS, getLimit, rateValue, type Limit } from './limits';
 import { STANDARDS, type LimitWindow } from './standards';
 
-const QUARTERS_PER_WINDOW: Record<LimitWindow, number> = { quarter: 1, hour: 4, day: Infinity };
-
 type QuarterHourMeans = Pick<QuarterHours, 'values' | 'coveredSeconds'>;
 
 export interface SensorDay {
@@ -14,6 +12,8 @@ export interface SensorDay {
   metrics: Partial<Record<AirMetric, QuarterHourMeans>>;
   /** The open time in each quarter-hour. */
   openSeconds: number[];
+  /** The index of the quarter-hour with which each clock hour starts. */
+  hourStartIndexes: number[];
   outdoorCo2Ppm: number;
 }
 
@@ -27,14 +27,14 @@ function rateQuarters(
   quarters: QuarterHourMeans,
   openSeconds: number[],
   limit: Limit,
+  windowStartIndexes: number[],
 ): RatedQuarters {
   const seconds = openSeconds.map(
     (open, index) => (quarters.coveredSeconds[index]! * open) / QUARTER_HOUR_SECONDS,
   );
   const bandIndexes = seconds.map(() => 0);
-  const windowLength = QUARTERS_PER_WINDOW[limit.window];
-  for (let start = 0; start < seconds.length; start += windowLength) {
-    const end = Math.min(start + windowLength, seconds.length);
+  for (const [windowIndex, start] of windowStartIndexes.entries()) {
+    const end = windowStartIndexes[windowIndex + 1] ?? seconds.length;
     let windowSeconds = 0;
     let weightedSum = 0;
     for (let index = start; index < end; index += 1) {
@@ -75,12 +75,24 @@ function sumSecondsByBand(rated: RatedQuarters | null): HealthDurations {
 }
 
 /** Rates one sensor's local day against every standard. */
-export function rateSensorDay({ metrics, openSeconds, outdoorCo2Ppm }: SensorDay): HealthDurations {
+export function rateSensorDay({
+  metrics,
+  openSeconds,
+  hourStartIndexes,
+  outdoorCo2Ppm,
+}: SensorDay): HealthDurations {
+  const startIndexesByWindow: Record<LimitWindow, number[]> = {
+    quarter: [...openSeconds.keys()],
+    hour: hourStartIndexes,
+    day: [0],
+  };
   return STANDARDS.flatMap((standard) => {
     const ratedMetrics = AIR_METRICS.map((metric) => {
       const quarters = metrics[metric];
       const limit = getLimit(standard, metric, outdoorCo2Ppm);
-      return quarters && limit ? rateQuarters(quarters, openSeconds, limit) : null;
+      return quarters && limit
+        ? rateQuarters(quarters, openSeconds, limit, startIndexesByWindow[limit.window])
+        : null;
     });
     const overall = rateOverall(ratedMetrics.filter((rated) => rated !== null));
     return [overall, ...ratedMetrics].flatMap(sumSecondsByBand);

@@ -35,6 +35,12 @@ function splitDay(date: string, timeZone: string, lengthMs: number): Period[] {
   return periods;
 }
 
+/** The index of the quarter-hour with which each clock hour of a local day starts. */
+export function listHourStartIndexes(date: string, timeZone: string): number[] {
+  const dayStart = getDayInterval(date, timeZone).start;
+  return splitDay(date, timeZone, HOUR_MS).map(({ start }) => (start - dayStart) / QUARTER_HOUR_MS);
+}
+
 /** Cuts the local dates `from` to `to` into periods. The first and the last may be partial. */
 export function listPeriods(
   { timeZone }: Pick<OpeningCalendar, 'timeZone'>,

@@ -118,19 +118,6 @@ export function getImportTotals(energy: EnergyTotals): MetricTotals {
   return { value: kwh, estimatedKwh, billedKwh, weightSeconds: 0, coveredSeconds, elapsedSeconds };
 }
 
-export function getExportTotals(energy: EnergyTotals): MetricTotals {
-  const { exportKwh, elapsedSeconds } = energy;
-  const coveredSeconds = exportKwh === null ? 0 : energy.coveredSeconds;
-  return {
-    value: exportKwh,
-    estimatedKwh: 0,
-    billedKwh: 0,
-    weightSeconds: 0,
-    coveredSeconds,
-    elapsedSeconds,
-  };
-}
-
 export function convertToCo2(kwh: MetricTotals, mixes: EnergyMix[], date: string): MetricTotals {
   const mix = findMixOnDate(mixes, date);
   return {

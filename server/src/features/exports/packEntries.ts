@@ -44,8 +44,13 @@ export interface PackRequest {
 }
 
 function buildSourceRow(source: Source): TableRow<'sources'> {
-  const retiredAt = formatTimestamp(source.retiredAt, source.location.timeZone);
-  return { ...source, ...getSourceRef(source), retiredAt };
+  return {
+    ...source,
+    ...getSourceRef(source),
+    inServiceFrom: source.servicePeriod?.from ?? null,
+    inServiceTo: source.servicePeriod?.to ?? null,
+    retiredAt: formatTimestamp(source.retiredAt, source.location.timeZone),
+  };
 }
 
 async function* streamGaps({ scope, query }: PackRequest) {

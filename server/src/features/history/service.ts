@@ -8,6 +8,7 @@ import {
   createQuarterHours,
 } from '@watthall/core/history/quarterHours';
 import type { HistoryPoint, ReadingsQuery, RecentPower } from '@watthall/core/history/schemas';
+import { isInService } from '@watthall/core/history/servicePeriod';
 import { combineTotals, summarizeQuarterHours, type Totals } from '@watthall/core/history/totals';
 import type { Location, OpeningCalendar } from '@watthall/core/locations/schemas';
 import { ENERGY_METRICS, type Metric } from '@watthall/core/readings/metrics';
@@ -16,7 +17,8 @@ import { listDates } from '@watthall/core/time/calendar';
 import { DAY_MS, type Interval } from '@watthall/core/time/durations';
 import { formatLocalIso } from '@watthall/core/time/zone';
 
-import { queryRows, type Database } from '../../lib/database';
+import type { Database } from '../../lib/database';
+import { listServicePeriods } from './servicePeriods';
 import { listUnitDays, listUnitDayTotals } from './unitDays';
 
 // These functions read what is rolled up; call `refreshHistory` first.
@@ -81,23 +83,6 @@ export function listClosedIntervals(calendar: OpeningCalendar, range: Interval) 
   );
 }
 
-/** The counted meters that have ever reported energy, except those retired with no data since `from`. */
-async function listMeterIdsInService(
-  database: Database,
-  locationId: string,
-  from: string,
-): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(
-    database,
-    `select id from units where location_id = $1 and counts_in_total
-       and (select max(date) from unit_days where unit_id = units.id and metric = 'kWh')
-         >= case when retired_at is null then '-infinity' else $2::date end
-     order by id`,
-    [locationId, from],
-  );
-  return rows.map(({ id }) => id);
-}
-
 export async function getRecentPower(
   database: Database,
   location: Location,
@@ -108,7 +93,9 @@ export async function getRecentPower(
   const range = { start: end - DAY_MS, end };
   const from = getDateContaining(range.start, timeZone);
   const to = getDateContaining(now, timeZone);
-  const unitIds = await listMeterIdsInService(database, location.id, from);
+  const unitIds = (await listServicePeriods(database, [location.id]))
+    .filter((period) => isInService(period, from) || isInService(period, to))
+    .map(({ unitId }) => unitId);
   const days = await listUnitDays(database, { unitIds, metrics: ENERGY_METRICS, from, to });
 
   const meters = unitIds.map((unitId) => {

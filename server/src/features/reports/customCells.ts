@@ -1,14 +1,14 @@
 import { getOpenSecondsByQuarterHour } from '@watthall/core/history/openTime';
 import { listPeriods } from '@watthall/core/history/periods';
+import { isInService } from '@watthall/core/history/servicePeriod';
 import { summarizeQuarterHours } from '@watthall/core/history/totals';
 import type { Location } from '@watthall/core/locations/schemas';
-import { isRegisterMetric, type Metric } from '@watthall/core/readings/metrics';
+import type { Metric } from '@watthall/core/readings/metrics';
 import {
   calculateMeanPower,
   combineOverTime,
   combineUnitTotals,
   convertToCo2,
-  getExportTotals,
   getImportTotals,
   type CustomCell,
   type MetricTotals,
@@ -44,10 +44,6 @@ interface PeriodPart {
 
 type DayRow = UnitDayTotals & Partial<UnitDay>;
 
-function isInService({ inServiceFrom, inServiceTo }: Source, date: string): boolean {
-  return inServiceFrom !== null && inServiceFrom <= date && date <= (inServiceTo ?? date);
-}
-
 /** Adds the quarter-hours of partly measured days of `kW`, which `calculateMeanPower` needs. */
 async function loadDayTotals(database: Database, filter: UnitDayFilter): Promise<DayRow[]> {
   const days = await listUnitDayTotals(database, filter);
@@ -77,7 +73,7 @@ async function loadMeasuredParts(
     const unitDays = daysByDate.get(date) ?? [];
     const sourceCount = Math.max(
       unitDays.length,
-      sources.filter((source) => isInService(source, date)).length,
+      sources.filter((source) => isInService(source.servicePeriod, date)).length,
     );
     const openSeconds = isHourly ? getOpenSecondsByQuarterHour(location, date) : [];
     const quarterHours = unitDays.flatMap((day) => day.quarterHours ?? []);
@@ -99,11 +95,11 @@ async function loadMeasuredParts(
   });
 }
 
-function listEnergyParts({ location, periods }: LocationEnergy, metric: Metric): PeriodPart[] {
+function listEnergyParts({ location, periods }: LocationEnergy): PeriodPart[] {
   return periods.map((period) => ({
     start: resolveWallTime(period.from, 0, location.timeZone),
     date: period.from,
-    totals: metric === 'kWhExport' ? getExportTotals(period) : getImportTotals(period),
+    totals: getImportTotals(period),
   }));
 }
 
@@ -136,8 +132,7 @@ export async function loadCustomCells(
   let sources: Source[] | undefined;
 
   async function loadParts(energy: LocationEnergy, metric: Metric): Promise<PeriodPart[]> {
-    if (isRegisterMetric(metric) && query.interval !== 'hour')
-      return listEnergyParts(energy, metric);
+    if (metric === 'kWh' && query.interval !== 'hour') return listEnergyParts(energy);
     sources ??= await listSources(scope);
     const { location } = energy;
     const reportedSources = sources.filter(

@@ -3,13 +3,20 @@ import {
   sumHealthDurations,
   type HealthDurations,
 } from '@watthall/core/health/durations';
-import { rateSensorDay } from '@watthall/core/health/rateSensorDay';
+import { rateSensorDay, type SensorDay } from '@watthall/core/health/rateSensorDay';
+import { listHourStartIndexes } from '@watthall/core/history/periods';
 import { groupBy } from '@watthall/core/reports/groupBy';
 import { getMonth, getMonthRange, type DateRange } from '@watthall/core/reports/periods';
 import type pg from 'pg';
 
 import { prepareStatement, queryRows } from '../../lib/database';
-import type { LocationDayChanges, SensorDayChange } from '../history/rollup/listeners';
+import type { RollupLocation } from '../history/rollup/tasks';
+
+/** `metrics` holds every air metric that the sensor measured on that day, changed or not. */
+export interface SensorDayChange extends Pick<SensorDay, 'metrics' | 'openSeconds'> {
+  unitId: string;
+  date: string;
+}
 
 interface HealthDay {
   sourceId: string;
@@ -46,7 +53,10 @@ const REPLACE_MONTH = prepareStatement(`
   where location_id = $1 and month = $2 and source_id not in (select * from upserted)`);
 
 /** A day without readings or without open time has no row. */
-function rateChangedDays(changes: SensorDayChange[], outdoorCo2Ppm: number): HealthDay[] {
+function rateChangedDays(
+  changes: SensorDayChange[],
+  { timeZone, outdoorCo2Ppm }: RollupLocation,
+): HealthDay[] {
   return changes
     .filter(
       ({ metrics, openSeconds }) =>
@@ -55,7 +65,12 @@ function rateChangedDays(changes: SensorDayChange[], outdoorCo2Ppm: number): Hea
     .map(({ unitId, date, metrics, openSeconds }) => ({
       sourceId: unitId,
       date,
-      durations: rateSensorDay({ metrics, openSeconds, outdoorCo2Ppm }),
+      durations: rateSensorDay({
+        metrics,
+        openSeconds,
+        hourStartIndexes: listHourStartIndexes(date, timeZone),
+        outdoorCo2Ppm,
+      }),
     }));
 }
 
@@ -74,7 +89,7 @@ function compareDays(left: HealthDay, right: HealthDay): number {
 
 async function updateMonth(
   client: pg.PoolClient,
-  location: LocationDayChanges['location'],
+  location: RollupLocation,
   month: DateRange,
   changes: SensorDayChange[],
 ): Promise<void> {
@@ -87,7 +102,7 @@ async function updateMonth(
   ]);
   const sensorDays = storedDays
     .filter(({ date, sourceId }) => !changedKeys.has(getDayKey(date, sourceId)))
-    .concat(rateChangedDays(changes, location.outdoorCo2Ppm))
+    .concat(rateChangedDays(changes, location))
     .sort(compareDays);
   const locationDays = Array.from(
     groupBy(sensorDays, (day) => day.date),
@@ -112,14 +127,13 @@ async function updateMonth(
   await client.query(REPLACE_MONTH, [location.id, month.from, JSON.stringify(monthSums)]);
 }
 
-/** Keeps `health_days` and `health_months` in step with the sensors' day rows. */
+/** Keeps `health_days` and `health_months` current. It runs in the rollup's transaction and lock. */
 export async function updateHealthRollups(
   client: pg.PoolClient,
-  changes: LocationDayChanges[],
+  location: RollupLocation,
+  changes: SensorDayChange[],
 ): Promise<void> {
-  for (const { location, sensorDays } of changes) {
-    for (const [month, monthChanges] of groupBy(sensorDays, ({ date }) => getMonth(date))) {
-      await updateMonth(client, location, getMonthRange(month), monthChanges);
-    }
+  for (const [month, monthChanges] of groupBy(changes, ({ date }) => getMonth(date))) {
+    await updateMonth(client, location, getMonthRange(month), monthChanges);
   }
 }

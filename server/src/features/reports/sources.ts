@@ -1,9 +1,12 @@
+import type { ServicePeriod } from '@watthall/core/history/servicePeriod';
 import type { Location } from '@watthall/core/locations/schemas';
 import { isAirMetric, type Metric } from '@watthall/core/readings/metrics';
 import { groupBy } from '@watthall/core/reports/groupBy';
 import type { SourceRef } from '@watthall/core/reports/responses/common';
 
 import { queryRows } from '../../lib/database';
+import { SERIES_IDS_SQL } from '../history/rawReadings';
+import { listServicePeriods } from '../history/servicePeriods';
 import type { ReportScope } from './scope';
 
 /** A meter or a sensor, retired or not. */
@@ -15,9 +18,8 @@ export interface Source {
   countsInTotal: boolean | null;
   maxKw: number | null;
   retiredAt: Date | null;
-  /** A meter's first day with energy and, once it is retired, its last. */
-  inServiceFrom: string | null;
-  inServiceTo: string | null;
+  /** Only a counted meter has one. */
+  servicePeriod?: ServicePeriod;
   seriesIds: Partial<Record<Metric, number>>;
 }
 
@@ -29,22 +31,25 @@ export interface Series {
 
 /** Ordered by location and name. */
 export async function listSources({ database, locations }: ReportScope): Promise<Source[]> {
+  const locationIds = locations.map(({ id }) => id);
   const rows = await queryRows<Omit<Source, 'location'> & { locationId: string }>(
     database,
     `select id, name, location_id as "locationId", coalesce(type, kind) as kind,
        counts_in_total as "countsInTotal", max_kw as "maxKw", retired_at as "retiredAt",
-       (select min(date) from unit_days where unit_id = units.id and metric = 'kWh') as "inServiceFrom",
-       (select max(date) from unit_days
-        where unit_id = units.id and metric = 'kWh' and retired_at is not null) as "inServiceTo",
-       (select coalesce(json_object_agg(metric, id), '{}') from series
-        where unit_id = units.id) as "seriesIds"
+       ${SERIES_IDS_SQL} as "seriesIds"
      from units where location_id = any($1) and (kind = 'sensor' or type = 'meter')
      order by lower(name), id`,
-    [locations.map(({ id }) => id)],
+    [locationIds],
   );
+  const servicePeriods = await listServicePeriods(database, locationIds);
+  const periodsByUnitId = new Map(servicePeriods.map((period) => [period.unitId, period]));
   const rowsByLocationId = groupBy(rows, (row) => row.locationId);
   return locations.flatMap((location) =>
-    (rowsByLocationId.get(location.id) ?? []).map((row) => ({ ...row, location })),
+    (rowsByLocationId.get(location.id) ?? []).map((row) => ({
+      ...row,
+      location,
+      servicePeriod: periodsByUnitId.get(row.id),
+    })),
   );
 }
 

@@ -3,13 +3,9 @@ import { summarizeQuarterHours } from '@watthall/core/history/totals';
 import type { Metric } from '@watthall/core/readings/metrics';
 import type pg from 'pg';
 
-import { prepareStatement, queryRows } from '../../../lib/database';
+import { prepareStatement } from '../../../lib/database';
+import { listServicePeriods } from '../servicePeriods';
 import type { ChangedDay, DayCache } from './summarizeStage';
-
-export interface LocationDate {
-  locationId: string;
-  date: string;
-}
 
 function createLocationDayRow(day: ChangedDay, cache: DayCache) {
   const { location, date, interval, openSeconds, countedMeters = [] } = day;
@@ -49,46 +45,32 @@ const REPLACE_LOCATION_DAYS = prepareStatement(`
     export_kwh = excluded.export_kwh, peak_kw = excluded.peak_kw,
     meter_covered_seconds = excluded.meter_covered_seconds`);
 
-/** Sums the counted meters on each day whose energy changed, and returns those days. */
+/** Sums the counted meters on each day whose energy changed. */
 export async function updateLocationDays(
   client: pg.PoolClient,
   changedDays: ChangedDay[],
   cache: DayCache,
-): Promise<LocationDate[]> {
+): Promise<void> {
   const days = changedDays.filter((day) => day.countedMeters);
-  if (days.length === 0) return [];
+  if (days.length === 0) return;
   const rows = days.map((day) => createLocationDayRow(day, cache));
   await client.query(REPLACE_LOCATION_DAYS, [JSON.stringify(rows)]);
-  return days.map(({ location, date }) => ({ locationId: location.id, date }));
 }
 
-const UPDATE_METER_COUNTS = prepareStatement(`
-  with meter as materialized (
-    select location_id,
-      (select min(date) from unit_days where unit_id = units.id and metric = 'kWh') as first_date,
-      case when retired_at is null then 'infinity'
-        else (select max(date) from unit_days where unit_id = units.id and metric = 'kWh')
-      end as last_date
-    from units where location_id = any($1) and counts_in_total
-  ), expected as (
-    select location_id, date,
-      greatest(1, count(*) filter (where date between first_date and last_date)) as meter_count
-    from location_days join meter using (location_id)
-    where location_id = any($1) group by location_id, date
-  )
-  update location_days day set meter_count = expected.meter_count from expected
-  where (day.location_id, day.date) = (expected.location_id, expected.date)
-    and day.meter_count <> expected.meter_count
-  returning day.location_id as "locationId", day.date`);
+const METER_COUNT_SQL = `(select greatest(1, count(*))
+  from unnest($2::date[], $3::date[]) as period (from_date, to_date)
+  where date between from_date and coalesce(to_date, date))`;
 
-/**
- * A counted meter is in service from its first day with data, and until its last one only if it is
- * retired, so a silent meter lowers its location's coverage. Returns the days whose count changed.
- */
-export async function updateMeterCounts(
-  client: pg.PoolClient,
-  locationIds: string[],
-): Promise<LocationDate[]> {
-  if (locationIds.length === 0) return [];
-  return queryRows<LocationDate>(client, UPDATE_METER_COUNTS, [locationIds]);
+const UPDATE_METER_COUNTS = prepareStatement(`
+  update location_days set meter_count = ${METER_COUNT_SQL}
+  where location_id = $1 and meter_count <> ${METER_COUNT_SQL}`);
+
+/** Sets each day's number of counted meters in service, by which its covered time is divided. */
+export async function updateMeterCounts(client: pg.PoolClient, locationId: string): Promise<void> {
+  const periods = await listServicePeriods(client, [locationId]);
+  await client.query(UPDATE_METER_COUNTS, [
+    locationId,
+    periods.map(({ from }) => from),
+    periods.map(({ to }) => to),
+  ]);
 }

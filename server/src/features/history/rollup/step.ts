@@ -1,11 +1,12 @@
 import { AIR_METRICS } from '@watthall/core/readings/metrics';
 import { groupBy } from '@watthall/core/reports/groupBy';
+import { DAY_MS } from '@watthall/core/time/durations';
 import pg from 'pg';
 
 import { prepareStatement, queryRows } from '../../../lib/database';
+import { updateHealthRollups, type SensorDayChange } from '../../reports/healthRollup';
 import { runAggregateStage } from './aggregateStage';
 import { claimTasks, listRollupUnits, requeueTasks } from './dirtyRanges';
-import { DAY_CHANGE_LISTENERS, type SensorDayChange } from './listeners';
 import { updateLocationDays, updateMeterCounts } from './locationDays';
 import { runReceivedStage } from './receivedStage';
 import {
@@ -36,25 +37,18 @@ async function writeDays(
   if (updates.length === 0) return;
   const changedDays = listChangedDays(updates, units);
   const { cache, locationIdsToRecount } = await updateUnitDays(client, changedDays);
-  // An update without new quarter-hours follows a change of settings, such as countsInTotal.
-  for (const { unit, quarterHours } of updates) {
-    if (!quarterHours) locationIdsToRecount.add(unit.location.id);
+  // A change of settings, such as countsInTotal or the time zone, always updates several days.
+  for (const { unit, metric, range } of updates) {
+    if (metric === 'kWh' && range.end - range.start > DAY_MS)
+      locationIdsToRecount.add(unit.location.id);
   }
-  const energyDays = [
-    ...(await updateLocationDays(client, changedDays, cache)),
-    ...(await updateMeterCounts(client, [...locationIdsToRecount])),
-  ];
+  await updateLocationDays(client, changedDays, cache);
+  for (const locationId of locationIdsToRecount) await updateMeterCounts(client, locationId);
 
-  const energyDaysByLocation = groupBy(energyDays, (day) => day.locationId);
-  const changes = Array.from(
-    groupBy(changedDays, (day) => day.location),
-    ([location, days]) => ({
-      location,
-      energyDates: [...new Set(energyDaysByLocation.get(location.id)?.map((day) => day.date))],
-      sensorDays: days.flatMap((day) => listSensorDays(day, cache)),
-    }),
-  );
-  for (const listener of DAY_CHANGE_LISTENERS) await listener(client, changes);
+  for (const [location, days] of groupBy(changedDays, (day) => day.location)) {
+    const sensorDays = days.flatMap((day) => listSensorDays(day, cache));
+    await updateHealthRollups(client, location, sensorDays);
+  }
 }
 
 async function processDirtyRanges(
