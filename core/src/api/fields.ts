@@ -31,6 +31,14 @@ export const localDateSchema = z.iso
     describeProblem('dateOutOfRange', 'must be between 2000-01-01 and 2100-12-31'),
   );
 
+/** `from` and `to` are both included. */
+export const dateRangeSchema = z
+  .object({ from: localDateSchema, to: localDateSchema })
+  .refine(
+    ({ from, to }) => from <= to,
+    describeProblem('endBeforeStart', 'to must not be before from', ['to']),
+  );
+
 /** `HH:mm` from 00:00 to 24:00. */
 export const clockTimeSchema = z
   .string()

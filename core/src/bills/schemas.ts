@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { createTextSchema, idSchema, localDateSchema } from '../api/fields';
-import { describeProblem } from '../api/problems';
+import { createTextSchema, dateRangeSchema, idSchema } from '../api/fields';
 
 export const MAX_BILL_KWH = 1_000_000_000;
 export const MAX_IMPORT_MEGABYTES = 1;
@@ -9,17 +8,13 @@ export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 5000;
 
 const billFieldsSchema = z.object({
-  from: localDateSchema,
-  to: localDateSchema,
+  ...dateRangeSchema.shape,
   kwh: z.number().min(0).max(MAX_BILL_KWH),
   reference: createTextSchema(100).nullish(),
 });
 
 /** A location's electricity from `from` to `to`, both included. */
-export const billInputSchema = billFieldsSchema.refine(
-  (bill) => bill.from <= bill.to,
-  describeProblem('endBeforeStart', 'to must not be before from', ['to']),
-);
+export const billInputSchema = dateRangeSchema.safeExtend(billFieldsSchema.shape);
 export type BillInput = z.infer<typeof billInputSchema>;
 
 export const billUpdateSchema = billFieldsSchema.partial();

@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import { idSchema } from '../api/fields';
 import { locationRefSchema } from '../reports/responses/common';
-import { exportQuerySchema } from '../reports/schemas';
+import { exportQuerySchema, reportQuerySchema } from '../reports/schemas';
 
-export const partnerPackQuerySchema = exportQuerySchema.safeExtend({
+export const partnerPackQuerySchema = reportQuerySchema.safeExtend({
+  locale: exportQuerySchema.shape.locale,
   /** Adds the raw readings to `samples/`. */
   includeRaw: z.stringbool().default(false),
   /** A UUID chosen by the client, under which it can poll the progress. */

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import type { EndpointTable } from '../api/endpoint';
+import { dateRangeSchema } from '../api/fields';
 import {
   historyPointSchema,
-  historyRangeSchema,
   readingsQuerySchema,
   recentPowerSchema,
   timeRangeSchema,
@@ -27,7 +27,7 @@ export const historyEndpoints = {
     method: 'get',
     path: '/api/locations/:id/closed-intervals',
     access: 'viewer',
-    query: historyRangeSchema,
+    query: dateRangeSchema,
     response: z.array(timeRangeSchema),
   },
 } as const satisfies EndpointTable;

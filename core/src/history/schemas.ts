@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, localDateSchema, timestampSchema } from '../api/fields';
-import { describeProblem } from '../api/problems';
+import { dateRangeSchema, idSchema, timestampSchema } from '../api/fields';
 import { METRICS } from '../readings/metrics';
 
 /** A week starts on Monday. */
@@ -18,15 +17,7 @@ export const MAX_DAYS_BY_INTERVAL: Record<HistoryInterval, number> = {
   year: 15_000,
 };
 
-export const historyRangeSchema = z
-  .object({ from: localDateSchema, to: localDateSchema })
-  .refine(
-    (range) => range.from <= range.to,
-    describeProblem('endBeforeStart', 'to must not be before from', ['to']),
-  );
-export type HistoryRange = z.infer<typeof historyRangeSchema>;
-
-export const readingsQuerySchema = historyRangeSchema.safeExtend({
+export const readingsQuerySchema = dateRangeSchema.safeExtend({
   sourceId: idSchema,
   metric: z.enum(METRICS),
   interval: z.enum(HISTORY_INTERVALS).default('day'),

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import {
   clockTimeSchema,
   createTextSchema,
+  dateRangeSchema,
   idSchema,
-  localDateSchema,
   nameSchema,
   weekdaySchema,
 } from '../api/fields';
@@ -51,12 +51,7 @@ export const DEFAULT_HOURS: DayHours[] = WEEKDAYS.map((weekday) => ({
 }));
 
 /** A holiday; `from` and `to` are both included. */
-export const closedPeriodSchema = z
-  .object({ name: nameSchema, from: localDateSchema, to: localDateSchema })
-  .refine(
-    (period) => period.from <= period.to,
-    describeProblem('endBeforeStart', 'to must not be before from', ['to']),
-  );
+export const closedPeriodSchema = dateRangeSchema.safeExtend({ name: nameSchema });
 export type ClosedPeriod = z.infer<typeof closedPeriodSchema>;
 
 export const closedDaysSchema = z.array(closedPeriodSchema).max(500);

@@ -10,6 +10,7 @@ import { scorecardReportSchema } from './responses/scorecard';
 import { socialReportSchema } from './responses/social';
 import {
   exportQuerySchema,
+  optionalRangeQuerySchema,
   reportQuerySchema,
   sampleQuerySchema,
   savedReportInputSchema,
@@ -26,7 +27,10 @@ function defineReportEndpoint<Kind extends ReportKind, Response extends z.ZodTyp
 }
 
 export const reportEndpoints = {
-  scorecard: defineReportEndpoint('scorecard', scorecardReportSchema),
+  scorecard: {
+    ...defineReportEndpoint('scorecard', scorecardReportSchema),
+    query: optionalRangeQuerySchema,
+  },
   co2: defineReportEndpoint('co2', co2ReportSchema),
   health: defineReportEndpoint('health', healthReportSchema),
   social: defineReportEndpoint('social', socialReportSchema),

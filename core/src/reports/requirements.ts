@@ -13,7 +13,10 @@ function listReadingMetricsOf(metric: ReportMetric): Metric[] {
 }
 
 /** The metrics whose readings lie behind a report. */
-export function listReadingMetrics(kind: ReportKind, query: ReportQuery): readonly Metric[] {
+export function listReadingMetrics(
+  kind: ReportKind,
+  query: Pick<ReportQuery, 'metrics'>,
+): readonly Metric[] {
   switch (kind) {
     case 'scorecard':
       return ['kWh', 'kWhExport', 'kW'];

@@ -1,8 +1,13 @@
 import { z } from 'zod';
 
 import { localeSchema } from '../accounts/schemas';
-import { idSchema, localDateSchema, nameSchema, pageQuerySchema } from '../api/fields';
-import { describeProblem } from '../api/problems';
+import {
+  dateRangeSchema,
+  idSchema,
+  localDateSchema,
+  nameSchema,
+  pageQuerySchema,
+} from '../api/fields';
 import { STANDARDS } from '../health/standards';
 import { AIR_METRICS } from '../readings/metrics';
 import { PERIOD_PRESETS, type DateRange } from './periods';
@@ -45,55 +50,50 @@ function createCommaSeparatedSchema<Item extends z.ZodType<string, string>>(item
     .pipe(createListSchema(itemSchema));
 }
 
-function isAscendingRange(range: DateRange): boolean {
-  return range.from <= range.to;
-}
+const reportOptionsSchema = z.object({
+  /** Defaults to all of the organization's locations. */
+  locationIds: createCommaSeparatedSchema(idSchema).optional(),
+  metrics: createCommaSeparatedSchema(z.enum(REPORT_METRICS)).default(['kWh']),
+  interval: z.enum(REPORT_INTERVALS).default('day'),
+  standard: z.enum(STANDARDS).default('default'),
+});
 
-const END_BEFORE_START = describeProblem('endBeforeStart', 'to must not be before from', ['to']);
-
-export const reportQuerySchema = z
-  .object({
-    /** Defaults to all of the organization's locations. */
-    locationIds: createCommaSeparatedSchema(idSchema).optional(),
-    from: localDateSchema,
-    to: localDateSchema,
-    metrics: createCommaSeparatedSchema(z.enum(REPORT_METRICS)).default(['kWh']),
-    interval: z.enum(REPORT_INTERVALS).default('day'),
-    standard: z.enum(STANDARDS).default('default'),
-  })
-  .refine(isAscendingRange, END_BEFORE_START);
+export const reportQuerySchema = dateRangeSchema.safeExtend(reportOptionsSchema.shape);
 export type ReportQuery = z.output<typeof reportQuerySchema>;
 export type ReportQueryInput = z.input<typeof reportQuerySchema>;
 
-export const sampleQuerySchema = reportQuerySchema.safeExtend({
+/** The scorecard defaults to this month. For every other kind, the server requires both dates. */
+export const optionalRangeQuerySchema = reportOptionsSchema.extend({
+  from: localDateSchema.optional(),
+  to: localDateSchema.optional(),
+});
+export type OptionalRangeQuery = z.output<typeof optionalRangeQuerySchema>;
+
+export const sampleQuerySchema = optionalRangeQuerySchema.extend({
   ...pageQuerySchema.shape,
   /** Only the readings of this meter or sensor. */
   sourceId: idSchema.optional(),
   /** Only the readings that were skipped or start a reset. */
   flaggedOnly: z.stringbool().default(false),
 });
-export type SampleQuery = z.output<typeof sampleQuerySchema>;
+export type SampleQuery = z.output<typeof sampleQuerySchema> & DateRange;
 
-export const exportQuerySchema = reportQuerySchema.safeExtend({
+export const exportQuerySchema = optionalRangeQuerySchema.extend({
   /** Defaults to the user's saved locale, then to `Accept-Language`, then to en-US. */
   locale: localeSchema.optional(),
 });
 
-export const savedReportInputSchema = z
-  .object({
-    name: nameSchema,
-    kind: z.enum(REPORT_KINDS),
-    /** `null` selects all locations, including those added later. */
-    locationIds: createListSchema(idSchema).nullable().default(null),
-    metrics: createListSchema(z.enum(REPORT_METRICS)).default(['kWh']),
-    from: localDateSchema,
-    to: localDateSchema,
-    /** When set, the report reopens on this period instead of `from` and `to`. */
-    preset: z.enum(PERIOD_PRESETS).nullable().default(null),
-    interval: z.enum(REPORT_INTERVALS).default('day'),
-    standard: z.enum(STANDARDS).default('default'),
-  })
-  .refine(isAscendingRange, END_BEFORE_START);
+export const savedReportInputSchema = dateRangeSchema.safeExtend({
+  name: nameSchema,
+  kind: z.enum(REPORT_KINDS),
+  /** `null` selects all locations, including those added later. */
+  locationIds: createListSchema(idSchema).nullable().default(null),
+  metrics: createListSchema(z.enum(REPORT_METRICS)).default(['kWh']),
+  /** When set, the report reopens on this period instead of `from` and `to`. */
+  preset: z.enum(PERIOD_PRESETS).nullable().default(null),
+  interval: z.enum(REPORT_INTERVALS).default('day'),
+  standard: z.enum(STANDARDS).default('default'),
+});
 export type SavedReportInput = z.output<typeof savedReportInputSchema>;
 
 export const savedReportSchema = z.object({

@@ -69,6 +69,14 @@ test.each([
   expect(error).toMatchObject({ status: 400, fields: { [field]: expect.any(String) } });
 });
 
+test.each([api.reports.co2, api.reports.listSamples, api.reports.export])(
+  'GET $path names the missing dates of a CO2 report',
+  async (endpoint) => {
+    const error = await readError(viewer.send(endpoint, { params: { kind: 'co2' } }));
+    expect([error.status, Object.keys(error.fields)]).toEqual([400, ['from', 'to']]);
+  },
+);
+
 test('an unknown report kind answers 404', async () => {
   const response = viewer.send(api.reports.export, { params: { kind: 'water' }, query: JUNE });
   expect((await readError(response)).status).toBe(404);

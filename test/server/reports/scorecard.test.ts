@@ -7,6 +7,7 @@ import {
   addSteadyMeter,
   addUtcSite,
   createUtcSite,
+  downloadCsv,
   FIXED_CLOCK,
   getReport,
   JUNE,
@@ -195,6 +196,16 @@ describe('the total', () => {
       { locationName: 'Silent lab' },
     ]);
   });
+});
+
+test.each([
+  [{}, '2025-07'],
+  [{ to: '2025-05-15' }, '2025-05'],
+  [{ from: '2025-04-01' }, '2025-04'],
+])('the query %j selects the month %s', async (query, month) => {
+  const site = await createUtcSite(server);
+  expect((await getReport(site, 'scorecard', query)).total.month).toBe(month);
+  expect(await downloadCsv(site, 'scorecard', query)).toContain(`,${month},`);
 });
 
 test('the 12 bars split each month into open, closed and billed energy', async () => {

@@ -4,11 +4,7 @@ import type { api } from '@watthall/core/endpoints';
 import { findReadinessIssues } from '@watthall/core/exports/readiness';
 import type { ReadinessIssue } from '@watthall/core/exports/schemas';
 import { countMonths, listYears, type DateRange } from '@watthall/core/reports/periods';
-import {
-  getReportRange,
-  listReadingMetrics,
-  PARTNER_PACK_METRICS,
-} from '@watthall/core/reports/requirements';
+import { listReadingMetrics, PARTNER_PACK_METRICS } from '@watthall/core/reports/requirements';
 import type { ReportQuery } from '@watthall/core/reports/schemas';
 import { DAY_MS, MINUTE_MS } from '@watthall/core/time/durations';
 
@@ -21,6 +17,7 @@ import { loadEnergyAndMixes } from '../reports/energyQueries';
 import {
   assertRowLimit,
   parseReportKind,
+  resolveReportRange,
   runInReportScope,
   type ReportScope,
 } from '../reports/scope';
@@ -46,14 +43,16 @@ export function sendReportCsv(
   request: RouteRequest<typeof api.reports.export>,
   context: ServerContext,
 ): Promise<void> {
-  const { query, response } = request;
+  const { response } = request;
   const kind = parseReportKind(request.params.kind);
-  return runDownload(context.pool, request, ({ locationIds, format }) =>
-    runInReportScope(context, locationIds, listReadingMetrics(kind, query), (scope) => {
-      response.attachment(buildFileName(kind, getReportRange(kind, query), 'csv'));
+  return runDownload(context.pool, request, async ({ locationIds, format }) => {
+    const range = await resolveReportRange(context, kind, locationIds, request.query);
+    const query = { ...request.query, ...range };
+    await runInReportScope(context, locationIds, listReadingMetrics(kind, query), (scope) => {
+      response.attachment(buildFileName(kind, range, 'csv'));
       return pipeline(encodeReportCsv(scope, kind, query, format), response);
-    }),
-  );
+    });
+  });
 }
 
 /** Whether late readings or a change of settings got into the snapshot after the rollup. */

@@ -1,12 +1,9 @@
 import { api } from '@watthall/core/endpoints';
-import {
-  MAX_DAYS_BY_INTERVAL,
-  type HistoryInterval,
-  type HistoryRange,
-} from '@watthall/core/history/schemas';
+import { MAX_DAYS_BY_INTERVAL, type HistoryInterval } from '@watthall/core/history/schemas';
 import { ENERGY_METRICS } from '@watthall/core/readings/metrics';
+import { getRangeInterval } from '@watthall/core/reports/elapsedTime';
+import type { DateRange } from '@watthall/core/reports/periods';
 import { countDays } from '@watthall/core/time/calendar';
-import { getDayInterval } from '@watthall/core/time/zone';
 
 import { ApiError } from '../../lib/errors';
 import { defineRoute } from '../../lib/routes';
@@ -15,7 +12,7 @@ import { getLocation } from '../locations/queries';
 import { refreshHistory } from './refresh';
 import { getRecentPower, listClosedIntervals, listHistoryPoints } from './service';
 
-function assertRangeWithinLimit({ from, to }: HistoryRange, interval: HistoryInterval): void {
+function assertRangeWithinLimit({ from, to }: DateRange, interval: HistoryInterval): void {
   const maxDays = MAX_DAYS_BY_INTERVAL[interval];
   const dayCount = countDays(from, to);
   if (dayCount <= maxDays) return;
@@ -41,9 +38,6 @@ export const historyRoutes = [
   defineRoute(api.history.listClosedIntervals, async ({ params, query }, { pool }) => {
     assertRangeWithinLimit(query, 'hour');
     const location = await getLocation(pool, params.id);
-    return listClosedIntervals(location, {
-      start: getDayInterval(query.from, location.timeZone).start,
-      end: getDayInterval(query.to, location.timeZone).end,
-    });
+    return listClosedIntervals(location, getRangeInterval(query, location.timeZone));
   }),
 ];

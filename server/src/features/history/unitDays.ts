@@ -1,7 +1,7 @@
 import { createQuarterHours, type QuarterHours } from '@watthall/core/history/quarterHours';
-import type { HistoryRange } from '@watthall/core/history/schemas';
 import type { Totals } from '@watthall/core/history/totals';
 import type { Metric } from '@watthall/core/readings/metrics';
+import type { DateRange } from '@watthall/core/reports/periods';
 import { QUARTER_HOUR_MS } from '@watthall/core/time/durations';
 
 import { prepareStatement, queryRows, type Database } from '../../lib/database';
@@ -20,7 +20,7 @@ export interface UnitDay extends UnitDayTotals {
   quarterHours: QuarterHours;
 }
 
-export interface UnitDayFilter extends HistoryRange {
+export interface UnitDayFilter extends DateRange {
   unitIds: readonly string[];
   metrics: readonly Metric[];
 }

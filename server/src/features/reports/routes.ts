@@ -1,11 +1,7 @@
 import { api } from '@watthall/core/endpoints';
-import {
-  countRowsPerLocation,
-  getReportRange,
-  listReadingMetrics,
-} from '@watthall/core/reports/requirements';
+import { countRowsPerLocation, listReadingMetrics } from '@watthall/core/reports/requirements';
 import type { GapList } from '@watthall/core/reports/responses/common';
-import type { ReportKind, ReportQuery } from '@watthall/core/reports/schemas';
+import type { OptionalRangeQuery, ReportKind, ReportQuery } from '@watthall/core/reports/schemas';
 
 import type { MemberCaller } from '../../lib/authentication';
 import type { ServerContext } from '../../lib/context';
@@ -19,7 +15,13 @@ import {
   listSavedReports,
   replaceSavedReport,
 } from './savedReports';
-import { assertRowLimit, parseReportKind, runInReportScope, type ReportScope } from './scope';
+import {
+  assertRowLimit,
+  parseReportKind,
+  resolveReportRange,
+  runInReportScope,
+  type ReportScope,
+} from './scope';
 import {
   loadCo2Report,
   loadCustomReport,
@@ -36,10 +38,16 @@ type ReportLoader<Report> = (
 
 function createReportHandler<Report>(kind: ReportKind, loadReport: ReportLoader<Report>) {
   return async (
-    { caller, query }: { caller: MemberCaller; query: ReportQuery },
+    request: { caller: MemberCaller; query: OptionalRangeQuery },
     context: ServerContext,
   ) => {
-    const locationIds = await resolveLocationIds(context.pool, caller.orgId, query.locationIds);
+    const locationIds = await resolveLocationIds(
+      context.pool,
+      request.caller.orgId,
+      request.query.locationIds,
+    );
+    const range = await resolveReportRange(context, kind, locationIds, request.query);
+    const query = { ...request.query, ...range };
     assertRowLimit(locationIds.length * countRowsPerLocation(kind, query));
     return runInReportScope(context, locationIds, listReadingMetrics(kind, query), (scope) =>
       loadReport(scope, query, kind),
@@ -48,17 +56,10 @@ function createReportHandler<Report>(kind: ReportKind, loadReport: ReportLoader<
 }
 
 function addGaps<Report>(loadReport: ReportLoader<Report>): ReportLoader<Report & GapList> {
-  return async (scope, query, kind) => {
-    // A meter's export register shares the gaps of its import register.
-    const readingMetrics = listReadingMetrics(kind, query);
-    const metrics = readingMetrics.filter(
-      (metric) => metric !== 'kWhExport' || !readingMetrics.includes('kWh'),
-    );
-    return {
-      ...(await loadReport(scope, query, kind)),
-      ...(await loadGaps(scope, getReportRange(kind, query), metrics)),
-    };
-  };
+  return async (scope, query, kind) => ({
+    ...(await loadReport(scope, query, kind)),
+    ...(await loadGaps(scope, query, listReadingMetrics(kind, query))),
+  });
 }
 
 export const reportRoutes = [
@@ -72,8 +73,9 @@ export const reportRoutes = [
     const kind = parseReportKind(params.kind);
     const locationIds = await resolveLocationIds(context.pool, caller.orgId, query.locationIds);
     if (query.sourceId) await resolveSourceLocationId(context.pool, caller.orgId, query.sourceId);
+    const range = await resolveReportRange(context, kind, locationIds, query);
     return runInReportScope(context, locationIds, listReadingMetrics(kind, query), (scope) =>
-      listSamples(scope, kind, query),
+      listSamples(scope, kind, { ...query, ...range }),
     );
   }),
 

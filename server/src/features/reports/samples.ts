@@ -3,7 +3,7 @@ import { allocateBills } from '@watthall/core/bills/periods';
 import { getRangeInterval } from '@watthall/core/reports/elapsedTime';
 import { getLocationRef } from '@watthall/core/reports/locations';
 import { listYears, type DateRange } from '@watthall/core/reports/periods';
-import { getReportRange, listReadingMetrics } from '@watthall/core/reports/requirements';
+import { listReadingMetrics } from '@watthall/core/reports/requirements';
 import type { ReadingSample, Sample } from '@watthall/core/reports/responses/samples';
 import type { ReportKind, SampleQuery } from '@watthall/core/reports/schemas';
 import { formatLocalIso } from '@watthall/core/time/zone';
@@ -74,7 +74,7 @@ async function listRecordSamples(
   }
   const isHourly = kind === 'custom' && query.interval === 'hour';
   if (isHourly || !listReadingMetrics(kind, query).includes('kWh')) return [];
-  const bills = await listBillsInRange(scope, getReportRange(kind, query));
+  const bills = await listBillsInRange(scope, query);
   return bills.map(({ locationId, locationName, from, to, kwh, reference }) => ({
     kind: 'bill',
     locationId,
@@ -146,7 +146,7 @@ export async function listSamples(
     seriesList = seriesList.slice(seriesIndex);
   }
   // One sample beyond the page gives the next cursor.
-  const readings = await listReadingSamples(scope, seriesList, getReportRange(kind, query), {
+  const readings = await listReadingSamples(scope, seriesList, query, {
     firstTs: 'ts' in cursor ? cursor.ts : 0,
     limit: query.limit + 1,
     flaggedOnly: query.flaggedOnly,

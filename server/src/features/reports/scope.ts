@@ -1,10 +1,14 @@
+import { dateRangeSchema } from '@watthall/core/api/fields';
 import type { Location } from '@watthall/core/locations/schemas';
 import type { Metric } from '@watthall/core/readings/metrics';
+import { getPresetRange, type DateRange } from '@watthall/core/reports/periods';
+import { getReportRange } from '@watthall/core/reports/requirements';
 import { MAX_REPORT_ROWS, REPORT_KINDS, type ReportKind } from '@watthall/core/reports/schemas';
+import { getLocalDate } from '@watthall/core/time/zone';
 
 import type { ServerContext } from '../../lib/context';
 import { runInTransaction, type Database } from '../../lib/database';
-import { ApiError } from '../../lib/errors';
+import { ApiError, parseInput } from '../../lib/errors';
 import { refreshHistory } from '../history/refresh';
 import { listLocations } from '../locations/queries';
 
@@ -33,6 +37,22 @@ export async function runInReportScope<Result>(
     const locations = await listLocations(database, locationIds);
     return callback({ database, locations, now: clock.now() });
   });
+}
+
+/** The dates of a report. The scorecard takes the whole month of `to`, and by default this month. */
+export async function resolveReportRange(
+  { pool, clock }: ServerContext,
+  kind: ReportKind,
+  locationIds: string[],
+  { from, to }: Partial<DateRange>,
+): Promise<DateRange> {
+  if (kind !== 'scorecard') return parseInput(dateRangeSchema, { from, to }, 'query');
+  if (from || to) {
+    const range = parseInput(dateRangeSchema, { from: from ?? to, to: to ?? from }, 'query');
+    return getReportRange(kind, range);
+  }
+  const [firstLocation] = await listLocations(pool, locationIds.slice(0, 1));
+  return getPresetRange('thisMonth', getLocalDate(clock.now(), firstLocation?.timeZone ?? 'UTC'));
 }
 
 export function assertRowLimit(rowCount: number): void {
