@@ -1,4 +1,4 @@
-import type { DateRange } from '../reports/periods';
+import { intersectRanges, type DateRange } from '../reports/periods';
 import { addDaysToDate, countDays, listDates } from '../time/calendar';
 
 /** The days over which a bill's energy is spread: from its `from` to `lastDay`. */
@@ -36,9 +36,9 @@ export function getBilledKwhByDate(
 ): Map<string, number> {
   const kwhByDate = new Map<string, number>();
   for (const bill of allocateBills(bills)) {
-    const from = bill.from > range.from ? bill.from : range.from;
-    const to = bill.lastDay < range.to ? bill.lastDay : range.to;
-    for (const date of listDates(from, to)) kwhByDate.set(date, bill.kwhPerDay);
+    const days = intersectRanges({ from: bill.from, to: bill.lastDay }, range);
+    if (!days) continue;
+    for (const date of listDates(days.from, days.to)) kwhByDate.set(date, bill.kwhPerDay);
   }
   return kwhByDate;
 }

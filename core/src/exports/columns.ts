@@ -32,7 +32,10 @@ export const COLUMNS = {
   coveredSeconds: defineColumn('s', 'The measured time in the quarter-hour.'),
   dayCount: defineColumn('days', 'The number of days over which the bill is spread.'),
   denominator: defineColumn('number', 'The count that a ratio divides by.'),
-  end: defineColumn('timestamp', 'The reading after the step, or asOf while the source is silent.'),
+  end: defineColumn(
+    'timestamp',
+    'The reading after the step. For a source that stayed silent, retiredAt or else asOf.',
+  ),
   estimatedKwh: defineColumn('kWh', 'The part of the energy that was spread over a gap.'),
   exportKwh: defineColumn('kWh', 'Exported energy. It is never subtracted.'),
   flag: defineColumn(
@@ -49,12 +52,21 @@ export const COLUMNS = {
   ),
   goodPct: defineColumn('%', 'The share of the open time in the good band.'),
   indicator: defineColumn('text', 'A catalogue key, or the name of a custom indicator.'),
-  inServiceFrom: defineColumn('date', "A meter's first day with energy."),
-  inServiceTo: defineColumn('date', "A retired meter's last day with energy."),
+  inServiceFrom: defineColumn(
+    'date',
+    "A counted meter's first day with energy, or the day after it was added if that is earlier.",
+  ),
+  inServiceTo: defineColumn(
+    'date',
+    'The last day on which data was expected from a deleted meter.',
+  ),
   isCustom: defineColumn('boolean', 'True for an indicator outside the catalogue.'),
   isProvisional: defineColumn('boolean', "True when no source confirms the standard's numbers."),
   isRated: defineColumn('boolean', 'False when the standard has no limit for the metric.'),
-  kgCO2PerKWh: defineColumn('kg/kWh', 'The emission factor, as entered.'),
+  kgCO2PerKWh: defineColumn(
+    'kg/kWh',
+    'The emission factor, as entered. In a row of co2.csv that has several, co2Kg / kwh.',
+  ),
   kind: defineColumn('text', 'meter or sensor; weekday or closedDays; gap or reset.'),
   kwh: defineColumn('kWh', 'Imported electricity; in co2.csv, the share of the source.'),
   kwhPerM2: defineColumn('kWh/m2', 'The energy over the floor area.'),
@@ -114,7 +126,10 @@ export const COLUMNS = {
   ),
   scope1Kg: defineColumn('kg', 'The part of co2Kg from gas and diesel generators.'),
   scope2Kg: defineColumn('kg', 'The part of co2Kg from the grid (location-based).'),
-  sharePct: defineColumn('%', "The source's share of the energy, as entered."),
+  sharePct: defineColumn(
+    '%',
+    "The source's share of the energy, as entered. In co2.csv, of the month's energy.",
+  ),
   source: defineColumn(
     'text',
     'grid, solar, gas, diesel or other; empty for a location without a mix.',

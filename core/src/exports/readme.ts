@@ -12,11 +12,15 @@ const FILES: [path: string, table: TableName, description: string][] = [
   ['factors.csv', 'factors', 'Energy mixes and emission factors.'],
   ['bills.csv', 'bills', 'The electricity bills that have a day in the period.'],
   ['energy.csv', 'energy', 'Energy by location and month.'],
-  ['co2.csv', 'co2', 'CO2 by location, month, mix and source.'],
+  ['co2.csv', 'co2', 'CO2 by location, month and source.'],
   ['health.csv', 'health', 'Indoor air by location and metric.'],
   ['limits.csv', 'limits', 'The limits that the air is rated against.'],
   ['social.csv', 'social', 'Social indicators by location and year.'],
-  ['gaps.csv', 'gaps', 'Gaps and register resets.'],
+  [
+    'gaps.csv',
+    'gaps',
+    'Gaps and register resets. One that kWh and kWhExport share is listed as kWh.',
+  ],
   ['samples/quarter-hours-NNN.csv', 'quarterHours', 'The values behind the figures.'],
   [
     'samples/readings-NNN.csv',
@@ -49,7 +53,7 @@ ENERGY
    and lastDay and had begun by asOf.
 3. closedKwh adds value * (1 - openSeconds / 900). exportKwh adds the metric kWhExport.
 4. A day's measured time is the sum of coveredSeconds divided by the number of counted meters in
-   service that day. coveragePct is the measured time over all the time up to asOf.
+   service that day (sources.csv). coveragePct is the measured time over all the time up to asOf.
 
 CO2
 For each day and source: the day's energy * sharePct / 100 * kgCO2PerKWh, with the mix whose

@@ -8,8 +8,10 @@ import {
 import type { Location } from '../locations/schemas';
 import {
   calculateCoveragePct,
+  calculatePct,
   divideNullable,
   roundFigure,
+  sumBy,
   sumFigures,
   sumNullable,
 } from './arithmetic';
@@ -25,64 +27,98 @@ export interface LocationEnergyAndMixes extends LocationEnergy {
   mixes: EnergyMix[];
 }
 
-interface Emission {
+/** One source's share of the energy on the days of one month on which one mix was valid. */
+interface Emission extends Pick<EnergyTotals, 'kwh' | 'estimatedKwh' | 'billedKwh'> {
   source: EnergySource;
-  kwh: number | null;
   co2Kg: number | null;
 }
 
-/** The days of one location and month on which one mix was valid. */
-interface MixPeriod extends DateRange {
+interface LocationMonth extends DateRange {
   location: Location;
   energy: EnergyTotals;
+  hasSeveralMixes: boolean;
   /** Empty without a mix. */
   emissions: Emission[];
 }
 
-function calculateEmission(totalKwh: number | null, source: EnergySource): Emission {
-  if (totalKwh === null) return { source, kwh: null, co2Kg: null };
-  const kwh = (totalKwh * source.sharePct) / 100;
-  return { source, kwh, co2Kg: kwh * source.kgCO2PerKWh };
+function calculateEmission(energy: EnergyTotals, source: EnergySource): Emission {
+  const share = source.sharePct / 100;
+  const kwh = energy.kwh === null ? null : energy.kwh * share;
+  return {
+    source,
+    kwh,
+    estimatedKwh: energy.estimatedKwh * share,
+    billedKwh: energy.billedKwh * share,
+    co2Kg: kwh === null ? null : kwh * source.kgCO2PerKWh,
+  };
 }
 
-function listMixPeriods({ location, periods, mixes }: LocationEnergyAndMixes): MixPeriod[] {
-  const groups = groupBy(
-    periods,
-    ({ from }) => `${getMonth(from)} ${findMixOnDate(mixes, from)?.validFrom}`,
-  );
-  return [...groups.values()].map((group) => {
-    const [{ from }] = group;
-    const { to } = group.at(-1) ?? group[0];
-    const energy = sumEnergy(group);
-    const sources = findMixOnDate(mixes, from)?.sources ?? [];
-    const emissions = sources.map((source) => calculateEmission(energy.kwh, source));
-    return { location, from, to, energy, emissions };
+function listLocationMonths({ location, periods, mixes }: LocationEnergyAndMixes): LocationMonth[] {
+  return [...groupBy(periods, ({ from }) => getMonth(from)).values()].map((monthPeriods) => {
+    const periodsByMix = groupBy(monthPeriods, ({ from }) => findMixOnDate(mixes, from));
+    return {
+      location,
+      from: monthPeriods[0].from,
+      to: monthPeriods.at(-1)!.to,
+      energy: sumEnergy(monthPeriods),
+      hasSeveralMixes: periodsByMix.size > 1,
+      emissions: [...periodsByMix].flatMap(([mix, mixPeriods]) =>
+        (mix?.sources ?? []).map((source) => calculateEmission(sumEnergy(mixPeriods), source)),
+      ),
+    };
   });
 }
 
-function buildRow({ location, from, to, energy }: MixPeriod, emission?: Emission): Co2Row {
-  const source = emission?.source;
+/** The columns of one kind of source. An entered share or factor that holds all month is kept as entered. */
+function buildSourceColumns(month: LocationMonth, emissions: [Emission, ...Emission[]]) {
+  const [{ source }] = emissions;
+  const kwh = sumNullable(emissions, (emission) => emission.kwh);
+  const co2Kg = sumNullable(emissions, (emission) => emission.co2Kg);
+  const hasOneShare = emissions.length === 1 && !month.hasSeveralMixes;
+  const hasOneFactor = emissions.every((other) => other.source.kgCO2PerKWh === source.kgCO2PerKWh);
+  const notes = new Set(emissions.flatMap((emission) => emission.source.note || []));
   return {
+    source: source.kind,
+    scope: SCOPE_BY_SOURCE_KIND[source.kind],
+    sharePct: hasOneShare ? source.sharePct : calculatePct(kwh, month.energy.kwh),
+    kwh: roundFigure(kwh),
+    ...getEnergyOrigins({
+      kwh,
+      estimatedKwh: sumBy(emissions, (emission) => emission.estimatedKwh),
+      billedKwh: sumBy(emissions, (emission) => emission.billedKwh),
+    }),
+    kgCO2PerKWh: hasOneFactor ? source.kgCO2PerKWh : roundFigure(divideNullable(co2Kg, kwh)),
+    co2Kg: roundFigure(co2Kg),
+    note: [...notes].join(' | ') || null,
+  };
+}
+
+const NO_SOURCE_COLUMNS = {
+  source: null,
+  scope: null,
+  sharePct: null,
+  kgCO2PerKWh: null,
+  co2Kg: null,
+  note: null,
+};
+
+function buildRows(month: LocationMonth): Co2Row[] {
+  const { location, from, to, energy, emissions } = month;
+  const sourceColumns =
+    emissions.length === 0
+      ? [{ ...NO_SOURCE_COLUMNS, kwh: roundFigure(energy.kwh), ...getEnergyOrigins(energy) }]
+      : Array.from(groupBy(emissions, ({ source }) => source.kind).values(), (group) =>
+          buildSourceColumns(month, group),
+        );
+  return sourceColumns.map((columns) => ({
     locationId: location.id,
     locationName: location.name,
     month: getMonth(from),
     from,
     to,
-    source: source?.kind ?? null,
-    scope: source ? SCOPE_BY_SOURCE_KIND[source.kind] : null,
-    sharePct: source?.sharePct ?? null,
-    kwh: roundFigure((emission ?? energy).kwh),
-    kgCO2PerKWh: source?.kgCO2PerKWh ?? null,
-    co2Kg: roundFigure(emission?.co2Kg ?? null),
     coveragePct: calculateCoveragePct(energy.coveredSeconds, energy.elapsedSeconds),
-    note: source?.note ?? null,
-    ...getEnergyOrigins(energy, (source?.sharePct ?? 100) / 100),
-  };
-}
-
-function buildRows(period: MixPeriod): Co2Row[] {
-  if (period.emissions.length === 0) return [buildRow(period)];
-  return period.emissions.map((emission) => buildRow(period, emission));
+    ...columns,
+  }));
 }
 
 /** 0 when there is a footprint but none of it is in `scopes`. */
@@ -92,9 +128,9 @@ function sumScopes(emissions: Emission[], scopes: EmissionScope[]): number | nul
   );
 }
 
-function sumMixPeriods(periods: MixPeriod[]): Co2Sum {
-  const energy = sumEnergy(periods.map((period) => period.energy));
-  const emissions = periods.flatMap((period) => period.emissions);
+function sumMonths(months: LocationMonth[]): Co2Sum {
+  const energy = sumEnergy(months.map((month) => month.energy));
+  const emissions = months.flatMap((month) => month.emissions);
   const co2Kg = sumNullable(emissions, (emission) => emission.co2Kg);
   return {
     kwh: roundFigure(energy.kwh),
@@ -113,9 +149,9 @@ function sumMixPeriods(periods: MixPeriod[]): Co2Sum {
   };
 }
 
-function sumSources(periods: MixPeriod[]): Co2Report['sources'] {
+function sumSources(months: LocationMonth[]): Co2Report['sources'] {
   const emissionsByKind = groupBy(
-    periods.flatMap((period) => period.emissions),
+    months.flatMap((month) => month.emissions),
     ({ source }) => source.kind,
   );
   return ENERGY_SOURCE_KINDS.flatMap((kind) => {
@@ -134,24 +170,24 @@ export function buildCo2Report(
   locations: LocationEnergyAndMixes[],
 ): Omit<Co2Report, keyof GapList> {
   const entries = locations.map((input) => {
-    const periods = listMixPeriods(input);
+    const months = listLocationMonths(input);
     const hasMix = input.mixes.length > 0;
-    return { ref: getLocationRef(input.location), periods, hasMix, sum: sumMixPeriods(periods) };
+    return { ref: getLocationRef(input.location), months, hasMix, sum: sumMonths(months) };
   });
-  const allPeriods = entries.flatMap((entry) => entry.periods);
+  const allMonths = entries.flatMap((entry) => entry.months);
   return {
-    rows: allPeriods.flatMap(buildRows),
+    rows: allMonths.flatMap(buildRows),
     total: {
-      ...sumMixPeriods(allPeriods),
+      ...sumMonths(allMonths),
       missingLocations: entries
         .filter(({ sum }) => sum.co2Kg === null)
         .map(({ ref, hasMix }) => ({ ...ref, reason: hasMix ? 'noEnergy' : 'noMix' })),
     },
     locations: entries.map(({ ref, sum }) => ({ ...ref, ...sum })),
-    months: [...groupBy(allPeriods, (period) => getMonth(period.from))].map(([month, periods]) => ({
+    months: [...groupBy(allMonths, ({ from }) => getMonth(from))].map(([month, group]) => ({
       month,
-      ...sumMixPeriods(periods),
+      ...sumMonths(group),
     })),
-    sources: sumSources(allPeriods),
+    sources: sumSources(allMonths),
   };
 }

@@ -1,7 +1,5 @@
-import { getBilledKwhByDate } from '../bills/periods';
-import type { Bill } from '../bills/schemas';
 import type { Location } from '../locations/schemas';
-import { countDays } from '../time/calendar';
+import { listDates } from '../time/calendar';
 import { getDayInterval } from '../time/zone';
 import { calculateCoveragePct, roundFigure, sumBy, sumNullable } from './arithmetic';
 import { countElapsedSeconds, getRangeInterval } from './elapsedTime';
@@ -44,19 +42,20 @@ export interface LocationEnergy {
 }
 
 export interface BillingContext {
-  bills: Bill[];
+  billedKwhByDate: Map<string, number>;
   timeZone: string;
   now: number;
 }
 
 /** A bill stands in on each day that has begun and for which the meters give no energy. */
 function listBilledDays(range: DateRange, meteredDayMask: number, context: BillingContext) {
-  const isFullyMetered = meteredDayMask === 2 ** countDays(range.from, range.to) - 1;
-  if (isFullyMetered) return [];
-  return [...getBilledKwhByDate(context.bills, range)].flatMap(([date, kwh]) => {
-    const isMetered = (meteredDayMask >> (countDays(range.from, date) - 1)) & 1;
+  if (context.billedKwhByDate.size === 0) return [];
+  return listDates(range.from, range.to).flatMap((date, dayIndex) => {
+    const kwh = context.billedKwhByDate.get(date);
+    const isMetered = (meteredDayMask >> dayIndex) & 1;
+    if (kwh === undefined || isMetered) return [];
     const seconds = countElapsedSeconds(getDayInterval(date, context.timeZone), context.now);
-    return isMetered || seconds === 0 ? [] : [{ kwh, seconds }];
+    return seconds === 0 ? [] : { kwh, seconds };
   });
 }
 
@@ -104,16 +103,17 @@ export function getMeteredKwh({ kwh, billedKwh }: EnergyTotals): number | null {
   return kwh === null ? null : kwh - billedKwh;
 }
 
-/** Splits `share` (0 to 1) of the energy by where its figure comes from. */
-export function getEnergyOrigins(
-  { kwh, estimatedKwh, billedKwh }: Pick<EnergyTotals, 'kwh' | 'estimatedKwh' | 'billedKwh'>,
-  share = 1,
-) {
+/** Splits the energy by where its figure comes from. */
+export function getEnergyOrigins({
+  kwh,
+  estimatedKwh,
+  billedKwh,
+}: Pick<EnergyTotals, 'kwh' | 'estimatedKwh' | 'billedKwh'>) {
   if (kwh === null) return { measuredKwh: null, estimatedKwh: null, billedKwh: null };
   return {
-    measuredKwh: roundFigure((kwh - estimatedKwh - billedKwh) * share),
-    estimatedKwh: roundFigure(estimatedKwh * share),
-    billedKwh: roundFigure(billedKwh * share),
+    measuredKwh: roundFigure(kwh - estimatedKwh - billedKwh),
+    estimatedKwh: roundFigure(estimatedKwh),
+    billedKwh: roundFigure(billedKwh),
   };
 }
 

@@ -48,13 +48,33 @@ test('each source has its share and its scope', async () => {
   });
 });
 
-test('a month in which the factor changes has a row for each factor', async () => {
+test('a month in which the factor changes has one row, with the mean factor', async () => {
   const site = await createBilledSite(300);
   await saveGridMix(site, 0.5);
   await saveGridMix(site, 0.2, '2025-06-11');
   expect((await getReport(site, 'co2', JUNE)).rows).toMatchObject([
-    { from: '2025-06-01', to: '2025-06-10', kwh: 100, kgCO2PerKWh: 0.5, co2Kg: 50 },
-    { from: '2025-06-11', to: '2025-06-30', kwh: 200, kgCO2PerKWh: 0.2, co2Kg: 40 },
+    { ...JUNE, source: 'grid', sharePct: 100, kwh: 300, kgCO2PerKWh: 0.3, co2Kg: 90 },
+  ]);
+});
+
+test("a source that starts within a month has its share of the month's energy", async () => {
+  const site = await createBilledSite(300);
+  await saveGridMix(site, 0.5);
+  await saveMix(site, [{ kind: 'diesel', sharePct: 100, kgCO2PerKWh: 0.8 }], '2025-06-25');
+  expect((await getReport(site, 'co2', JUNE)).rows).toMatchObject([
+    { source: 'grid', sharePct: 80, kwh: 240, co2Kg: 120 },
+    { source: 'diesel', sharePct: 20, kwh: 60, co2Kg: 48 },
+  ]);
+});
+
+test('two grid contracts share one row, which has both notes', async () => {
+  const site = await createBilledSite(300);
+  await saveMix(site, [
+    { kind: 'grid', sharePct: 50, kgCO2PerKWh: 0.4, note: 'North' },
+    { kind: 'grid', sharePct: 50, kgCO2PerKWh: 0.2, note: 'South' },
+  ]);
+  expect((await getReport(site, 'co2', JUNE)).rows).toMatchObject([
+    { sharePct: 100, co2Kg: 90, note: 'North | South' },
   ]);
 });
 

@@ -2,6 +2,7 @@ import { listDays } from './calendar';
 import { partitionRows, sumColumn } from './tables';
 
 const DAY_MS = 86_400_000;
+const ENERGY_COLUMNS = ['kwh', 'measuredKwh', 'estimatedKwh', 'billedKwh'];
 const SCOPE_COLUMN_BY_SOURCE = { grid: 'scope2Kg', gas: 'scope1Kg', diesel: 'scope1Kg' };
 
 function findBilledKwh(bills, date) {
@@ -62,27 +63,24 @@ export function listEnergyDays(location) {
   });
 }
 
-function sumDays(days, share = 1) {
-  const sumShare = (column) =>
-    sumColumn(days, column) === null ? null : sumColumn(days, column) * share;
-  return {
-    kwh: sumShare('kwh'),
-    measuredKwh: sumShare('measuredKwh'),
-    estimatedKwh: sumShare('estimatedKwh'),
-    billedKwh: sumShare('billedKwh'),
-    coveragePct: (100 * sumColumn(days, 'coveredSeconds')) / sumColumn(days, 'seconds'),
-  };
+function sumEnergyColumns(rows) {
+  return Object.fromEntries(ENERGY_COLUMNS.map((column) => [column, sumColumn(rows, column)]));
+}
+
+function calculateCoveragePct(days) {
+  return (100 * sumColumn(days, 'coveredSeconds')) / sumColumn(days, 'seconds');
 }
 
 export function recalculateEnergyRows(energyDays) {
   return partitionRows(energyDays, (day) => day.locationId + day.month).map((days) => {
     const [{ locationId, month, floorAreaM2 }] = days;
-    const sums = sumDays(days);
+    const sums = sumEnergyColumns(days);
     const peaks = days.flatMap((day) => day.peakKw ?? []);
     return {
       locationId,
       month,
       ...sums,
+      coveragePct: calculateCoveragePct(days),
       closedKwh: sumColumn(days, 'closedKwh'),
       exportKwh: sumColumn(days, 'exportKwh'),
       peakKw: peaks.length > 0 ? Math.max(...peaks) : null,
@@ -91,23 +89,35 @@ export function recalculateEnergyRows(energyDays) {
   });
 }
 
+/** Each source's share of the day's energy, and its footprint. */
+function listSourceDays(day) {
+  return day.mix.map(({ source, sharePct, kgCO2PerKWh }) => {
+    if (day.kwh === undefined) return { source };
+    const shares = ENERGY_COLUMNS.map((column) => [column, (day[column] * sharePct) / 100]);
+    return {
+      source,
+      ...Object.fromEntries(shares),
+      co2Kg: (day.kwh * sharePct * kgCO2PerKWh) / 100,
+    };
+  });
+}
+
 export function recalculateCo2Rows(energyDays) {
-  return partitionRows(energyDays, (day) => day.locationId + day.month + day.validFrom).flatMap(
-    (days) => {
-      const [{ locationId, month, mix }] = days;
-      return mix.map(({ source, sharePct, kgCO2PerKWh }) => {
-        const sums = sumDays(days, sharePct / 100);
-        return {
-          locationId,
-          month,
-          source,
-          kgCO2PerKWh,
-          ...sums,
-          co2Kg: sums.kwh === null ? null : sums.kwh * kgCO2PerKWh,
-        };
-      });
-    },
-  );
+  return partitionRows(energyDays, (day) => day.locationId + day.month).flatMap((days) => {
+    const [{ locationId, month }] = days;
+    return partitionRows(days.flatMap(listSourceDays), (row) => row.source).map((sourceDays) => {
+      const co2Kg = sumColumn(sourceDays, 'co2Kg');
+      return {
+        locationId,
+        month,
+        source: sourceDays[0].source,
+        ...sumEnergyColumns(sourceDays),
+        coveragePct: calculateCoveragePct(days),
+        kgCO2PerKWh: co2Kg / sumColumn(sourceDays, 'kwh'),
+        co2Kg,
+      };
+    });
+  });
 }
 
 export function recalculateEnergySummary(energyDays) {
@@ -116,5 +126,9 @@ export function recalculateEnergySummary(energyDays) {
     footprint.co2Kg += co2Kg;
     footprint[SCOPE_COLUMN_BY_SOURCE[source] ?? 'unscopedKg'] += co2Kg;
   }
-  return { ...sumDays(energyDays), ...footprint };
+  return {
+    ...sumEnergyColumns(energyDays),
+    coveragePct: calculateCoveragePct(energyDays),
+    ...footprint,
+  };
 }

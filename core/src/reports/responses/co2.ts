@@ -14,7 +14,8 @@ const sourceKindSchema = z.enum(ENERGY_SOURCE_KINDS);
 const scopeSchema = z.enum(EMISSION_SCOPES);
 
 /**
- * A month in which the mix changes has rows for each mix, told apart by `from` and `to`.
+ * One for each location, month and source. Where the mix changes within the month, `sharePct` and
+ * `kgCO2PerKWh` are means weighted by energy.
  * A location without a mix has one row a month, with its energy and no source.
  */
 const co2RowSchema = locationRefSchema.extend({

@@ -1,3 +1,4 @@
+import { getBilledKwhByDate } from '@watthall/core/bills/periods';
 import type { EnergyMix } from '@watthall/core/energyMix/schemas';
 import type { Location } from '@watthall/core/locations/schemas';
 import type { LocationEnergyAndMixes } from '@watthall/core/reports/co2';
@@ -61,7 +62,7 @@ export async function loadEnergy(
     groupBy(results, ({ location }) => location),
     ([location, group]) => {
       const context = {
-        bills: billsByLocationId.get(location.id) ?? [],
+        billedKwhByDate: getBilledKwhByDate(billsByLocationId.get(location.id) ?? [], range),
         timeZone: location.timeZone,
         now,
       };
@@ -73,7 +74,7 @@ export async function loadEnergy(
   );
 }
 
-export async function loadMixesByLocationId({
+async function loadMixesByLocationId({
   database,
   locations,
 }: ReportScope): Promise<Map<string, EnergyMix[]>> {
