@@ -53,12 +53,21 @@ class Lookahead {
     return this.nextNonZeroValues[index]!;
   }
 
-  hasFallSoon(index: number): boolean {
-    return this.isSoon(index, this.nextFallIndexes[index]!);
+  /** Whether a non-zero reading soon after `index` is below it, but not below `minValue`. */
+  hasLowerValueSoon(index: number, minValue: number): boolean {
+    const { value } = this.readings[index]!;
+    let laterIndex = this.nextFallIndexes[index]!;
+    while (this.isSoon(index, laterIndex)) {
+      const laterValue = this.readings[laterIndex]!.value;
+      if (laterValue < value && laterValue !== 0 && laterValue >= minValue) return true;
+      // After a reading at or above `value`, none is below it before the next fall.
+      laterIndex = laterValue < value ? laterIndex + 1 : this.nextFallIndexes[laterIndex]!;
+    }
+    return false;
   }
 
   /** Returns the index of the first matching reading soon after `index`, or -1. */
-  findIndexSoon(index: number, matches: (value: number) => boolean): number {
+  private findIndexSoon(index: number, matches: (value: number) => boolean): number {
     for (let laterIndex = index + 1; this.isSoon(index, laterIndex); laterIndex += 1) {
       if (matches(this.readings[laterIndex]!.value)) return laterIndex;
     }
@@ -99,13 +108,7 @@ export function cleanRegister(readings: Reading[], context: CleaningContext): Re
   }
 
   function classifyRise(reading: Reading, index: number, previous: Reading) {
-    const isSpike =
-      lookahead.hasFallSoon(index) &&
-      lookahead.hasValueSoon(
-        index,
-        (value) => value !== 0 && value < reading.value && value >= previous.value,
-      );
-    if (isSpike) return 'spike';
+    if (lookahead.hasLowerValueSoon(index, previous.value)) return 'spike';
 
     const rise = reading.value - previous.value;
     const stepMs = reading.ts - previous.ts;

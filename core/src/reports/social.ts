@@ -1,5 +1,5 @@
 import type { Location } from '../locations/schemas';
-import { deriveSocialFigures, type SocialFigure } from '../social/figures';
+import { deriveSocialFigures, getIndicatorKey, type SocialFigure } from '../social/figures';
 import type { SocialRecord } from '../social/schemas';
 import { roundFigure } from './arithmetic';
 import { groupBy } from './groupBy';
@@ -11,23 +11,19 @@ function getReportedValue({ method, value }: SocialFigure): SocialFigure['value'
   return method === 'ratio' && typeof value === 'number' ? roundFigure(value) : value;
 }
 
-function getFigureKey({ category, indicator }: SocialFigure): string {
-  return `${category}:${indicator.toLowerCase()}`;
-}
-
 function combineYear(recordsByLocation: SocialRecord[][], year: number): SocialTotal[] {
   const deriveFigures = (targetYear: number) =>
     deriveSocialFigures(
       recordsByLocation.map((records) => records.filter((record) => record.year === targetYear)),
     );
   const lastYearValues = new Map(
-    deriveFigures(year - 1).map((figure) => [getFigureKey(figure), getReportedValue(figure)]),
+    deriveFigures(year - 1).map((figure) => [getIndicatorKey(figure), getReportedValue(figure)]),
   );
   return deriveFigures(year).map((figure) => ({
     year,
     ...figure,
     value: getReportedValue(figure),
-    lastYearValue: lastYearValues.get(getFigureKey(figure)) ?? null,
+    lastYearValue: lastYearValues.get(getIndicatorKey(figure)) ?? null,
   }));
 }
 

@@ -79,22 +79,23 @@ function combineIndicator(
   return { value, numerator, denominator, reportingCount: fractions.length };
 }
 
-function getCustomKey(entry: SocialEntry): string {
-  return `${entry.category}:${entry.indicator.toLowerCase()}`;
+/** Indicators match by category and name, in any letter case. */
+export function getIndicatorKey({
+  category,
+  indicator,
+}: Pick<SocialEntry, 'category' | 'indicator'>): string {
+  return `${category}:${indicator.toLowerCase()}`;
 }
 
-/** Custom indicators match by category and name, in any letter case. Only numbers are summed. */
+/** Only numbers are summed. */
 function deriveCustomFigures(entriesByLocation: SocialEntry[][]): SocialFigure[] {
-  const customEntriesByLocation = entriesByLocation.map((entries) =>
-    entries.filter((entry) => !isSocialField(entry.indicator)),
-  );
-  const entryByKey = new Map(
-    customEntriesByLocation.flat().map((entry) => [getCustomKey(entry), entry]),
-  );
+  const entryMaps = entriesByLocation.map((entries) => {
+    const customEntries = entries.filter((entry) => !isSocialField(entry.indicator));
+    return new Map(customEntries.map((entry) => [getIndicatorKey(entry), entry]));
+  });
+  const entryByKey = new Map(entryMaps.flatMap((entries) => [...entries]));
   return [...entryByKey].map(([key, { category, indicator }]) => {
-    const values = customEntriesByLocation.map(
-      (entries) => entries.find((entry) => getCustomKey(entry) === key)?.value,
-    );
+    const values = entryMaps.map((entries) => entries.get(key)?.value);
     const method = values.some((value) => typeof value === 'string') ? 'byLocation' : 'sum';
     return {
       category,
