@@ -17,6 +17,7 @@ export interface ReportingUnit {
   id: string;
   locationId: string;
   channel: number;
+  isRetired: boolean;
   seriesIds: Partial<Record<Metric, number>>;
 }
 
@@ -24,7 +25,9 @@ function prepareUnitLookup(column: 'id' | 'controller_id'): pg.QueryConfig {
   return prepareStatement(`
     select create_reading_partitions($2), coalesce(json_agg(unit), '[]') as units
     from (
-      select id, location_id as "locationId", channel, ${SERIES_IDS_SQL} as "seriesIds" from units
+      select id, location_id as "locationId", channel, retired_at is not null as "isRetired",
+        ${SERIES_IDS_SQL} as "seriesIds"
+      from units
       where ${column} = $1 and (select deleted_at is null from locations where id = location_id)
     ) unit`);
 }
@@ -100,9 +103,11 @@ export async function prepareControllerUnits(
     cached !== undefined &&
     cached.configVersion === configVersion &&
     months.every((month) => cached.months.includes(month)) &&
-    readings.every(
-      ({ sourceChannel, metric }) => cached.unitsByChannel.get(sourceChannel)?.seriesIds[metric],
-    );
+    readings.every(({ sourceChannel, metric }) => {
+      const unit = cached.unitsByChannel.get(sourceChannel);
+      // Deleting the location of a retired unit does not change configVersion.
+      return unit?.seriesIds[metric] !== undefined && !unit.isRetired;
+    });
   if (isCacheHit) return cached.unitsByChannel;
 
   const readingsByChannel = groupBy(readings, (reading) => reading.sourceChannel);
