@@ -2,15 +2,17 @@ import { Backoff } from '@watthall/controller/lib/backoff';
 import { DAY_MS, MINUTE_MS } from '@watthall/core/time/durations';
 import { describe, expect, test } from 'vitest';
 
+import { createConfig, createZigbeeUnit } from '../support/controller/fixtures';
 import { DIMMER, SENSOR, startTestSite } from '../support/controller/testSite';
 
 const HOLD_COMMAND = { channel: DIMMER.channel, action: 'on', hold: 15 };
 
 /** Records `values` during an outage and restarts, which leaves them as backlog on disk. */
-async function createBacklog(site, values) {
+async function createBacklog(site, values, newCredentials = site.credentials) {
   site.network.cut();
   for (const co2 of values) site.hardware.report(SENSOR, { co2 });
   await site.stop();
+  site.credentials = newCredentials;
   await site.start();
 }
 
@@ -61,6 +63,19 @@ describe('the backlog', () => {
     await expect.poll(() => server.getValues(SENSOR.channel, 'co2')).toEqual([401, 403, 404, 402]);
   });
 
+  test('a server that fails every request makes it split no batch', async () => {
+    const site = await startTestSite();
+    await createBacklog(site, [401, 402, 403, 404]);
+    const batches = [];
+    site.server.onTelemetry = (messages) => {
+      if (containsValue(messages, 401)) batches.push(messages);
+      throw new Error('The server is broken');
+    };
+    site.network.restore();
+    await expect.poll(() => batches.length).toBeGreaterThan(1);
+    expect(batches[1]).toEqual(batches[0]);
+  });
+
   test('a system clock that is a year ahead at the start drops nothing', async () => {
     const site = await startTestSite();
     site.systemClockErrorMs = 365 * DAY_MS;
@@ -83,6 +98,69 @@ describe('the backlog', () => {
       .poll(() => site.server.getEvents('health').map(({ storageFault }) => storageFault))
       .toContain('bufferFull');
     await expect.poll(() => site.server.getValues(SENSOR.channel, 'co2')).toEqual([402]);
+  });
+});
+
+describe('a data directory that is kept', () => {
+  const NEW_CREDENTIALS = { serial: 'WH-2', key: 'new-key' };
+
+  test('sends its backlog under the serial of the replacement', async () => {
+    const site = await startTestSite();
+    await createBacklog(site, [401], NEW_CREDENTIALS);
+    site.server.serial = NEW_CREDENTIALS.serial;
+    site.network.restore();
+    await expect.poll(() => site.server.getValues(SENSOR.channel, 'co2')).toEqual([401]);
+  });
+
+  test('reports its statuses again under a new key', async () => {
+    const site = await startTestSite();
+    await site.stop();
+    site.credentials.key = NEW_CREDENTIALS.key;
+    await site.start();
+    await expect.poll(() => site.server.getEvents('writeStatus')).toHaveLength(1);
+  });
+
+  test('keeps what was recorded with a mistyped serial', async () => {
+    const site = await startTestSite();
+    site.server.serial = NEW_CREDENTIALS.serial;
+    let attemptCount = 0;
+    site.server.onTelemetry = () => (attemptCount += 1);
+    site.hardware.report(SENSOR, { co2: 401 });
+    await expect.poll(() => attemptCount).toBeGreaterThan(1);
+    await site.stop();
+    site.credentials.serial = NEW_CREDENTIALS.serial;
+    await site.start();
+    await expect.poll(() => site.server.getValues(SENSOR.channel, 'co2')).toEqual([401]);
+  });
+
+  test('sends nothing of its backlog to an unrelated controller', async () => {
+    const site = await startTestSite();
+    await createBacklog(site, [401], NEW_CREDENTIALS);
+    site.server.serial = NEW_CREDENTIALS.serial;
+    site.server.config = createConfig({ units: [createZigbeeUnit(2, 'sensor', 'other')] });
+    await new Promise((resolve) => {
+      site.onRangeDeletion = ({ lte }) => lte.includes('telemetry') && resolve();
+      site.network.restore();
+    });
+    expect(site.server.getValues(SENSOR.channel, 'co2')).toEqual([]);
+  });
+});
+
+describe('a light that came on while the controller was down', () => {
+  test.each([
+    ['a brief restart of the process', DAY_MS, MINUTE_MS, 'atDevice'],
+    ['a boot', MINUTE_MS, MINUTE_MS, 'initial'],
+    ['65 minutes of downtime', DAY_MS, 65 * MINUTE_MS + 1000, 'initial'],
+  ])('after %s', async (_name, uptimeMs, downtimeMs, expectedCause) => {
+    const site = await startTestSite();
+    await site.stop();
+    site.hardware.dimmerValues = { state: 1, level: 100 };
+    site.uptimeMs = uptimeMs;
+    site.advanceTime(downtimeMs);
+    await site.start();
+    await expect
+      .poll(() => site.server.getEvents('deviceChanged')[0]?.cause.kind)
+      .toBe(expectedCause);
   });
 });
 

@@ -88,9 +88,27 @@ describe('old state', () => {
     ['after the start-up', '2026-03-02T12:00:01+01:00', true],
   ])('a last_seen %s decides whether the first message is fresh', (_name, lastSeen, expected) => {
     const filter = new ReplayFilter();
-    filter.handleBridgeOnline(true, ONLINE_AT);
+    filter.handleBridgeOnline(ONLINE_AT);
+    filter.handleBridgeInfo({});
     const message = { name: 'air', text: '{}', retained: false, lastSeen };
     expect(filter.acceptMessage(message, ONLINE_AT + 2000)).toBe(expected);
+  });
+
+  const MESSAGE = { name: 'air', text: '{"co2":1200}', retained: false, lastSeen: undefined };
+
+  test('the first message is fresh if Zigbee2MQTT is set to replay nothing', () => {
+    const filter = new ReplayFilter();
+    const advanced = { cache_state: true, cache_state_send_on_startup: false };
+    filter.handleBridgeOnline(ONLINE_AT);
+    filter.handleBridgeInfo({ config: { advanced } });
+    expect(filter.acceptMessage(MESSAGE, ONLINE_AT)).toBe(true);
+  });
+
+  test('a repeat of the previous message right after online is a replay', () => {
+    const filter = new ReplayFilter();
+    filter.acceptMessage(MESSAGE, ONLINE_AT - 1000);
+    filter.handleBridgeOnline(ONLINE_AT);
+    expect(filter.acceptMessage(MESSAGE, ONLINE_AT)).toBe(false);
   });
 });
 
@@ -102,6 +120,18 @@ describe('reachability', () => {
     device.state.state = 'ON';
     device.setOnline(true);
     await expect.poll(() => listener.getLastReport(1)).toEqual({ state: 1 });
+  });
+
+  test('the cached state that a booting lamp republishes with last_seen is no report', async () => {
+    const { device, listener, flushMessages } = await startWithLight({ rejoinDelayMs: 20 });
+    await flushMessages();
+    const reportCount = listener.getReports(1).length;
+    device.setOnline(false);
+    device.setOnline(true);
+    Object.defineProperty(device.state, 'last_seen', { enumerable: true, get: Date.now });
+    device.publish();
+    device.state.state = 'ON';
+    await expect.poll(() => listener.getReports(1)[reportCount]).toEqual({ state: 1 });
   });
 
   test('a unit is unreachable while the bridge is offline, and is read when it returns', async () => {

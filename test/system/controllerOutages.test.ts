@@ -58,8 +58,12 @@ test('a hold and a run survive kill -9', async () => {
 
   await site.process.stop('SIGKILL');
   site.network.cut();
-  for (const device of [light, fan]) device.hardware.state.state = 'OFF';
+  for (const { hardware } of [light, fan]) hardware.setOnline(false);
   await site.startProcess();
+  for (const { hardware } of [light, fan]) {
+    hardware.state.state = 'OFF';
+    hardware.setOnline(true);
+  }
 
   await expect.poll(() => light.hardware.state).toMatchObject({ state: 'ON', brightness: 102 });
   await expect.poll(() => fan.hardware.state.state).toBe('ON');

@@ -1,18 +1,28 @@
+import { uptime } from 'node:os';
+
+import { MAX_READING_AGE_MS } from '@watthall/core/readings/metrics';
+import { MINUTE_MS, SECOND_MS } from '@watthall/core/time/durations';
+
 /** Smaller differences are left alone, so that network jitter does not move the clock. */
 const TOLERANCE_MS = 1000;
 /** After a step back up to this size the time stands still, which keeps timestamps in order. */
 const MAX_PAUSE_MS = 5000;
+/** A start with less system uptime than this follows a boot. */
+const MAX_BOOT_DURATION_MS = 5 * MINUTE_MS;
 
 export interface Clock {
   /** Epoch milliseconds by the operating system, which may be wrong and may jump. */
   getSystemTime(): number;
   /** Milliseconds since an arbitrary origin; never jumps. */
   getMonotonicTime(): number;
+  /** Milliseconds since the operating system booted. */
+  getUptime(): number;
 }
 
 export const systemClock: Clock = {
   getSystemTime: () => Date.now(),
   getMonotonicTime: () => performance.now(),
+  getUptime: () => uptime() * SECOND_MS,
 };
 
 export interface ClockChange {
@@ -58,6 +68,12 @@ export class ControllerClock {
 
   getDriftMs(): number {
     return Math.round(this.clock.getSystemTime() - this.getBaseTime());
+  }
+
+  /** Call at the start. False if only the process was down, and briefly, as for an update. */
+  isAfterPowerLoss(): boolean {
+    const downtimeMs = this.getTime() - this.lastStoredTime;
+    return this.clock.getUptime() < MAX_BOOT_DURATION_MS || downtimeMs >= MAX_READING_AGE_MS;
   }
 
   /** The server's clock read `serverTime` at most `transitMs` ago. */

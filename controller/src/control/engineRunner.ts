@@ -67,8 +67,7 @@ export class EngineRunner {
     void journal.commit({ sync: needsSync(input, result) }).then(() => {
       for (const write of result.writes) void this.performWrite(write);
       for (const acknowledgement of result.acknowledgements) {
-        const ts = new Date(now).toISOString();
-        void this.outbox.sendAcknowledgement({ ...acknowledgement, ts });
+        void this.outbox.sendAcknowledgement(acknowledgement);
       }
     });
   }

@@ -27,6 +27,11 @@ interface SiteOptions {
   requestRestart(): void;
 }
 
+function haveCommonUnit(first: ControllerConfig, second: ControllerConfig): boolean {
+  const unitIds = new Set(first.units.map(({ id }) => id));
+  return second.units.some(({ id }) => unitIds.has(id));
+}
+
 /** Connects the inbox, the clock and the drivers to the engine. */
 export class SiteController implements InboxHandler {
   private readonly outbox: Outbox;
@@ -37,6 +42,8 @@ export class SiteController implements InboxHandler {
   private readonly requestRestart: () => void;
   private readonly createdAt: number;
   private config: ControllerConfig;
+  /** True until the first configuration under a changed CONTROLLER_KEY has been applied. */
+  private hasNewKey: boolean;
   private rejectedVersion: number | null = null;
   private checkpointAt: number;
   private isControlling = false;
@@ -55,8 +62,9 @@ export class SiteController implements InboxHandler {
     this.drivers = new DriverSet(drivers, this.tracker);
     this.engine = new EngineRunner(context, outbox, this.drivers, stored);
     this.statusReporter = new StatusReporter(context, outbox, this.drivers);
-    // Versions count for each controller, so under another serial the stored one means nothing.
-    this.config = stored.serial === link.serial ? stored.config : { ...stored.config, version: 0 };
+    this.hasNewKey = stored.keyHash !== undefined && stored.keyHash !== link.keyHash;
+    // Versions count for each controller, so under another key the stored one means nothing.
+    this.config = this.hasNewKey ? { ...stored.config, version: 0 } : stored.config;
     this.createdAt = clock.getMonotonicTime();
     this.checkpointAt = this.createdAt;
 
@@ -121,7 +129,12 @@ export class SiteController implements InboxHandler {
   private startControl(): void {
     if (this.isControlling) return;
     this.isControlling = true;
-    this.engine.handleInput({ kind: 'start', isClockTrusted: this.context.clock.isTrusted });
+    const { clock } = this.context;
+    this.engine.handleInput({
+      kind: 'start',
+      isClockTrusted: clock.isTrusted,
+      isAfterPowerLoss: clock.isAfterPowerLoss(),
+    });
     this.connectUnits();
   }
 
@@ -143,6 +156,8 @@ export class SiteController implements InboxHandler {
     const { version } = receivedConfig;
     try {
       const config = controllerConfigSchema.parse(receivedConfig);
+      // On another controller, the channels of unsent messages would name other units.
+      if (this.hasNewKey && !haveCommonUnit(this.config, config)) this.outbox.discardMessages();
       this.engine.setConfig(config);
       this.config = config;
     } catch (error) {
@@ -157,12 +172,15 @@ export class SiteController implements InboxHandler {
       return;
     }
     journal.putState(STATE_KEYS.config, this.config);
-    journal.putState(STATE_KEYS.serial, link.serial);
+    journal.putState(STATE_KEYS.keyHash, link.keyHash);
     this.connectUnits();
+    // Replacing a controller clears its statuses on the server.
+    if (this.hasNewKey) this.runFullSync();
+    this.hasNewKey = false;
     logger.info({ version }, 'Applied the configuration');
   }
 
-  private runFullSync(operationId: string | undefined): void {
+  private runFullSync(operationId?: string): void {
     this.engine.handleInput({ kind: 'sync' });
     this.drivers.refresh();
     this.tracker.reportAll();

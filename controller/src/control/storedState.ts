@@ -5,7 +5,7 @@ import { getPrefixRange, readState, type Store } from '../store/store';
 
 export const STATE_KEYS = {
   config: 'state:config',
-  serial: 'state:serial',
+  keyHash: 'state:keyHash',
   time: 'state:time',
   restartOperationId: 'state:restartOperationId',
   memoryPrefix: 'memory:',
@@ -21,8 +21,8 @@ const EMPTY_CONFIG: ControllerConfig = {
 
 export interface StoredState {
   config: ControllerConfig;
-  /** The serial that `config` was received for. */
-  serial: string | undefined;
+  /** The `keyHash` of the link through which `config` was received. */
+  keyHash: string | undefined;
   /** The latest time that the controller stored, or 0. */
   time: number;
   /** The remote restart that this start completes. */
@@ -35,7 +35,7 @@ export async function loadStoredState(store: Store): Promise<StoredState> {
   const memoryEntries = await store.readRange(getPrefixRange(memoryPrefix));
   return {
     config: (await readState<ControllerConfig>(store, STATE_KEYS.config)) ?? EMPTY_CONFIG,
-    serial: await readState<string>(store, STATE_KEYS.serial),
+    keyHash: await readState<string>(store, STATE_KEYS.keyHash),
     time: (await readState<number>(store, STATE_KEYS.time)) ?? 0,
     restartOperationId: await readState<string>(store, STATE_KEYS.restartOperationId),
     memory: memoryEntries.map(([key, text]) => [key.slice(memoryPrefix.length), JSON.parse(text)]),

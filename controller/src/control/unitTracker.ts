@@ -1,16 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { supportsLevel } from '@watthall/core/devices/types';
 import type { EngineInput } from '@watthall/core/engine/types';
 import type { ConfigUnit } from '@watthall/core/protocol/config';
 import type { TelemetryReading } from '@watthall/core/protocol/telemetry';
-import {
-  AIR_METRICS,
-  MAX_READING_AGE_MS,
-  METER_METRICS,
-  type Metric,
-} from '@watthall/core/readings/metrics';
+import { MAX_READING_AGE_MS } from '@watthall/core/readings/metrics';
 import { MINUTE_MS } from '@watthall/core/time/durations';
+import { listSupportedMetrics } from '@watthall/core/units/connectionCheck';
 
 import type { UnitValues } from '../drivers/driver';
 import type { UnitListener } from '../drivers/driverSet';
@@ -35,14 +30,9 @@ function isMeasuring({ kind, type }: ConfigUnit): boolean {
   return kind === 'sensor' || type === 'meter';
 }
 
-function getMetrics({ kind, type }: ConfigUnit): readonly Metric[] {
-  if (kind === 'sensor') return AIR_METRICS;
-  if (type === 'meter') return METER_METRICS;
-  return type && supportsLevel(type) ? ['state', 'level'] : ['state'];
-}
-
 function convertToReadings(unit: ConfigUnit, values: UnitValues): TelemetryReading[] {
-  return getMetrics(unit).flatMap((metric) => {
+  const unitType = unit.type ?? (unit.kind === 'sensor' ? 'sensor' : 'input');
+  return listSupportedMetrics(unitType).flatMap((metric) => {
     const value = metric === 'level' && values.state === 0 ? 0 : values[metric];
     const isValid = value !== undefined && Number.isFinite(value);
     return isValid ? [{ sourceChannel: unit.channel, metric, value }] : [];

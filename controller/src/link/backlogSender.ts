@@ -7,7 +7,6 @@ import { getErrorMessage } from '../lib/text';
 import { RangeReader } from '../store/rangeReader';
 import type { KeyRange, StoreEntry } from '../store/store';
 import type { MessageLog } from './messageLog';
-import { isContentError } from './serverLink';
 
 const RETENTION_MS = 30 * DAY_MS;
 const EXPIRY_CHECK_INTERVAL_MS = HOUR_MS;
@@ -90,10 +89,7 @@ export class BacklogSender {
       if (range.lte === this.endKey) await this.finishPass();
       return true;
     }
-    try {
-      await this.log.sendEntries(entries);
-    } catch (error) {
-      if (!isContentError(error)) throw error;
+    if ((await this.log.sendEntries(entries)) === 'refused') {
       // Halving the batch isolates the message that the server refuses.
       this.batchLength = Math.ceil(entries.length / 2);
       if (entries.length > 1) return true;

@@ -5,7 +5,6 @@ import { getErrorMessage } from '../lib/text';
 import type { StoreEntry } from '../store/store';
 import { BacklogSender, BATCH_LIMITS } from './backlogSender';
 import type { MessageLog } from './messageLog';
-import { isContentError } from './serverLink';
 
 /** Older unsent messages leave memory and become backlog. */
 const MAX_LIVE_LENGTH = 2000;
@@ -66,18 +65,14 @@ export class MessageQueue {
 
   private async sendNextBatch(): Promise<boolean> {
     const entries = this.peekBatch();
-    try {
-      await this.log.sendEntries(entries);
-      this.log.deleteEntries(entries);
-      this.liveEntries.splice(0, entries.length);
-      return true;
-    } catch (error) {
-      if (isContentError(error)) {
-        this.context.logger.warn({ reason: getErrorMessage(error) }, 'The server refused a batch');
-        this.moveToBacklog(entries.length);
-      }
-      return false;
-    }
+    const outcome = await this.log.sendEntries(entries).catch((error: unknown) => {
+      this.context.logger.debug({ reason: getErrorMessage(error) }, 'Cannot send a batch');
+    });
+    if (outcome === 'refused') this.moveToBacklog(entries.length);
+    if (outcome !== 'sent') return false;
+    this.log.deleteEntries(entries);
+    this.liveEntries.splice(0, entries.length);
+    return true;
   }
 
   private peekBatch(): StoreEntry[] {

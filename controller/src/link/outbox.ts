@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { COMMAND_TIMEOUT_MS } from '@watthall/core/commands/schemas';
 import type { ControllerEvent } from '@watthall/core/protocol/events';
 import type { Acknowledgement } from '@watthall/core/protocol/messages';
-import type { TelemetryMessage, TelemetryReading } from '@watthall/core/protocol/telemetry';
+import type { TelemetryReading } from '@watthall/core/protocol/telemetry';
 
 import type { ControllerContext } from '../context';
 import { Backoff } from '../lib/backoff';
@@ -49,9 +49,7 @@ export class Outbox {
   }
 
   sendReadings(time: number, readings: TelemetryReading[]): void {
-    const controllerSerial = this.context.link.serial;
-    const ts = new Date(time).toISOString();
-    this.telemetry.enqueue({ controllerSerial, ts, readings } satisfies TelemetryMessage);
+    this.telemetry.enqueue({ ts: new Date(time).toISOString(), readings });
   }
 
   sendEvent(event: EventContent): void {
@@ -77,6 +75,10 @@ export class Outbox {
 
   correctTimestamps(jumpMs: number): void {
     for (const queue of this.queues) queue.log.correctTimestamps(jumpMs);
+  }
+
+  discardMessages(): void {
+    for (const queue of this.queues) queue.log.discardMessages();
   }
 
   /** Call when the server has answered for the first time, or again after an outage. */

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import http from 'node:http';
 import https from 'node:https';
 import { text } from 'node:stream/consumers';
@@ -27,9 +28,10 @@ export type BatchKind = 'telemetry' | 'events';
 
 export interface ServerLink {
   serial: string;
+  /** Identifies the key without revealing it. */
+  keyHash: string;
   fetchInbox(query: { configVersion: number; wait: number }): Promise<InboxReply>;
-  /** Each of `messages` is JSON text. */
-  sendBatch(kind: BatchKind, messages: string[]): Promise<BatchResult>;
+  sendBatch(kind: BatchKind, messages: object[]): Promise<BatchResult>;
   sendAcknowledgement(acknowledgement: Acknowledgement): Promise<void>;
   /** Fails the calls in progress and all later ones. */
   close(): void;
@@ -42,11 +44,6 @@ export class HttpStatusError extends Error {
   ) {
     super(`${path} answered ${status}${status === 401 ? '; check CONTROLLER_KEY' : ''}`);
   }
-}
-
-/** Whether the request's content may have caused `error`, as opposed to an outage. */
-export function isContentError(error: unknown): boolean {
-  return error instanceof HttpStatusError && [400, 413, 422, 500].includes(error.status);
 }
 
 export function createServerLink(settings: {
@@ -84,6 +81,7 @@ export function createServerLink(settings: {
 
   return {
     serial: settings.serial,
+    keyHash: createHash('sha256').update(settings.key).digest('hex'),
     async fetchInbox({ configVersion, wait }) {
       const firmware = encodeURIComponent(packageJson.version);
       const query = `?configVersion=${configVersion}&wait=${wait}&firmware=${firmware}`;
@@ -94,7 +92,7 @@ export function createServerLink(settings: {
     async sendBatch(kind, messages) {
       const { sendTelemetry, sendEvents } = protocolEndpoints;
       const endpoint = kind === 'telemetry' ? sendTelemetry : sendEvents;
-      const reply = await callServer(endpoint, { body: `[${messages.join(',')}]` });
+      const reply = await callServer(endpoint, { body: JSON.stringify(messages) });
       return batchResultSchema.parse(JSON.parse(reply));
     },
     async sendAcknowledgement(acknowledgement) {

@@ -1,13 +1,8 @@
 import { MAX_READING_AGE_MS } from '../readings/metrics';
+import type { Reading } from '../readings/reading';
 import { MINUTE_MS } from '../time/durations';
 
 const BUCKET_MS = 30 * MINUTE_MS;
-
-export interface TimedValue {
-  /** Epoch milliseconds. */
-  ts: number;
-  value: number;
-}
 
 /** A null `value` marks a gap. */
 interface ChartPoint {
@@ -17,10 +12,10 @@ interface ChartPoint {
 
 /** Splits `readings` wherever `isBoundary` is true for two neighbours. */
 function splitReadings(
-  readings: TimedValue[],
+  readings: Reading[],
   isBoundary: (previousTs: number, ts: number) => boolean,
-): TimedValue[][] {
-  const groups: TimedValue[][] = [];
+): Reading[][] {
+  const groups: Reading[][] = [];
   for (const reading of readings) {
     const group = groups.at(-1);
     const previous = group?.at(-1);
@@ -31,7 +26,7 @@ function splitReadings(
 }
 
 /** The extremes show each peak that fires a rule; the last reading ends the line at the right value. */
-function selectExtremesAndLast(bucket: TimedValue[]): TimedValue[] {
+function selectExtremesAndLast(bucket: Reading[]): Reading[] {
   const minimum = bucket.reduce((lowest, next) => (next.value < lowest.value ? next : lowest));
   const maximum = bucket.reduce((highest, next) => (next.value > highest.value ? next : highest));
   const last = bucket.at(-1);
@@ -39,7 +34,7 @@ function selectExtremesAndLast(bucket: TimedValue[]): TimedValue[] {
 }
 
 /** Reduces ascending `readings` to at most three points for each half hour, and marks the gaps. */
-export function downsampleReadings(readings: TimedValue[]): ChartPoint[] {
+export function downsampleReadings(readings: Reading[]): ChartPoint[] {
   const isGap = (previousTs: number, ts: number) => ts - previousTs > MAX_READING_AGE_MS;
   const isNewBucket = (previousTs: number, ts: number) =>
     Math.floor(previousTs / BUCKET_MS) !== Math.floor(ts / BUCKET_MS);

@@ -46,7 +46,7 @@ export function reconcileSite(transaction: Transaction, input: SiteInput): void 
 
   for (const device of transaction.config.devicesById.values()) {
     const context = transaction.editDevice(device);
-    if (input.kind === 'start') resetDeviceConnection(context);
+    if (input.kind === 'start') resetDeviceConnection(context, input.isAfterPowerLoss);
     if (hasNewClock) correctDeviceTimes(context);
     // A debounced change at the device is older than any edge that is applied below.
     advanceDebounce(context);

@@ -1,8 +1,9 @@
 import type { ConfigLocation } from '../protocol/config';
+import type { Reading } from '../readings/reading';
 import type { TryOut } from '../rules/schemas';
 import { DAY_MS, MINUTE_MS, type Interval } from '../time/durations';
 import { formatLocalIso } from '../time/zone';
-import { downsampleReadings, type TimedValue } from './chartPoints';
+import { downsampleReadings } from './chartPoints';
 import { advanceRule } from './rules/advanceRule';
 import { compileRuleTiming, type RuleDefinition, type RuleTiming } from './rules/compileRule';
 import { createReading, recordReading } from './rules/conditions';
@@ -14,11 +15,11 @@ interface TryOutInput {
   rule: RuleDefinition;
   location: ConfigLocation;
   /** The readings of the rule's source and metric, by ascending `ts`. Empty for a timer. */
-  readings: TimedValue[];
+  readings: Reading[];
   range: Interval;
 }
 
-function replayRule(rule: RuleTiming, readings: TimedValue[], range: Interval) {
+function replayRule(rule: RuleTiming, readings: Reading[], range: Interval) {
   const firings: number[] = [];
   const runs: Interval[] = [];
   const state = createRuleState(rule, range.start);

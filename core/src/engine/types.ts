@@ -28,10 +28,10 @@ export interface EngineCommand extends Omit<InboxCommand, 'expiresInMs'> {
 
 export type EngineInput =
   /**
-   * The process has started. Read every device afterwards: each one's next report counts as its
-   * first after being unreachable. No schedule or timer runs while `isClockTrusted` is false.
+   * The process has started; read every device afterwards. No schedule or timer runs while
+   * `isClockTrusted` is false. With `isAfterPowerLoss`, every device counts as unreachable.
    */
-  | { kind: 'start'; isClockTrusted: boolean }
+  | { kind: 'start'; isClockTrusted: boolean; isAfterPowerLoss: boolean }
   /** `now` has jumped in either direction, or the clock has become trusted. */
   | { kind: 'clockChanged'; isClockTrusted: boolean }
   /** The `config` argument differs from that of the previous call. */

@@ -41,6 +41,26 @@ describe('confirmation', () => {
     expect(site.acknowledgements).toMatchObject([{ status: 'confirmed', state: 'on' }]);
   });
 
+  it('of a level does not come from a report without a level', () => {
+    const site = new TestSite();
+    site.sendCommand(40);
+    site.sendCommand('off');
+    site.areDevicesResponding = false;
+    const commandId = site.sendCommand(40);
+    const output = { state: 'on', level: null };
+    site.sendInput({ kind: 'deviceReport', channel: DIMMER.channel, output });
+    expect(site.acknowledgements.at(-1).commandId).not.toBe(commandId);
+  });
+
+  it('of on comes from a report without a level, and needs no second write', () => {
+    const site = createUnresponsiveSite();
+    site.sendCommand('on');
+    const output = { state: 'on', level: null };
+    site.sendInput({ kind: 'deviceReport', channel: DIMMER.channel, output });
+    expect(site.acknowledgements).toMatchObject([{ status: 'confirmed', state: 'on' }]);
+    expect(site.advanceTo('Mon 01:00').listWrittenLevels()).toEqual([100]);
+  });
+
   it('does not come after the deadline', () => {
     const site = createUnresponsiveSite();
     site.sendCommand(40);

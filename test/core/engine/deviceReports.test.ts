@@ -56,6 +56,27 @@ describe('the first report ever', () => {
   });
 });
 
+it('a device that has never reported is switched off when its run ends', () => {
+  const site = createSiteWithNewDimmer({ rules: [createRule(HIGH_CO2, { durationMin: 10 })] });
+  site.sendReading(SENSOR, 1200);
+  expect(site.advanceTo('Mon 12:10').listWrites().at(-1)).toEqual(createWrite('Mon 12:10', 0));
+});
+
+describe('the first report after a start', () => {
+  it.each([
+    { isAfterPowerLoss: true, expectedLevel: 0 },
+    { isAfterPowerLoss: false, expectedLevel: 100 },
+  ])(
+    'of a light found on leaves level $expectedLevel if isAfterPowerLoss is $isAfterPowerLoss',
+    ({ isAfterPowerLoss, expectedLevel }) => {
+      const site = new TestSite();
+      site.sendInput({ kind: 'start', isClockTrusted: true, isAfterPowerLoss });
+      site.reportLevel(100);
+      expect(site.getLevel()).toBe(expectedLevel);
+    },
+  );
+});
+
 describe('the first report after being unreachable', () => {
   it('puts a lamp that boots on back to off', () => {
     const site = new TestSite();

@@ -120,8 +120,20 @@ describe('an input rule', () => {
     expect(countFirings({ ...MOTION, threshold: 0 }, INPUT, [1, 0, 0, 1])).toBe(1);
   });
 
-  it('does not fire on the first value ever', () => {
-    expect(countFirings(MOTION, INPUT, [1, 1])).toBe(0);
+  it('fires when the first value ever is on', () => {
+    expect(countFirings(MOTION, INPUT, [1, 1])).toBe(1);
+  });
+
+  it('does not fire when the first value ever is off', () => {
+    expect(countFirings({ ...MOTION, threshold: 0 }, INPUT, [0, 0])).toBe(0);
+  });
+
+  it('does not fire when it is saved while the input is on', () => {
+    const site = new TestSite();
+    site.sendReading(INPUT, 1);
+    site.saveConfig({ rules: [createRule(MOTION)] });
+    site.sendReading(INPUT, 1);
+    expect(site.listFiringTimes()).toEqual([]);
   });
 
   it('does not fire on a value repeated after a restart', () => {
@@ -175,9 +187,9 @@ describe('active hours', () => {
     );
   });
 
-  it('does not fire on the first value ever of an input during the hours', () => {
-    const site = createSite(MOTION, { activeHours: 'open' });
-    site.advanceTo('Mon 12:00').sendReading(INPUT, 1);
+  it('does not fire on a first value of off during the hours', () => {
+    const site = createSite({ ...MOTION, threshold: 0 }, { activeHours: 'open' });
+    site.advanceTo('Mon 12:00').sendReading(INPUT, 0);
     expect(site.listFiringTimes()).toEqual([]);
   });
 

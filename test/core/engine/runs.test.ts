@@ -110,9 +110,9 @@ describe('keep going while it lasts', () => {
     expect(site.advanceTo('Mon 20:00').listWrites().at(-1)).toEqual(createWrite('Mon 18:10', 0));
   });
 
-  it('starts no run for an input whose first value ever is on', () => {
-    const site = new TestSite({ rules: [createRule(MOTION, KEEP_GOING)] });
-    site.sendReading(INPUT, 1);
+  it('starts no run for an input whose first value ever is off', () => {
+    const site = new TestSite({ rules: [createRule({ ...MOTION, threshold: 0 }, KEEP_GOING)] });
+    site.sendReading(INPUT, 0);
     expect(site.advanceTo('Mon 00:30').listWrites()).toEqual([]);
   });
 });

@@ -41,6 +41,9 @@ export async function startProtocolStub(config) {
       stub.events.push(...controllerEventSchema.array().parse(body));
     } else {
       await stub.onTelemetry(body);
+      const index = body.findIndex(({ controllerSerial }) => controllerSerial !== stub.serial);
+      const rejection = { reason: 'wrongSerial', message: 'Wrong controllerSerial', index };
+      if (index >= 0) return { accepted: 0, rejected: [rejection] };
       stub.telemetry.push(...telemetryMessageSchema.array().parse(body));
     }
     return { accepted: 0, rejected: [] };
@@ -57,6 +60,7 @@ export async function startProtocolStub(config) {
   const stub = {
     url: `http://127.0.0.1:${server.address().port}`,
     config,
+    serial: 'WH-1',
     runningVersion: null,
     telemetry: [],
     events: [],

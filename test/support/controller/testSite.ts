@@ -76,6 +76,8 @@ export async function startTestSite({ schedules = [] } = {}) {
     network,
     hardware,
     systemClockErrorMs: 0,
+    uptimeMs: 0,
+    credentials: { serial: 'WH-1', key: 'key' },
     /** May delay the write, or throw to fail it. */
     onStoreWrite(_changes) {},
     onRangeDeletion(_range) {},
@@ -87,10 +89,11 @@ export async function startTestSite({ schedules = [] } = {}) {
       running = runController({
         drivers: { zigbee2mqtt: hardware.createDriver },
         store: await openStore(),
-        link: createServerLink({ serverUrl: network.url, serial: 'WH-1', key: 'key' }),
+        link: createServerLink({ serverUrl: network.url, ...site.credentials }),
         clock: {
           getSystemTime: () => server.getTime() + site.systemClockErrorMs,
           getMonotonicTime: () => elapsedMs,
+          getUptime: () => site.uptimeMs,
         },
         logger: pino({ level: 'silent' }),
         signal: abortController.signal,

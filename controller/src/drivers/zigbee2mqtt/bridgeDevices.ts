@@ -23,11 +23,13 @@ const deviceSchema = z.object({
   disabled: z.boolean().nullish(),
   power_source: z.string().nullish(),
   software_build_id: z.string().nullish(),
-  definition: z.object({
-    vendor: z.string().optional(),
-    model: z.string().optional(),
-    exposes: z.array(exposeSchema.nullable().catch(null)),
-  }),
+  definition: z
+    .object({
+      vendor: z.string().optional(),
+      model: z.string().optional(),
+      exposes: z.array(exposeSchema.nullable().catch(null)).optional(),
+    })
+    .nullish(),
 });
 
 /** One property of a device's state. */
@@ -55,12 +57,12 @@ function flattenExpose(expose: z.infer<typeof exposeSchema> | null): Feature[] {
   });
 }
 
-/** Parses `bridge/devices`, without the coordinator and disabled or malformed entries. */
+/** Parses `bridge/devices`, without disabled or malformed entries. */
 export function parseBridgeDevices(entries: unknown[]): BridgeDevice[] {
   return entries.flatMap((entry) => {
     const device = deviceSchema.safeParse(entry).data;
     if (!device || device.disabled) return [];
-    const { vendor, model, exposes } = device.definition;
+    const { vendor, model, exposes = [] } = device.definition ?? {};
     return {
       name: device.friendly_name,
       model: [vendor, model].filter(Boolean).join(' ') || null,
@@ -71,16 +73,18 @@ export function parseBridgeDevices(entries: unknown[]): BridgeDevice[] {
   });
 }
 
+export const INPUT_NAMES = ['occupancy', 'presence', 'contact', 'water_leak'];
+/** Without `voc` and `voltage`, whose unit only `exposes` can tell. */
+const MEASUREMENT_NAMES = ['energy', 'current', 'co2', 'temperature', 'humidity', 'pm25'];
+
 const STANDARD_FEATURES: (Partial<Feature> & { name: string })[] = [
   { name: 'state', parentType: 'light', access: FULL_ACCESS },
   { name: 'brightness', parentType: 'light', access: FULL_ACCESS },
   { name: 'power', access: ACCESS.published | ACCESS.get },
-  ...['energy', 'co2', 'temperature', 'humidity', 'pm25', 'occupancy', 'contact'].map((name) => ({
-    name,
-  })),
+  ...[...MEASUREMENT_NAMES, ...INPUT_NAMES].map((name) => ({ name })),
 ];
 
-/** Returns the usual properties, for a name that `bridge/devices` does not describe. */
+/** Returns the usual properties, for whatever `bridge/devices` does not describe. */
 export function getStandardFeatures(endpoint: string | undefined): Feature[] {
   return STANDARD_FEATURES.map((feature) => ({
     access: ACCESS.published,

@@ -7,15 +7,14 @@ import { MINUTE_MS, SECOND_MS } from '@watthall/core/time/durations';
 import { parseJson } from '../../lib/text';
 import { selectUnits } from '../driver';
 import type { Driver, DriverFault, DriverListener, DriverUnit } from '../driver';
-import { getStandardFeatures, parseBridgeDevices, type BridgeDevice } from './bridgeDevices';
+import { parseBridgeDevices, type BridgeDevice } from './bridgeDevices';
 import { BrokerConnection } from './brokerConnection';
-import { discoverUnits } from './discovery';
+import { discoverUnits, findMismatch } from './discovery';
 import {
   decodePayload,
   encodeSetPayload,
   getPollProperties,
-  isEmptyMapping,
-  mapUnit,
+  mapUnitWithDefaults,
   type Payload,
   type UnitMapping,
 } from './mapping';
@@ -31,10 +30,13 @@ const DEFAULT_TIMING = {
   pollSpacingMs: 50,
   /** Units stay reachable through a broker outage shorter than this. */
   brokerTimeoutMs: 30 * SECOND_MS,
+  /** Zigbee2MQTT reads a device that rejoins after 2 s, and has an outdated cache until then. */
+  rejoinDelayMs: 5 * SECOND_MS,
 };
 
 interface MappedUnit extends DriverUnit<'zigbee2mqtt'> {
   mapping: UnitMapping;
+  fault: string | null;
   writtenLevel: number | null;
 }
 
@@ -48,8 +50,10 @@ export class ZigbeeDriver implements Driver {
   private readonly timer: NodeJS.Timeout;
   private readonly replayFilter = new ReplayFilter();
   private readonly offlineNames = new Set<string>();
-  /** When each name last reported or was polled. A name without an entry is due for a poll. */
-  private readonly lastContactTimes = new Map<string, number>();
+  /** For a name that has been offline, when its state is current again; null until it reports. */
+  private readonly rejoinDeadlines = new Map<string, number | null>();
+  /** A name without an entry is due for a poll. */
+  private readonly nextPollTimes = new Map<string, number>();
   private devices: Map<string, BridgeDevice> | null = null;
   private units = new Map<number, MappedUnit>();
   private unitsByName = new Map<string, MappedUnit[]>();
@@ -79,13 +83,14 @@ export class ZigbeeDriver implements Driver {
     for (const unit of selectUnits(units, 'zigbee2mqtt')) {
       const { name, endpoint } = unit.connection;
       const device = this.devices?.get(name);
-      const mapping = mapUnit(unit, device?.features ?? getStandardFeatures(endpoint), endpoint);
+      const mapping = mapUnitWithDefaults(unit, device?.features ?? [], endpoint);
       const previous = previousUnits.get(unit.channel);
-      const mappedUnit = { ...unit, mapping, writtenLevel: previous?.writtenLevel ?? null };
+      const fault = this.devices && findMismatch(unit, device);
+      const mappedUnit = { ...unit, mapping, fault, writtenLevel: previous?.writtenLevel ?? null };
       this.units.set(unit.channel, mappedUnit);
       this.unitsByName.set(name, [...(this.unitsByName.get(name) ?? []), mappedUnit]);
 
-      if (!isDeepStrictEqual(mappedUnit, previous)) this.lastContactTimes.delete(name);
+      if (!isDeepStrictEqual(mappedUnit, previous)) this.nextPollTimes.delete(name);
       if (device?.firmware) this.listener.onFirmware(unit.channel, device.firmware);
       if (this.isBridgeOffline || this.offlineNames.has(name)) this.reportUnreachable([mappedUnit]);
     }
@@ -101,21 +106,16 @@ export class ZigbeeDriver implements Driver {
   }
 
   refresh(): void {
-    this.lastContactTimes.clear();
+    this.nextPollTimes.clear();
   }
 
   getFaults(): DriverFault[] {
     const failure = this.broker.getFailure();
     if (failure) return [{ channel: null, message: `MQTT broker unavailable: ${failure.message}` }];
     if (this.isBridgeOffline) return [{ channel: null, message: 'Zigbee2MQTT is offline' }];
-    return [...this.units.values()].flatMap(({ channel, connection, mapping, kind, type }) => {
-      const { name, endpoint = 'none' } = connection;
-      if (this.devices && !this.devices.has(name)) {
-        return { channel, message: `Zigbee2MQTT has no device named "${name}"` };
-      }
-      if (!isEmptyMapping(mapping)) return [];
-      return { channel, message: `"${name}" (endpoint: ${endpoint}) exposes no ${type ?? kind}` };
-    });
+    return [...this.units.values()].flatMap(({ channel, fault }) =>
+      fault ? { channel, message: fault } : [],
+    );
   }
 
   async stop(): Promise<void> {
@@ -129,7 +129,7 @@ export class ZigbeeDriver implements Driver {
     } else if (topic === 'bridge/state') {
       this.handleBridgeState(parseObject(payload.toString()).state, retained);
     } else if (topic === 'bridge/info' && !retained) {
-      this.replayFilter.handleBridgeInfo();
+      this.replayFilter.handleBridgeInfo(parseJson(payload.toString()));
     } else if (topic === 'bridge/devices') {
       this.handleDeviceList(parseJson(payload.toString()));
     } else if (topic.endsWith(AVAILABILITY_SUFFIX)) {
@@ -143,14 +143,26 @@ export class ZigbeeDriver implements Driver {
     const message = { name, text, retained, lastSeen: payload.last_seen };
     if (!this.replayFilter.acceptMessage(message, Date.now())) {
       // Without `last_seen`, the answer to a poll can be mistaken for a replay: ask again.
-      if (payload.last_seen === undefined) this.lastContactTimes.delete(name);
+      if (payload.last_seen === undefined) this.nextPollTimes.delete(name);
       return;
     }
-    this.lastContactTimes.set(name, performance.now());
-    for (const { channel, mapping, writtenLevel } of this.unitsByName.get(name) ?? []) {
+    const now = performance.now();
+    // With `last_seen` enabled, the announcement of a lamp that boots republishes its cached state.
+    const rejoinDeadline = payload.last_seen === undefined ? 0 : this.getRejoinDeadline(name, now);
+    const isRejoining = now < rejoinDeadline;
+    this.nextPollTimes.set(name, isRejoining ? rejoinDeadline : now + this.timing.pollIntervalMs);
+    for (const { channel, kind, mapping, writtenLevel } of this.unitsByName.get(name) ?? []) {
+      if (isRejoining && kind === 'device') continue;
       const values = decodePayload(mapping, payload, writtenLevel);
       if (Object.keys(values).length > 0) this.listener.onReport(channel, values);
     }
+  }
+
+  private getRejoinDeadline(name: string, now: number): number {
+    if (this.rejoinDeadlines.get(name) === null) {
+      this.rejoinDeadlines.set(name, now + this.timing.rejoinDelayMs);
+    }
+    return this.rejoinDeadlines.get(name) ?? 0;
   }
 
   private handleBridgeState(state: unknown, retained: boolean): void {
@@ -158,7 +170,7 @@ export class ZigbeeDriver implements Driver {
       this.isBridgeOffline = true;
       this.reportUnreachable(this.units.values());
     } else if (state === 'online') {
-      if (!retained) this.replayFilter.handleBridgeOnline(this.isBridgeOffline, Date.now());
+      if (!retained) this.replayFilter.handleBridgeOnline(Date.now());
       this.isBridgeOffline = false;
       this.refresh();
     }
@@ -167,9 +179,10 @@ export class ZigbeeDriver implements Driver {
   private handleAvailability(name: string, state: unknown): void {
     if (state === 'offline') {
       this.offlineNames.add(name);
+      this.rejoinDeadlines.set(name, null);
       this.reportUnreachable(this.unitsByName.get(name) ?? []);
     } else if (this.offlineNames.delete(name)) {
-      this.lastContactTimes.delete(name);
+      this.nextPollTimes.delete(name);
     }
   }
 
@@ -196,14 +209,13 @@ export class ZigbeeDriver implements Driver {
     if (!this.broker.isConnected || this.isBridgeOffline) return;
     const now = performance.now();
     for (const [name, units] of this.unitsByName) {
-      const lastContactAt = this.lastContactTimes.get(name) ?? -Infinity;
-      if (now - lastContactAt < this.timing.pollIntervalMs) continue;
-      this.lastContactTimes.set(name, now);
+      if (now < (this.nextPollTimes.get(name) ?? 0)) continue;
+      this.nextPollTimes.set(name, now + this.timing.pollIntervalMs);
       const properties = units.flatMap(({ mapping }) => getPollProperties(mapping));
       if (properties.length === 0 || this.devices?.get(name)?.batteryPowered) continue;
 
       const payload = Object.fromEntries(properties.map((property) => [property, '']));
-      this.broker.publish(`${name}/get`, payload).catch(() => this.lastContactTimes.delete(name));
+      this.broker.publish(`${name}/get`, payload).catch(() => this.nextPollTimes.delete(name));
       return;
     }
   }

@@ -5,7 +5,7 @@ import type { Metric } from '@watthall/core/readings/metrics';
 
 import type { UnitValues } from '../driver';
 import { decodeLevel, encodeLevel, scaleValue } from '../scaling';
-import { ACCESS, type Feature } from './bridgeDevices';
+import { ACCESS, getStandardFeatures, INPUT_NAMES, type Feature } from './bridgeDevices';
 
 export type Payload = Record<string, unknown>;
 
@@ -38,14 +38,13 @@ const AIR_MEASUREMENTS: MeasurementTable = {
   co2: ['co2', { none: 1, ppm: 1 }],
   temperature: ['temp', { none: 1, '°C': 1 }],
   humidity: ['rh', { none: 1, '%': 1 }],
-  pm25: ['pm25', { none: 1, 'µg/m³': 1 }],
+  pm25: ['pm25', { none: 1, 'ug/m3': 1 }],
   // Without `none`: a unitless VOC index is no concentration.
-  voc: ['tvoc', { 'µg/m³': 1, 'mg/m³': 1000, ppb: 4.5, ppm: 4500 }],
+  voc: ['tvoc', { 'ug/m3': 1, 'mg/m3': 1000, ppb: 4.5, ppm: 4500 }],
 };
 
 const OUTPUT_TYPES = ['light', 'switch', 'fan'];
 const LEVEL_NAMES = ['brightness', 'speed'];
-const INPUT_NAMES = ['occupancy', 'presence', 'contact', 'water_leak'];
 const DEFAULT_FULL_SCALE = 254;
 
 /** The properties of a Zigbee device that make up one Watthall unit. */
@@ -56,10 +55,15 @@ export interface UnitMapping {
   measurements: { feature: Feature; metric: Metric; factor: number }[];
 }
 
+/** Device definitions spell µg/m³ with the micro sign, with a Greek mu, or in ASCII. */
+function normalizeUnit(unit: string): string {
+  return unit.normalize('NFKC').replace('\u03bc', 'u');
+}
+
 function mapMeasurements(features: Feature[], table: MeasurementTable): UnitMapping {
   const measurements = features.flatMap((feature) => {
     const [metric, factors] = table[feature.name] ?? [];
-    const factor = factors?.[feature.unit ?? 'none'];
+    const factor = factors?.[normalizeUnit(feature.unit ?? 'none')];
     return metric && factor ? [{ feature, metric, factor }] : [];
   });
   return { states: [], measurements };
@@ -95,6 +99,27 @@ export function mapUnit(
     ({ name, parentType }) => LEVEL_NAMES.includes(name) && parentType === state?.parentType,
   );
   return { states, level: type && supportsLevel(type) ? level : undefined, measurements: [] };
+}
+
+/** Like `mapUnit`, with the standard properties for whatever `deviceFeatures` leaves out. */
+export function mapUnitWithDefaults(
+  unit: Pick<ConfigUnit, 'kind' | 'type'>,
+  deviceFeatures: Feature[],
+  endpoint: string | undefined,
+): UnitMapping {
+  const described = mapUnit(unit, deviceFeatures, endpoint);
+  const standard = mapUnit(unit, getStandardFeatures(endpoint), endpoint);
+  // Writing a standard `state` to a lock, a cover or a multi-gang unit could move the wrong thing.
+  const describesState =
+    described.states.length > 0 ||
+    deviceFeatures.some(({ name, parentType }) => name === 'state' && parentType);
+  const missingMeasurements = standard.measurements.filter(
+    ({ feature }) => !deviceFeatures.some(({ name }) => name === feature.name),
+  );
+  return {
+    ...(describesState ? described : standard),
+    measurements: [...described.measurements, ...missingMeasurements],
+  };
 }
 
 function getBinaryValues(feature: Feature): { on: unknown; off: unknown } {

@@ -1,6 +1,14 @@
-import type { Cause } from '../../devices/control';
+import type { Cause, Output } from '../../devices/control';
 import { MINUTE_MS, SECOND_MS } from '../../time/durations';
-import { convertToOutput, getSetting, isOn, matchesLevel, resolveSetting } from '../levels';
+import {
+  convertToLevel,
+  convertToOutput,
+  FULL_LEVEL,
+  getSetting,
+  isOn,
+  matchesLevel,
+  resolveSetting,
+} from '../levels';
 import type { DeviceContext } from '../transaction';
 import type { EngineCommand } from '../types';
 import { logReportedLevel } from './activity';
@@ -39,12 +47,16 @@ export function startNextCommand(context: DeviceContext): void {
   }
 }
 
+/** Hardware that reports no level, such as a motor on a relay, confirms no level below full. */
+function getConfirmedLevel(state: DeviceState, output: Output): number {
+  return convertToLevel(state, output, FULL_LEVEL);
+}
+
 /** Any level confirms `on`, because a dimmer may come on at the level that it remembers. */
-export function matchesActiveCommand(
-  { activeCommand }: DeviceState,
-  reportedLevel: number,
-): boolean {
+export function matchesActiveCommand(state: DeviceState, output: Output): boolean {
+  const { activeCommand } = state;
   if (!activeCommand) return false;
+  const reportedLevel = getConfirmedLevel(state, output);
   if (activeCommand.command.action === 'on') return isOn(reportedLevel);
   return matchesLevel(reportedLevel, activeCommand.level);
 }
@@ -69,7 +81,7 @@ function applyCommand(context: DeviceContext, command: EngineCommand, level: num
 }
 
 /** A command reaches the layers only here, so an unconfirmed one leaves nothing behind. */
-export function confirmActiveCommand(context: DeviceContext, reportedLevel: number): void {
+export function confirmActiveCommand(context: DeviceContext, output: Output): void {
   const { transaction, device, state } = context;
   if (!state.activeCommand) return;
   const { command, level } = state.activeCommand;
@@ -79,7 +91,7 @@ export function confirmActiveCommand(context: DeviceContext, reportedLevel: numb
   transaction.acknowledgements.push({
     commandId: command.commandId,
     status: 'confirmed',
-    ...convertToOutput(device, reportedLevel),
+    ...convertToOutput(device, getConfirmedLevel(state, output)),
     ts: transaction.getTimestamp(),
   });
 }

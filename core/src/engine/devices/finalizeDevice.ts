@@ -3,24 +3,18 @@ import { findEarliest, formatUntil } from '../clock';
 import { isSameJson, type DeviceContext } from '../transaction';
 import { getLayersDueAt } from './advanceLayers';
 import { startNextCommand } from './commands';
+import type { Decision } from './deviceState';
 import { forecastNextChange } from './forecast';
 import { commitDecision, getChangeCause } from './layers';
 import { writeDecision } from './writes';
 
-function getControlStatus(context: DeviceContext): ControlStatus {
-  const { decision } = context.state;
-  // A run has ended on a device that has never reported.
-  if (!decision) return { cause: { kind: 'initial' }, until: null, next: null };
-  return {
+function updateControlStatus(context: DeviceContext, decision: Decision): void {
+  const { transaction, device, state } = context;
+  const control: ControlStatus = {
     cause: decision.cause,
-    until: formatUntil(decision.until, context.device.location.timeZone),
+    until: formatUntil(decision.until, device.location.timeZone),
     next: forecastNextChange(context, decision),
   };
-}
-
-function updateControlStatus(context: DeviceContext): void {
-  const { transaction, device, state } = context;
-  const control = getControlStatus(context);
   if (isSameJson(control, state.status)) return;
   state.status = control;
   transaction.emitEvent({ kind: 'controlStatus', channel: device.channel, control });
@@ -30,7 +24,7 @@ function updateControlStatus(context: DeviceContext): void {
 export function finalizeDevice(context: DeviceContext): void {
   const { transaction, device, state } = context;
   const previous = state.decision;
-  const decision = commitDecision(device, state);
+  const decision = commitDecision(device, state, previous);
   state.decision = decision;
 
   const isSetByPerson = decision !== null && decision.level === context.manualLevel;
@@ -40,7 +34,7 @@ export function finalizeDevice(context: DeviceContext): void {
 
   startNextCommand(context);
   if (!state.activeCommand) writeDecision(context, isNewLevel);
-  if (decision || previous) updateControlStatus(context);
+  if (decision) updateControlStatus(context, decision);
 
   state.dueAt = findEarliest([
     getLayersDueAt(state, transaction.clock),

@@ -63,7 +63,7 @@ function simulateTicks(
       if (activation && state.isRenewing) state.runUntil = Infinity;
     }
 
-    const decision = commitDecision(device, layers);
+    const decision = commitDecision(device, layers, previous);
     if (!decision) return null;
     if (decision.level !== previous.level) {
       return {

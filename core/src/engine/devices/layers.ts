@@ -1,7 +1,9 @@
 import type { Cause } from '../../devices/control';
 import type { CompiledDevice, CompiledRule } from '../compileConfig';
-import { isOn, resolveSetting } from '../levels';
+import { isOn, OFF_LEVEL, resolveSetting } from '../levels';
 import type { Decision, DeviceRun, Layers, Standing } from './deviceState';
+
+export const INITIAL_CAUSE: Cause = { kind: 'initial' };
 
 /** The latest standing state wins, also when a late tick delivers an earlier one afterwards. */
 export function setStanding(layers: Layers, standing: Standing): void {
@@ -41,7 +43,15 @@ export function resolveLayers(device: CompiledDevice, layers: Layers): Decision 
 }
 
 /** Resolves the layers and records the result as the level that a later `on` restores. */
-export function commitDecision(device: CompiledDevice, layers: Layers): Decision | null {
+export function commitDecision(
+  device: CompiledDevice,
+  layers: Layers,
+  previous: Decision | null,
+): Decision | null {
+  // A device that has never reported may still have obeyed its run, so it goes off when that ends.
+  if (previous && !layers.standing && !resolveLayers(device, layers)) {
+    layers.standing = { level: OFF_LEVEL, cause: INITIAL_CAUSE, at: 0 };
+  }
   const decision = resolveLayers(device, layers);
   if (decision && isOn(decision.uncappedLevel)) layers.lastLevel = decision.uncappedLevel;
   return decision;

@@ -54,9 +54,11 @@ export function correctDeviceTimes({ transaction, state }: DeviceContext): void 
     state.pendingWrite = { ...state.pendingWrite, isInFlight: false, dueAt: now };
 }
 
-/** A power cut restarts the controller and its lamps together, so a start implies unreachable. */
-export function resetDeviceConnection({ transaction, state }: DeviceContext): void {
-  state.isReachable = false;
+export function resetDeviceConnection(
+  { transaction, state }: DeviceContext,
+  isAfterPowerLoss: boolean,
+): void {
+  if (isAfterPowerLoss) state.isReachable = false;
   if (transaction.clock.isTrusted) return;
   // The downtime is unknown, so any stored command may have timed out.
   state.activeCommand = null;

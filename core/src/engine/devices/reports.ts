@@ -7,6 +7,7 @@ import type { DeviceContext, Transaction } from '../transaction';
 import { logReportedLevel } from './activity';
 import { confirmActiveCommand, matchesActiveCommand } from './commands';
 import type { DeviceState } from './deviceState';
+import { INITIAL_CAUSE } from './layers';
 import { applyManualChange } from './manualChange';
 import { listRecentWrites, WRITE_TIMEOUT_MS } from './writes';
 
@@ -15,8 +16,6 @@ import { listRecentWrites, WRITE_TIMEOUT_MS } from './writes';
  * an ambiguous report is a change at the device only if it persists for this long.
  */
 export const DEBOUNCE_MS = 2 * SECOND_MS;
-
-const INITIAL_CAUSE: Cause = { kind: 'initial' };
 
 type ReportKind =
   | 'commandConfirmation'
@@ -32,9 +31,14 @@ function matchesDecision(state: DeviceState, level: number): boolean {
   return state.decision !== null && matchesLevel(level, state.decision.level);
 }
 
-function classifyReport(state: DeviceState, level: number, now: number): ReportKind {
+function classifyReport(
+  state: DeviceState,
+  output: Output,
+  level: number,
+  now: number,
+): ReportKind {
   const { activeCommand, pendingWrite, reportedLevel } = state;
-  if (matchesActiveCommand(state, level)) return 'commandConfirmation';
+  if (matchesActiveCommand(state, output)) return 'commandConfirmation';
   if (pendingWrite && matchesDecision(state, level)) return 'writeConfirmation';
   if (!state.isReachable) return 'firstAfterUnreachable';
   if (level === reportedLevel || matchesDecision(state, level)) return 'noChange';
@@ -92,7 +96,7 @@ export function handleReport(transaction: Transaction, device: CompiledDevice, o
   const storedState = transaction.readDevice(device);
   const previousLevel = storedState.reportedLevel;
   const level = convertToLevel(device, output, previousLevel || storedState.lastLevel);
-  const kind = classifyReport(storedState, level, now);
+  const kind = classifyReport(storedState, output, level, now);
   // Most reports are polls that repeat the previous one.
   if (kind === 'noChange' && level === previousLevel) return;
 
@@ -101,7 +105,7 @@ export function handleReport(transaction: Transaction, device: CompiledDevice, o
   recordReport(state, level, now);
   switch (kind) {
     case 'commandConfirmation':
-      confirmActiveCommand(context, level);
+      confirmActiveCommand(context, output);
       break;
     case 'writeConfirmation':
       state.pendingWrite = null;

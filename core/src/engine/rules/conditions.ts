@@ -20,10 +20,9 @@ function updateLimitCondition(trigger: LimitTrigger, state: RuleState, value: nu
 
 function updateInputCondition(trigger: InputTrigger, state: RuleState, value: number) {
   state.isConditionMet = value === trigger.threshold;
-  const isFirstValue = state.reading === null;
   if (!state.isConditionMet) state.isArmed = true;
-  // An input fires on a change, and its first value ever is not one.
-  else if (isFirstValue) state.isArmed = false;
+  // An input that has never reported counts as off: a first `on` is a change, a first `off` is not.
+  else if (state.reading === null && value === 0) state.isArmed = false;
 }
 
 /** Each new period of the rule's hours arms it, so that a cause that is already active fires. */

@@ -28,9 +28,12 @@ export function reconcileRule(transaction: Transaction, rule: CompiledRule): voi
       Object.assign(state, createRuleState(rule, now));
     }
     if (rule.trigger.kind === 'input' && state.reading === null) {
-      // A new rule needs the input's previous value to recognize the next one as a change.
       const reading = transaction.getInputReading(rule.trigger.sourceId);
-      if (reading) recordReading(rule, state, reading, now);
+      if (reading) {
+        // The value from before the rule was saved is the baseline, and is not itself a change.
+        recordReading(rule, state, reading, now);
+        state.isArmed = !state.isConditionMet;
+      }
     }
     correctFutureTimes(rule, state, now);
   });

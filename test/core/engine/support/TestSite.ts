@@ -72,11 +72,14 @@ export class TestSite {
   }
 
   /** Stops now and starts at `time` from what is on disk, then reads every device. */
-  restart(time: string | number = this.now, { isClockTrusted = true } = {}) {
+  restart(
+    time: string | number = this.now,
+    { isClockTrusted = true, isAfterPowerLoss = true } = {},
+  ) {
     this.now = parseTime(time);
     const entries = [...this.disk].map(([key, json]) => [key, deepFreeze(JSON.parse(json))]);
     this.memory = new EngineMemory(entries);
-    this.sendInput({ kind: 'start', isClockTrusted });
+    this.sendInput({ kind: 'start', isClockTrusted, isAfterPowerLoss });
     return this.pollDevices();
   }
 
