@@ -131,6 +131,15 @@ describe('acknowledgements', () => {
     expect(await getDimmer()).toMatchObject(expected);
   });
 
+  test.each([{ state: 'on', level: 0 }, { state: 1 }, { state: null, level: null }])(
+    'a relay is on after a confirmation with %j',
+    async (fields) => {
+      const relay = await site.addDevice({ type: 'relay' });
+      await acknowledgeCommand(await issueCommand({ action: 'on' }, relay), fields);
+      expect((await site.admin.call(api.devices.get, { params: relay })).state).toBe('on');
+    },
+  );
+
   test('a failed command leaves the last confirmed value', async () => {
     await site.sendReadings(dimmer, { state: 1, level: 70 });
     const command = await issueCommand({ action: 'setLevel', level: 40 });

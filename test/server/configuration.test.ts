@@ -110,6 +110,36 @@ describe('syncStatus', () => {
   });
 });
 
+describe('a controller that never adopts its configuration', () => {
+  test.each([undefined, 0])(
+    'with configVersion %s gets it without a wait',
+    async (configVersion) => {
+      const { config, waitedMs } = await site.getInbox({ configVersion, wait: 25 });
+      expect(config.units).toHaveLength(1);
+      expect(waitedMs).toBeLessThan(24_000);
+    },
+  );
+
+  test('still gets a long poll if it names no configVersion', async () => {
+    await site.getInbox();
+    expect((await site.getInbox({ wait: 0.2 })).waitedMs).toBeGreaterThan(100);
+  });
+
+  test('gets it again after a delay if it names an older configVersion', async () => {
+    await site.getInbox({ configVersion: 0 });
+    const { config, waitedMs } = await site.getInbox({ configVersion: 0, wait: 25 });
+    expect(config.units).toHaveLength(1);
+    expect(waitedMs).toSatisfy((milliseconds) => milliseconds > 900 && milliseconds < 24_000);
+  });
+
+  test('gets a command during its long poll', async () => {
+    await site.getInbox();
+    const pendingInbox = site.getInbox({ wait: 25 });
+    await site.admin.call(api.commands.create, { params: lamp, body: { action: 'on' } });
+    expect((await pendingInbox).commands).toHaveLength(1);
+  });
+});
+
 describe('a rejected configuration', () => {
   beforeEach(async () => {
     const { version } = (await site.getInbox()).config;

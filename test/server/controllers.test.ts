@@ -42,6 +42,18 @@ describe('registration', () => {
     expect(await site.admin.call(api.controllers.listAll)).toMatchObject([{ name: 'Plant room' }]);
   });
 
+  test('a mistyped serial can be corrected', async () => {
+    const body = { serial: 'WH-0002' };
+    const controller = await site.admin.call(api.controllers.update, { params, body });
+    expect(controller).toMatchObject({ serial: 'WH-0002', name: 'WH-0002' });
+  });
+
+  test("a serial cannot be changed to another controller's", async () => {
+    const body = { serial: (await addController(server, site)).controller.serial };
+    const response = site.admin.send(api.controllers.update, { params, body });
+    expect(await readError(response)).toMatchObject({ status: 409, code: 'serialInUse' });
+  });
+
   test('a controller with units cannot be deleted', async () => {
     await site.addSensor();
     expect(await readError(site.admin.send(api.controllers.delete, { params }))).toMatchObject({

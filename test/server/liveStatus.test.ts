@@ -118,6 +118,12 @@ describe('device state', () => {
     expect(await getDimmer()).toMatchObject({ state: 'on', level: null });
   });
 
+  test('a report of a level without a state outdates off', async () => {
+    await sendReadings(dimmer, { state: 0 }, '11:50');
+    await sendReadings(dimmer, { level: 40 });
+    expect(await getDimmer()).toMatchObject({ state: 'on', level: 40 });
+  });
+
   test('the state is unknown while the controller is offline', async () => {
     await sendReadings(dimmer, { state: 1, level: 40 });
     await site.setControllerLastSeen(getTimestamp('11:00'));

@@ -84,8 +84,15 @@ describe('deleting', () => {
   });
 
   test("the controller's key is revoked once it runs the empty configuration", async () => {
+    await site.addDevice();
     await deleteLocation();
     await site.syncConfig();
+    await runJob(server, purgeDeletedLocationsJob);
+    expect((await site.controllerClient.send(api.protocol.getInbox)).status).toBe(401);
+  });
+
+  test('the key of a controller without units is revoked without a sync', async () => {
+    await deleteLocation();
     await runJob(server, purgeDeletedLocationsJob);
     expect((await site.controllerClient.send(api.protocol.getInbox)).status).toBe(401);
   });

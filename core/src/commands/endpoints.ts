@@ -4,8 +4,8 @@ import type { EndpointTable } from '../api/endpoint';
 import { idSchema } from '../api/fields';
 import { commandInputSchema, commandSchema } from './schemas';
 
-/** Seconds to wait for the pending commands to resolve. */
-const waitQuerySchema = z.object({ wait: z.coerce.number<number>().min(0).max(25).default(0) });
+/** Seconds to wait for the pending commands to resolve, which their timeout bounds. */
+const waitQuerySchema = z.object({ wait: z.coerce.number<number>().min(0).default(0) });
 
 /** A command to a group: one command for each member. */
 const commandBatchSchema = z.object({ id: idSchema, commands: z.array(commandSchema) });

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import type { EndpointTable } from '../api/endpoint';
-import { nameSchema } from '../api/fields';
 import { deviceSchema } from '../devices/schemas';
 import { externalInputSchema } from '../inputs/schemas';
 import { sensorSchema } from '../sensors/schemas';
@@ -48,7 +47,7 @@ export const controllerEndpoints = {
     method: 'patch',
     path: '/api/controllers/:id',
     access: 'admin',
-    body: z.object({ name: nameSchema }).partial(),
+    body: controllerInputSchema.partial(),
     response: controllerSchema,
   },
   delete: { method: 'delete', path: '/api/controllers/:id', access: 'admin' },

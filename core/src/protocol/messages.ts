@@ -11,13 +11,13 @@ export const MAX_BATCH_BYTES = 5 * 1024 * 1024;
 export const MAX_INBOX_WAIT_SECONDS = 25;
 
 export const inboxQuerySchema = z.object({
-  /** The version that the controller runs; 0 for none. */
+  /** The version that the controller runs; 0 for none. Absent if it uses no configuration. */
   configVersion: z.coerce
     .number<number>()
     .int()
     .min(0)
     .max(2 ** 31 - 1)
-    .default(0),
+    .optional(),
   firmware: createTextSchema(100).optional(),
   wait: z.coerce.number<number>().min(0).max(MAX_INBOX_WAIT_SECONDS).default(0),
 });
@@ -45,10 +45,13 @@ export const inboxSchema = z.object({
 });
 export type Inbox = z.infer<typeof inboxSchema>;
 
+/** A state as telemetry spells it. */
+const numericStateSchema = z.literal([0, 1]).transform((value) => (value === 1 ? 'on' : 'off'));
+
 export const acknowledgementSchema = z.object({
   commandId: idSchema,
   status: z.enum(['confirmed', 'failed']),
-  state: switchStateSchema.nullish(),
+  state: z.union([switchStateSchema, numericStateSchema]).nullish(),
   level: levelSchema.nullish(),
   /** When the device reported `state` and `level`; defaults to the time of arrival. */
   ts: timestampSchema.optional(),

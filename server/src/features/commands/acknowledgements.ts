@@ -1,3 +1,4 @@
+import { supportsLevel } from '@watthall/core/devices/types';
 import type { Acknowledgement } from '@watthall/core/protocol/messages';
 
 import type { ServerContext } from '../../lib/context';
@@ -12,7 +13,7 @@ function getConfirmedValues(
   command: ResolvedCommand,
 ): { state?: number; level?: number } {
   const state = acknowledgement.state ?? command.action;
-  const level = acknowledgement.level ?? command.level;
+  const level = supportsLevel(command.deviceType) ? (acknowledgement.level ?? command.level) : null;
   if (state === 'off' || level === 0) return level === null ? { state: 0 } : { state: 0, level: 0 };
   if (level !== null) return { state: 1, level };
   return state === 'on' ? { state: 1 } : {};

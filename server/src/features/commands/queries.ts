@@ -91,10 +91,13 @@ const RESOLVE_COMMAND = prepareStatement(`
   update commands set status = $3, resolved_at = now()
   where id = $1 and controller_id = $2 and status = 'pending' and expires_at > clock_timestamp()
   returning device_id as "deviceId", action, level,
+    (select type from units where id = device_id) as "deviceType",
     pg_notify('${NOTIFICATION_CHANNEL}', '${COMMAND_KEY_PREFIX}' || id),
     pg_notify('${NOTIFICATION_CHANNEL}', '${COMMAND_KEY_PREFIX}' || coalesce(batch_id, id))`);
 
-export type ResolvedCommand = Pick<Command, 'deviceId' | 'action' | 'level'>;
+export interface ResolvedCommand extends Pick<Command, 'deviceId' | 'action' | 'level'> {
+  deviceType: DeviceType;
+}
 
 /** Returns undefined unless the command is this controller's and was still pending. */
 export async function resolveCommand(

@@ -2,6 +2,7 @@ import {
   CONTROLLER_OFFLINE_AFTER_MS,
   type Controller,
   type ControllerHealth,
+  type ControllerInput,
   type DiscoveredUnit,
 } from '@watthall/core/controllers/schemas';
 import { MAX_CHANNEL } from '@watthall/core/units/schemas';
@@ -134,12 +135,18 @@ export async function updateCredentials(
   );
 }
 
-export async function renameController(
+/** A name that defaulted to the serial follows it. */
+export async function updateController(
   database: Database,
   controllerId: string,
-  name: string,
+  { name, serial }: Partial<ControllerInput>,
 ): Promise<void> {
-  await database.query('update controllers set name = $2 where id = $1', [controllerId, name]);
+  await database.query(
+    `update controllers set serial = coalesce($3, serial),
+       name = coalesce($2, case when name = serial then $3 end, name)
+     where id = $1`,
+    [controllerId, name, serial],
+  );
 }
 
 export async function retireController(database: Database, controllerId: string): Promise<void> {
@@ -160,11 +167,16 @@ export async function relocateControllers(database: Database, locationId: string
   );
 }
 
-/** Revokes the key of each detached controller that has applied its empty configuration. */
+/**
+ * Revokes the key of each detached controller that has applied its empty configuration. One that
+ * never does loses its key when its units are purged.
+ */
 export async function retireDetachedControllers(database: Database): Promise<void> {
   await database.query(
     `update controllers set retired_at = now(), key_hash = null
-     where location_id is null and retired_at is null and running_config_version = config_version`,
+     where location_id is null and retired_at is null
+       and (running_config_version = config_version
+         or not exists (select from units where controller_id = controllers.id))`,
   );
 }
 

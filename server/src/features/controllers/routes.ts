@@ -2,14 +2,10 @@ import { api } from '@watthall/core/endpoints';
 
 import { defineRoute } from '../../lib/routes';
 import { requestOperation } from './operations';
-import {
-  getController,
-  listOrganizationControllers,
-  listServingControllers,
-  renameController,
-} from './queries';
+import { getController, listOrganizationControllers, listServingControllers } from './queries';
 import {
   addController,
+  changeController,
   getControllerDetail,
   listUnregisteredUnits,
   removeController,
@@ -37,10 +33,9 @@ export const controllerRoutes = [
     addController(pool, scope, body),
   ),
 
-  defineRoute(api.controllers.update, async ({ params, body }, { pool }) => {
-    if (body.name) await renameController(pool, params.id, body.name);
-    return getController(pool, params.id);
-  }),
+  defineRoute(api.controllers.update, ({ params, body }, { pool }) =>
+    changeController(pool, params.id, body),
+  ),
 
   defineRoute(api.controllers.replace, ({ params, body, ...scope }, { pool }) =>
     replaceController(pool, scope, params.id, body.serial),

@@ -1,4 +1,5 @@
 import type {
+  Controller,
   ControllerDetail,
   ControllerInput,
   ControllerWithKey,
@@ -25,8 +26,18 @@ import {
   listDiscoveredUnits,
   listServedLocations,
   retireController,
+  updateController,
   updateCredentials,
 } from './queries';
+
+function convertSerialConflict(error: unknown, serial: string | undefined): unknown {
+  if (!isConstraintViolation(error, 'one_controller_per_serial')) return error;
+  const message = `serial "${serial}" belongs to another controller of this organization`;
+  return new ApiError(409, 'serialInUse', message, {
+    fields: { serial: message },
+    details: { serial },
+  });
+}
 
 /** Generates a key. `storeKeyHash` writes its hash and `serial`, and returns the controller's id. */
 async function issueKey(
@@ -42,12 +53,7 @@ async function issueKey(
       return { ...(await getController(client, controllerId)), key };
     });
   } catch (error) {
-    if (!isConstraintViolation(error, 'one_controller_per_serial')) throw error;
-    const message = `serial "${serial}" belongs to another controller of this organization`;
-    throw new ApiError(409, 'serialInUse', message, {
-      fields: { serial: message },
-      details: { serial },
-    });
+    throw convertSerialConflict(error, serial);
   }
 }
 
@@ -59,6 +65,17 @@ export function addController(
   return issueKey(pool, scope, serial, (client, keyHash) =>
     insertController(client, scope.location.id, { name, serial, keyHash }),
   );
+}
+
+export async function changeController(
+  pool: pg.Pool,
+  controllerId: string,
+  changes: Partial<ControllerInput>,
+): Promise<Controller> {
+  await updateController(pool, controllerId, changes).catch((error: unknown) => {
+    throw convertSerialConflict(error, changes.serial);
+  });
+  return getController(pool, controllerId);
 }
 
 export function replaceController(

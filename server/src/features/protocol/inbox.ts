@@ -15,11 +15,17 @@ import { loadControllerConfig } from './config';
 
 type InboxRequest = RouteRequest<typeof api.protocol.getInbox>;
 
+/** Keeps a controller that does not adopt a configuration from polling in a tight loop. */
+const CONFIG_REPEAT_DELAY_MS = SECOND_MS;
+
+/** By controller id, the version that this process has sent and that is not yet reported as running. */
+const offeredVersions = new Map<string, number>();
+
 interface Delivery {
   commands: InboxCommand[];
   operation: Pick<ControllerOperation, 'id' | 'kind'> | null;
-  /** True if the controller neither runs nor has rejected the current configuration. */
-  hasNewConfig: boolean;
+  /** The current version; null if the controller runs it or has rejected it. */
+  pendingVersion: number | null;
 }
 
 // Stores what the controller reports about itself, and marks what it receives as delivered.
@@ -53,46 +59,71 @@ const CLAIM_DELIVERY = prepareStatement(`
   select
     (select coalesce(json_agg(command order by sequence_number), '[]') from delivered_commands) as commands,
     (select to_json(delivered_operation) from delivered_operation) as operation,
-    config_version not in (reported_version, coalesce(rejected_config_version, 0)) as "hasNewConfig"
+    nullif(nullif(config_version, reported_version), rejected_config_version) as "pendingVersion"
   from controller`);
 
-/** Returns undefined if there is nothing to deliver. */
-async function claimDelivery(
-  pool: pg.Pool,
-  { caller, query }: InboxRequest,
-): Promise<Delivery | undefined> {
+async function claimDelivery(pool: pg.Pool, { caller, query }: InboxRequest): Promise<Delivery> {
   const [delivery] = await queryRows<Delivery>(pool, CLAIM_DELIVERY, [
     caller.controllerId,
     caller.configVersion,
-    query.configVersion,
+    query.configVersion ?? 0,
     query.firmware,
   ]);
   if (!delivery) throw new ApiError(401, 'unauthenticated', 'The controller key has been revoked');
-  const { commands, operation, hasNewConfig } = delivery;
-  return commands.length > 0 || operation || hasNewConfig ? delivery : undefined;
+  return delivery;
 }
 
-export async function waitForInbox(
-  { pool, clock, notifications }: ServerContext,
+/**
+ * Returns undefined if `query.wait` passes with nothing to deliver. A configuration ends the wait
+ * at once the first time; after that only with a delay, and never without `query.configVersion`.
+ */
+async function waitForDelivery(
+  { pool, notifications }: ServerContext,
   request: InboxRequest,
-): Promise<Inbox> {
+): Promise<Delivery | undefined> {
   const { caller, query, response } = request;
+  const key = INBOX_KEY_PREFIX + caller.controllerId;
+
+  function waitForClaim(timeoutMs: number, ignoredVersion?: number) {
+    return notifications.waitFor({ key, timeoutMs, response }, async () => {
+      const delivery = await claimDelivery(pool, request);
+      const { commands, operation, pendingVersion } = delivery;
+      const hasNewConfig = pendingVersion !== null && pendingVersion !== ignoredVersion;
+      return commands.length > 0 || operation || hasNewConfig ? delivery : undefined;
+    });
+  }
+
+  const waitMs = query.wait * SECOND_MS;
+  const offeredVersion = offeredVersions.get(caller.controllerId);
+  const isRepeat = query.configVersion !== undefined && offeredVersion !== undefined;
+  if (!isRepeat || waitMs <= CONFIG_REPEAT_DELAY_MS) return waitForClaim(waitMs, offeredVersion);
+
+  const delivery = await waitForClaim(CONFIG_REPEAT_DELAY_MS, offeredVersion);
+  if (delivery || response.destroyed) return delivery;
+  return waitForClaim(waitMs - CONFIG_REPEAT_DELAY_MS);
+}
+
+export async function waitForInbox(context: ServerContext, request: InboxRequest): Promise<Inbox> {
+  const { controllerId, configVersion } = request.caller;
+  const isUpToDate = request.query.configVersion === configVersion;
+  if (isUpToDate) offeredVersions.delete(controllerId);
+
   const startedAt = performance.now();
-  const delivery = await notifications.waitFor(
-    { key: INBOX_KEY_PREFIX + caller.controllerId, timeoutMs: query.wait * SECOND_MS, response },
-    () => claimDelivery(pool, request),
-  );
+  const delivery = await waitForDelivery(context, request);
   // Measured together with expiresInMs: the controller counts any later time as transit.
   const waitedMs = Math.floor(performance.now() - startedAt);
 
   const operation = delivery?.operation;
   // A rejected configuration is offered again only after an idle wait, which limits the retry rate.
   const includesConfig = delivery
-    ? delivery.hasNewConfig || operation?.kind === 'sync'
-    : caller.configVersion !== query.configVersion;
-  const config = includesConfig ? await loadControllerConfig(pool, caller.controllerId) : undefined;
+    ? delivery.pendingVersion !== null || operation?.kind === 'sync'
+    : !isUpToDate;
+  const config = includesConfig
+    ? await loadControllerConfig(context.pool, controllerId)
+    : undefined;
+  if (config) offeredVersions.set(controllerId, config.version);
   return {
-    serverTime: new Date(clock.now()).toISOString(),
+    serverTime: new Date(context.clock.now()).toISOString(),
     waitedMs,
     commands: delivery?.commands ?? [],
     config,

@@ -49,9 +49,9 @@ function getSwitchState(reading: LatestReading | undefined): SwitchState {
   return reading.value > 0 ? 'on' : 'off';
 }
 
-/** State and level are separate series, which a controller may report at different times. */
+/** A controller may report state and level at different times. Where they disagree, the newer wins. */
 function getLevelOutput({ state, level }: LatestReadings): Pick<Device, 'state' | 'level'> {
-  if (state?.value === 0) return { state: 'off', level: 0 };
+  if (state?.value === 0 && state.ts >= (level?.ts ?? 0)) return { state: 'off', level: 0 };
   const isZeroLevelOutdated = state && level?.value === 0 && level.ts < state.ts;
   if (!level || isZeroLevelOutdated) return { state: getSwitchState(state), level: null };
   return { state: getSwitchState(level), level: Math.ceil(level.value) };
