@@ -42,9 +42,7 @@ function createApp(context: ServerContext): Express {
   app.use(createApiRouter(routes, context));
   app.use(createSignInPageRouter(context));
   app.get('/healthz', async (_request, response) => {
-    await pool.query('select 1').catch((cause: unknown) => {
-      throw new ApiError(503, 'databaseUnavailable', 'The database is unreachable', { cause });
-    });
+    await pool.query('select 1');
     response.json({ status: 'ok' });
   });
   app.use(SERVER_PATH_PREFIXES, rejectUnknownRoute);

@@ -6,6 +6,7 @@ import {
   MAX_ALERTS_PER_KIND,
   raiseOfflineAlertsJob,
 } from '@watthall/server/features/alerts/jobs';
+import { startJobs } from '@watthall/server/lib/jobs';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { runJob } from '../support/server/jobs';
@@ -63,6 +64,13 @@ describe('raising', () => {
     expect((await listAlerts()).items).toMatchObject([
       { kind: 'controllerOffline', subjectId: site.controller.id },
     ]);
+  });
+
+  test('a server that has just started raises no alert for its own outage', async () => {
+    await site.setControllerLastSeen(getRelativeTimestamp(-6));
+    const stopJobs = startJobs([raiseOfflineAlertsJob], server.context);
+    await stopJobs();
+    expect((await listAlerts()).items).toEqual([]);
   });
 
   test('a controller that has never connected raises no alert', async () => {

@@ -76,6 +76,35 @@ export async function acquireTransactionLock(client: pg.PoolClient, key: string)
   await client.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [key]);
 }
 
+/** SQLSTATE: connection, read-only standby, rollback, resources, shutdown and system errors. */
+const UNAVAILABLE_SQLSTATE = /^(08|25006|40|53|57|58)/;
+/** `pg` gives its own connection errors no code. */
+const LOST_CONNECTION_MESSAGE = /^Connection terminated|when trying to connect$|is not queryable$/;
+const NETWORK_ERROR_CODES = [
+  'EAI_AGAIN',
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
+  'ENOTFOUND',
+  'EPIPE',
+  'ETIMEDOUT',
+];
+
+/** True if the state of the database or the network caused `error`, so that a retry can succeed. */
+export function isDatabaseUnavailable(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) {
+    return error.severity === 'FATAL' || UNAVAILABLE_SQLSTATE.test(error.code ?? '');
+  }
+  if (!(error instanceof Error)) return false;
+  const { code = '', syscall, message } = error as NodeJS.ErrnoException;
+  return (
+    syscall === 'connect' ||
+    NETWORK_ERROR_CODES.includes(code) ||
+    LOST_CONNECTION_MESSAGE.test(message)
+  );
+}
+
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
   return error instanceof pg.DatabaseError && error.constraint === constraintName;
 }

@@ -2,6 +2,7 @@ import type { ErrorResponse } from '@watthall/core/api/problems';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 
+import { isDatabaseUnavailable } from './database';
 import { ApiError } from './errors';
 
 /** Express and its body parsers throw errors that carry a 4xx `status`. */
@@ -11,6 +12,11 @@ function isClientError(error: unknown): error is Error & { status: number; limit
 
 export function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
+  if (isDatabaseUnavailable(error)) {
+    return new ApiError(503, 'databaseUnavailable', 'The database is unavailable', {
+      cause: error,
+    });
+  }
   if (!isClientError(error))
     return new ApiError(500, 'internal', 'Internal server error', { cause: error });
   if (error.limit !== undefined) {

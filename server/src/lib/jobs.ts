@@ -8,6 +8,8 @@ import { createPool, queryRow } from './database';
 export interface Job {
   name: string;
   intervalMs: number;
+  /** Delays the first run, and the run after a failed one: either may follow an outage. */
+  recoveryDelayMs?: number;
   /** `signal` aborts on shutdown; a long job should then return early. */
   run(context: ServerContext, signal: AbortSignal): Promise<void>;
 }
@@ -38,12 +40,20 @@ export function startJobs(jobs: Job[], context: ServerContext): () => Promise<vo
     }
   }
 
+  function sleepUnlessStopped(durationMs: number): Promise<void> {
+    return sleep(durationMs, undefined, { signal }).catch(() => {});
+  }
+
   async function repeatJob(job: Job): Promise<void> {
+    if (job.recoveryDelayMs) await sleepUnlessStopped(job.recoveryDelayMs);
     while (!signal.aborted) {
-      await runWithLock(job).catch((error: unknown) => {
+      try {
+        await runWithLock(job);
+        await sleepUnlessStopped(job.intervalMs);
+      } catch (error) {
         context.logger.error({ error, job: job.name }, 'A background job failed');
-      });
-      await sleep(job.intervalMs, undefined, { signal }).catch(() => {});
+        await sleepUnlessStopped(job.recoveryDelayMs ?? job.intervalMs);
+      }
     }
   }
 

@@ -1,5 +1,5 @@
 import { CONTROLLER_OFFLINE_AFTER_MS } from '@watthall/core/controllers/schemas';
-import { HOUR_MS, SECOND_MS } from '@watthall/core/time/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@watthall/core/time/durations';
 
 import type { Job } from '../../lib/jobs';
 
@@ -11,6 +11,8 @@ export const MAX_ALERTS_PER_KIND = 5000;
 export const raiseOfflineAlertsJob: Job = {
   name: 'raiseOfflineAlerts',
   intervalMs: 15 * SECOND_MS,
+  // After an outage of the server or the database, every last_seen is old until controllers retry.
+  recoveryDelayMs: 2 * MINUTE_MS,
   async run({ pool }) {
     await pool.query(
       `with offline as (
