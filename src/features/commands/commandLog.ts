@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { Command, CommandInput } from '@watthall/core/commands/schemas';
+import type { CommandInput } from '@watthall/core/commands/schemas';
 import type { ControlStatus } from '@watthall/core/devices/control';
 import { SECOND_MS } from '@watthall/core/time/durations';
 
