@@ -1,11 +1,11 @@
 // An in-memory replacement for expo-file-system, for use with `jest.mock`.
 
-const bytesByUri = new Map<string, Uint8Array>();
+export const bytesByUri = new Map<string, Uint8Array>();
 
 export const Paths = { cache: 'file:///cache' };
 
 export class File {
-  readonly uri: string;
+  uri: string;
 
   constructor(...pathSegments: string[]) {
     this.uri = pathSegments.join('/');
@@ -15,6 +15,10 @@ export class File {
     return bytesByUri.get(this.uri)?.length ?? 0;
   }
 
+  get exists() {
+    return bytesByUri.has(this.uri);
+  }
+
   create({ overwrite = false } = {}) {
     if (bytesByUri.has(this.uri) && !overwrite) throw new Error(`${this.uri} already exists`);
     this.write(new Uint8Array());
@@ -22,6 +26,21 @@ export class File {
 
   write(bytes: Uint8Array) {
     bytesByUri.set(this.uri, bytes);
+  }
+
+  delete() {
+    if (!bytesByUri.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
+  }
+
+  move(destination: File) {
+    destination.create();
+    destination.write(bytesByUri.get(this.uri));
+    this.delete();
+    this.uri = destination.uri;
+  }
+
+  async text() {
+    return Buffer.from(bytesByUri.get(this.uri)).toString();
   }
 
   async arrayBuffer() {

@@ -12,7 +12,7 @@ function buildFileName(subject: string, range: DateRange, extension: 'csv' | 'zi
 
 export function downloadCsv(
   kind: ReportKind,
-  query: EndpointInput<typeof api.reports.export, 'query'>,
+  query: ReportQueryInput & { locale: string },
   signal: AbortSignal,
 ) {
   return downloadFile(

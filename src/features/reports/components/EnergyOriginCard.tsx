@@ -1,13 +1,29 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { usePermissions } from '@/features/accounts/hooks/usePermissions';
 import { BillImportSheet } from '@/features/bills/components/BillImportSheet';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 
-/** Explains measured, estimated and billed energy above its table, and offers the bill import. */
-export function EnergyOriginCard({ children }: { children: ReactNode }) {
+import { FigureList } from './FigureList';
+import { LocationTable, type LocationTableProps } from './LocationTable';
+
+interface EnergyOriginCardProps<Figures> extends Omit<LocationTableProps<Figures>, 'label'> {
+  style?: StyleProp<ViewStyle>;
+  /** Footnotes and notices. */
+  children?: ReactNode;
+}
+
+/** Shows measured, estimated and billed energy apart, and offers the bill import. */
+export function EnergyOriginCard<Figures>({
+  columns,
+  rows,
+  total,
+  style,
+  children,
+}: EnergyOriginCardProps<Figures>) {
   const { t } = useTranslation('reports');
   const { canOperate, isOffline } = usePermissions();
   const [isImporting, setIsImporting] = useState(false);
@@ -25,7 +41,13 @@ export function EnergyOriginCard({ children }: { children: ReactNode }) {
           />
         )
       }
+      style={style}
     >
+      {rows.length === 1 ? (
+        <FigureList columns={columns} figures={total} />
+      ) : (
+        <LocationTable label={t('origins.title')} columns={columns} rows={rows} total={total} />
+      )}
       {children}
       {isImporting && <BillImportSheet onClose={() => setIsImporting(false)} />}
     </Card>

@@ -5,7 +5,7 @@ import type { LocationRef } from '@watthall/core/reports/responses/common';
 
 import { useFigureColumns } from '../hooks/useFigureColumns';
 
-interface LocationTableProps<Figures> {
+export interface LocationTableProps<Figures> {
   label: string;
   /** The columns after the location's name. */
   columns: Column<Figures>[];

@@ -57,7 +57,6 @@ export function ReportFilters({
   return (
     <Row style={styles.toolbar}>
       <Segments
-        scroll
         label={t('kind')}
         options={REPORT_KINDS.map((kind) => ({ value: kind, label: t(`kinds.${kind}`) }))}
         value={settings.kind}

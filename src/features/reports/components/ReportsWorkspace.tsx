@@ -1,5 +1,6 @@
 import { memo, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { CsvExportSheet } from '@/features/exports/components/CsvExportSheet';
 import { PartnerPackSheet } from '@/features/exports/components/PartnerPackSheet';
@@ -10,7 +11,6 @@ import { IconButton } from '@/shared/components/IconButton';
 import type { PageProps } from '@/shared/components/Page';
 import { Row } from '@/shared/components/Row';
 import { useIsOffline } from '@/shared/hooks/useIsOffline';
-import { useLayout } from '@/shared/hooks/useLayout';
 import type { Location } from '@watthall/core/locations/schemas';
 
 import { useReportSettings } from '../hooks/useReportSettings';
@@ -19,6 +19,9 @@ import { ReportContent } from './ReportContent';
 import { ReportFilters } from './ReportFilters';
 import { SamplesSheet } from './samples/SamplesSheet';
 import { SavedReportsSheet } from './saved/SavedReportsSheet';
+
+/** A location's header also holds the back button and the controller badge. */
+const FULL_LOCATION_HEADER_WIDTH = 1150;
 
 interface ReportsWorkspaceProps {
   PageComponent: ComponentType<Pick<PageProps, 'actions' | 'children'>>;
@@ -36,7 +39,7 @@ export const ReportsWorkspace = memo(function ReportsWorkspace({
   today,
 }: ReportsWorkspaceProps) {
   const { t } = useTranslation(['reports', 'exports']);
-  const { isPhone } = useLayout();
+  const { width } = useWindowDimensions();
   const isOffline = useIsOffline();
   const { settings, updateSettings } = useReportSettings(
     fixedLocationId ? [fixedLocationId] : null,
@@ -49,8 +52,7 @@ export const ReportsWorkspace = memo(function ReportsWorkspace({
   const selectedLocations = selectLocations(locations, settings.locationIds);
   const hasLocations = selectedLocations.length > 0;
   const isComplete = hasLocations && (settings.kind !== 'custom' || settings.metrics.length > 0);
-  // On a phone, a location's header also holds the back button and the controller badge.
-  const hasCompactHeader = isPhone && fixedLocationId !== undefined;
+  const hasCompactHeader = fixedLocationId !== undefined && width < FULL_LOCATION_HEADER_WIDTH;
 
   const reportActions = (
     <Row>

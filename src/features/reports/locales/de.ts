@@ -131,7 +131,7 @@ export const reportsDe: Translation<typeof reportsEn> = {
     bySource: 'Je Quelle',
     calculation: 'So wird gerechnet',
     calculationHint:
-      'Der Energieanteil jeder Quelle mal ihrem Faktor, mit dem am jeweiligen Tag gültigen Mix',
+      'Der Energieanteil jeder Quelle mal ihrem Faktor, mit dem am jeweiligen Tag gültigen Mix. Ein Monat mit einem Mixwechsel zeigt das gewichtete Mittel.',
   },
   health: {
     gaugeTitle: 'Raumluft, {{period}}',

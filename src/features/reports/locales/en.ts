@@ -124,7 +124,7 @@ export const reportsEn = {
     bySource: 'By source',
     calculation: 'How it is worked out',
     calculationHint:
-      'Each source’s share of the energy times its factor, with the mix valid on each day',
+      'Each source’s share of the energy times its factor, with the mix valid on each day. A month in which the mix changed shows the weighted mean.',
   },
   health: {
     gaugeTitle: 'Indoor air, {{period}}',

@@ -45,11 +45,7 @@ export function CalculationCard({ rows }: Pick<Co2Report, 'rows'>) {
   const { formatDecimalInput, formatQuantity } = useFormatters();
   const { formatPeriod } = useReportText();
   const { createFigureColumn, locationColumn } = useFigureColumns();
-  // A mix may hold one kind of source twice, so only the index identifies a row.
-  const indexedRows = rows
-    .filter((row) => row.kwh !== null)
-    .map((row, index) => ({ ...row, index }));
-  const columns: Column<Co2Row & { index: number }>[] = [
+  const columns: Column<Co2Row>[] = [
     locationColumn,
     {
       key: 'period',
@@ -87,8 +83,8 @@ export function CalculationCard({ rows }: Pick<Co2Report, 'rows'>) {
       <DataTable
         label={t('co2.calculation')}
         columns={columns}
-        rows={indexedRows}
-        getRowKey={(row) => String(row.index)}
+        rows={rows.filter((row) => row.kwh !== null)}
+        getRowKey={(row) => `${row.locationId}:${row.from}:${row.source}`}
       />
     </Card>
   );

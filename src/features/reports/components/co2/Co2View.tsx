@@ -46,6 +46,14 @@ export function Co2View({ report }: ReportViewProps<'co2'>) {
     ...originColumns,
     createFigureColumn('kgCO2PerKWh', t('columns.meanFactor'), (factor) => formatNumber(factor, 3)),
   ];
+  const energyTable = { columns: energyColumns, rows: report.locations, total };
+  const hasMultipleLocations = report.locations.length > 1;
+  const notices = (
+    <>
+      <MissingLocationsNotice reason="noEnergy" locations={locationsWithoutEnergy} />
+      <GapNotices report={report} />
+    </>
+  );
 
   return (
     <>
@@ -89,26 +97,24 @@ export function Co2View({ report }: ReportViewProps<'co2'>) {
       </Columns>
       <CardPair>
         <MonthlyCo2Card report={report} />
-        <Card title={t('byLocation')} style={cardPairStyles.wide}>
-          <LocationTable
-            label={t('byLocation')}
-            columns={emissionColumns}
-            rows={report.locations}
-            total={total}
-          />
-          <MissingLocationsNotice reason="noEnergy" locations={locationsWithoutEnergy} />
-          <GapNotices report={report} />
-        </Card>
+        {hasMultipleLocations ? (
+          <Card title={t('byLocation')} style={cardPairStyles.wide}>
+            <LocationTable
+              label={t('byLocation')}
+              columns={emissionColumns}
+              rows={report.locations}
+              total={total}
+            />
+            {notices}
+          </Card>
+        ) : (
+          <EnergyOriginCard {...energyTable} style={cardPairStyles.wide}>
+            {notices}
+          </EnergyOriginCard>
+        )}
       </CardPair>
       {report.sources.length > 0 && <SourcesCard sources={report.sources} />}
-      <EnergyOriginCard>
-        <LocationTable
-          label={t('origins.title')}
-          columns={energyColumns}
-          rows={report.locations}
-          total={total}
-        />
-      </EnergyOriginCard>
+      {hasMultipleLocations && <EnergyOriginCard {...energyTable} />}
       {total.co2Kg !== null && <CalculationCard rows={report.rows} />}
     </>
   );

@@ -17,6 +17,7 @@ import { SUMMED_METRICS } from '../../services/customMetrics';
 
 /** The number of series colors. With more locations, the chart shows their total. */
 const MAX_LOCATION_SERIES_COUNT = 8;
+const MAX_BAR_COUNT = 62;
 
 interface MetricChartProps {
   metric: ReportMetric;
@@ -61,7 +62,8 @@ export function MetricChart({ metric, interval, rows, totals }: MetricChartProps
 
   const from = totals[0]?.periodStart;
   const to = totals.at(-1)?.periodStart;
-  if (from && to && from !== to && (interval === 'hour' || !isSummed)) {
+  const fitsBars = isSummed && interval !== 'hour' && totals.length <= MAX_BAR_COUNT;
+  if (from && to && from !== to && !fitsBars) {
     return (
       <LineChart
         {...chartProps}

@@ -21,16 +21,19 @@ const GAUGE_WIDTH = 240;
 
 export function HealthGaugeCard({ report, range }: { report: HealthReport; range: DateRange }) {
   const { t } = useTranslation(['reports', 'measurements']);
-  const { formatDate } = useFormatters();
+  const { formatDate, formatPercent } = useFormatters();
   const { formatPeriod, formatShare } = useReportText();
   const { total } = report;
   const valueText = formatShare(total.goodPct);
   const legendItems: LegendItem[] = [
     ...BANDS.map((band) => ({
-      label: `${t(`measurements:bands.${band}`)} ${formatShare(total[`${band}Pct`])}`,
+      label: `${t(`measurements:bands.${band}`)} ${formatPercent(total[`${band}Pct`], 1)}`,
       color: band,
     })),
-    { label: `${t('health.notMeasured')} ${formatShare(100 - total.coveragePct)}`, color: 'gray' },
+    {
+      label: `${t('health.notMeasured')} ${formatPercent(100 - total.coveragePct, 1)}`,
+      color: 'gray',
+    },
   ];
 
   return (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useFormatters } from '@/lib/format/useFormatters';
 import { Card } from '@/shared/components/Card';
 import { DataTable, type Column } from '@/shared/components/DataTable';
 import { Text } from '@/shared/components/Text';
@@ -12,15 +13,18 @@ import type {
 } from '@watthall/core/reports/responses/health';
 
 import { useFigureColumns } from '../../hooks/useFigureColumns';
-import { useReportText } from '../../hooks/useReportText';
 import { LocationTable } from '../LocationTable';
 
 function useShareColumns(): Column<HealthShares>[] {
   const { t } = useTranslation('measurements');
-  const { formatShare } = useReportText();
+  const { formatPercent } = useFormatters();
   const { createFigureColumn, coverageColumn } = useFigureColumns();
   return [
-    ...BANDS.map((band) => createFigureColumn(`${band}Pct`, t(`bands.${band}`), formatShare)),
+    ...BANDS.map((band) =>
+      createFigureColumn(`${band}Pct`, t(`bands.${band}`), (sharePct) =>
+        formatPercent(sharePct, 1),
+      ),
+    ),
     coverageColumn,
   ];
 }

@@ -17,6 +17,14 @@ import { WorstSensorsCard } from './WorstSensorsCard';
 
 const MIN_TABLE_CARD_WIDTH = 540;
 
+/** A power of two, so that multiples of it add up without a floating-point error. */
+const SHARE_STEP_PCT = 0.125;
+
+/** Rounded shares can add up to 100.000001, which would extend the axis beyond 100. */
+function floorShare(sharePct: number | null): number | null {
+  return sharePct === null ? null : Math.floor(sharePct / SHARE_STEP_PCT) * SHARE_STEP_PCT;
+}
+
 export function HealthView({ report, settings, locations }: ReportViewProps<'health'>) {
   const { t } = useTranslation(['reports', 'measurements']);
   const { describeMonthBar } = useReportText();
@@ -38,13 +46,13 @@ export function HealthView({ report, settings, locations }: ReportViewProps<'hea
             series={BANDS.map((band) => ({ label: t(`measurements:bands.${band}`), color: band }))}
             bars={report.months.map((month) => ({
               ...describeMonthBar(month),
-              values: BANDS.map((band) => month[`${band}Pct`]),
+              values: BANDS.map((band) => floorShare(month[`${band}Pct`])),
             }))}
           />
         </Card>
       </CardPair>
       <Columns minColumnWidth={MIN_TABLE_CARD_WIDTH}>
-        <LocationSharesCard report={report} />
+        {locations.length > 1 && <LocationSharesCard report={report} />}
         <MetricSharesCard report={report} />
       </Columns>
       {report.worstSensors.length > 0 && <WorstSensorsCard sensors={report.worstSensors} />}

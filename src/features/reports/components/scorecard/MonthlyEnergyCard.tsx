@@ -14,8 +14,8 @@ const METERED_SERIES = [
   { field: 'openKwh', color: 'green' },
   { field: 'closedKwh', color: 'gray' },
 ] as const;
-const BILLED_SERIES = { field: 'billedKwh', color: 'blue' } as const;
-const WIDE_CHART_HEIGHT = 368;
+const BILLED_SERIES = { field: 'billedKwh', color: 'slate' } as const;
+const WIDE_CHART_HEIGHT = 340;
 
 export function MonthlyEnergyCard({ report: { months, total } }: { report: ScorecardReport }) {
   const { t } = useTranslation('reports');

@@ -5,12 +5,10 @@ import { useFormatters } from '@/lib/format/useFormatters';
 import type { Tone } from '@/lib/theme';
 import { Badge } from '@/shared/components/Badge';
 import type { Column } from '@/shared/components/DataTable';
-import { Text } from '@/shared/components/Text';
 import { addMonths } from '@watthall/core/reports/periods';
 import type { ScorecardFigures, ScorecardReport } from '@watthall/core/reports/responses/scorecard';
 
 import { useFigureColumns } from '../../hooks/useFigureColumns';
-import { useReportText } from '../../hooks/useReportText';
 import { LocationTable } from '../LocationTable';
 
 interface TableProps {
@@ -77,29 +75,5 @@ export function SameDaysTable({ report }: TableProps) {
       rows={report.rows}
       total={report.total}
     />
-  );
-}
-
-export function EnergyDetailTable({ report }: TableProps) {
-  const { t } = useTranslation('reports');
-  const { formatShare } = useReportText();
-  const { createFigureColumn, originColumns } = useFigureColumns();
-  const columns: Column<ScorecardFigures>[] = [
-    ...originColumns,
-    createFigureColumn('exportKwh', t('columns.exportKwh')),
-    createFigureColumn('closedKwh', t('columns.closedKwh')),
-    createFigureColumn('closedPct', t('columns.closedPct'), formatShare),
-    createFigureColumn('peakKw', t('columns.peakKw')),
-  ];
-  return (
-    <>
-      <LocationTable
-        label={t('origins.title')}
-        columns={columns}
-        rows={report.rows}
-        total={report.total}
-      />
-      <Text variant="caption">{t('scorecard.detailFootnote')}</Text>
-    </>
   );
 }

@@ -15,7 +15,7 @@ export function ScorecardTiles({
   report: ScorecardReport;
 }) {
   const { t } = useTranslation('reports');
-  const { formatDate, formatPercentChange } = useFormatters();
+  const { formatDate, formatNumber, formatPercentChange } = useFormatters();
   const { formatAmount, formatShare } = useReportText();
   const monthName = formatDate(total.month, 'month');
 
@@ -41,7 +41,7 @@ export function ScorecardTiles({
     const withAreaCount = rows.filter((row) => row.floorAreaM2 !== null).length;
     if (withAreaCount === 0) return t('scorecard.noFloorArea');
     if (rows.length === 1)
-      return t('scorecard.floorArea', { area: formatAmount(rows[0]?.floorAreaM2 ?? null) });
+      return t('scorecard.floorArea', { area: formatNumber(rows[0]?.floorAreaM2) });
     const key =
       withAreaCount === total.floorAreaLocationCount
         ? 'scorecard.floorAreaCount'

@@ -59,6 +59,7 @@ export function IndicatorSheet({ total, rows, onClose }: IndicatorSheetProps) {
       onClose={onClose}
     >
       <LocationTable label={t('byLocation')} columns={columns} rows={indicatorRows} total={total} />
+      {total.reference !== null && <Text variant="caption">{total.reference}</Text>}
     </Sheet>
   );
 }

@@ -24,17 +24,19 @@ export function SocialCategoryCard({ category, year, totals, onSelect }: SocialC
   const { t } = useTranslation(['reports', 'social']);
   const { getIndicatorLabel, formatSocialValue } = useSocialText();
   const title = t(`social:categories.${category}`);
+  const references = new Set(totals.flatMap(({ reference }) => reference?.split(', ') ?? []));
 
   function renderIndicator(total: SocialTotal) {
-    const { reportingCount, locationCount, reference } = total;
-    const details = [
-      locationCount > 1 && t('social.reporting', { reportingCount, locationCount }),
-      reference,
-    ].filter(Boolean);
+    const { reportingCount, locationCount } = total;
+    const isPartial = reportingCount > 0 && reportingCount < locationCount;
     return (
       <>
         <Text variant="label">{getIndicatorLabel(total)}</Text>
-        {details.length > 0 && <Text variant="caption">{details.join(' · ')}</Text>}
+        {locationCount > 1 && (
+          <Text variant="caption" tone={isPartial ? 'warning' : undefined}>
+            {t('social.reporting', { reportingCount, locationCount })}
+          </Text>
+        )}
       </>
     );
   }
@@ -67,7 +69,12 @@ export function SocialCategoryCard({ category, year, totals, onSelect }: SocialC
   ];
 
   return (
-    <Card testID={`social-${category}`} title={title} style={styles.card}>
+    <Card
+      testID={`social-${category}`}
+      title={title}
+      subtitle={[...references].join(' · ')}
+      style={styles.card}
+    >
       <DataTable
         label={title}
         columns={columns}
