@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useLayout } from '@/shared/hooks/useLayout';
 
 /** Keeps the focused field's error message and a sheet's footer above the keyboard. */
-const KEYBOARD_OFFSET = 120;
+export const KEYBOARD_OFFSET = 120;
 
 interface ScrollAreaProps {
   contentStyle?: StyleProp<ViewStyle>;

@@ -11,6 +11,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { TONE_ICONS } from '@/shared/components/Notice';
 import { Row } from '@/shared/components/Row';
 import { Text } from '@/shared/components/Text';
+import { useLayout } from '@/shared/hooks/useLayout';
 import { useSelection } from '@/shared/hooks/useSelection';
 import type { ControllerDetail, ControllerWithKey } from '@watthall/core/controllers/schemas';
 
@@ -65,6 +66,7 @@ export function ControllerSummaryCard({ controller, onKeyIssued }: ControllerSum
   const { t } = useTranslation(['controllers', 'sensors']);
   const { canAdminister, canOperate, isOffline } = usePermissions();
   const { replaceSelection } = useSelection();
+  const { isPhone } = useLayout();
   const { tone, label, lastSeenText } = useControllerStatus(controller);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const { serial, firmware, online, lastSeen, syncStatus, operation } = controller;
@@ -93,7 +95,7 @@ export function ControllerSummaryCard({ controller, onKeyIssued }: ControllerSum
   return (
     <Card
       title={controller.name}
-      subtitle={[serial, firmwareText, lastSeenText].join(' · ')}
+      subtitle={[`${serial} · ${firmwareText}`, lastSeenText].join(isPhone ? '\n' : ' · ')}
       actions={actions}
     >
       <Row>

@@ -6,7 +6,7 @@ import { useControlState } from '@/features/commands/hooks/useControlState';
 import { sendDeviceCommand } from '@/features/commands/services/sendCommand';
 import { DeviceHistory } from '@/features/history/components/DeviceHistory';
 import { UnitSummaryCard } from '@/features/sensors/components/UnitSummaryCard';
-import { UnitActions } from '@/features/units/components/UnitActions';
+import { UnitSetupCard } from '@/features/units/components/UnitSetupCard';
 import { Columns } from '@/shared/components/Columns';
 import { Switch } from '@/shared/components/Switch';
 import { METRIC_FORMATS } from '@/shared/measurements/metricFormats';
@@ -28,11 +28,12 @@ function MeterCards({ device }: DeviceDetailProps) {
   const powerKw = device.reachable ? device.readings.kW : null;
   return (
     <>
-      <UnitSummaryCard unit={device} actions={<UnitActions unit={device} type={device.type} />}>
+      <UnitSummaryCard unit={device}>
         <Readout value={formatMetricNumber('kW', powerKw)} unit={METRIC_FORMATS.kW.unit} />
       </UnitSummaryCard>
       <DeviceHistory device={device} />
       <UsedByCard usedId={device.id} />
+      <UnitSetupCard unit={device} type={device.type} />
     </>
   );
 }
@@ -52,15 +53,7 @@ function SwitchableDeviceCards({ device }: DeviceDetailProps) {
   );
   return (
     <>
-      <UnitSummaryCard
-        unit={device}
-        actions={
-          <>
-            <UnitActions unit={device} type={device.type} />
-            {deviceSwitch}
-          </>
-        }
-      >
+      <UnitSummaryCard unit={device} actions={deviceSwitch}>
         {/* The key discards a drag whose slider is disabled or removed before its release. */}
         <DeviceControls key={String(isAdjustable)} device={device} />
         <ReasonNotice device={device} />
@@ -70,6 +63,7 @@ function SwitchableDeviceCards({ device }: DeviceDetailProps) {
         <ActivityCard device={device} style={styles.columnCard} />
       </Columns>
       <DeviceHistory device={device} />
+      <UnitSetupCard unit={device} type={device.type} />
     </>
   );
 }

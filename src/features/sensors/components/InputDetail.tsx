@@ -1,5 +1,5 @@
 import { OnTimeCard } from '@/features/history/components/OnTimeCard';
-import { UnitActions } from '@/features/units/components/UnitActions';
+import { UnitSetupCard } from '@/features/units/components/UnitSetupCard';
 import type { ExternalInput } from '@watthall/core/inputs/schemas';
 
 import { InputStateBadge } from './InputRow';
@@ -8,16 +8,9 @@ import { UnitSummaryCard } from './UnitSummaryCard';
 export function InputDetail({ input }: { input: ExternalInput }) {
   return (
     <>
-      <UnitSummaryCard
-        unit={input}
-        actions={
-          <>
-            <InputStateBadge input={input} />
-            <UnitActions key={input.id} unit={input} type="input" />
-          </>
-        }
-      />
+      <UnitSummaryCard unit={input} actions={<InputStateBadge input={input} />} />
       {input.lastSeen !== null && <OnTimeCard source={input} />}
+      <UnitSetupCard key={input.id} unit={input} type="input" />
     </>
   );
 }

@@ -4,7 +4,7 @@ import {
   MetricHistoryCard,
   type MetricGroup,
 } from '@/features/history/components/MetricHistoryCard';
-import { UnitActions } from '@/features/units/components/UnitActions';
+import { UnitSetupCard } from '@/features/units/components/UnitSetupCard';
 import { useMeasurementText } from '@/shared/measurements/useMeasurementText';
 import { getLimit } from '@watthall/core/health/limits';
 import { AIR_METRICS, type AirMetric } from '@watthall/core/readings/metrics';
@@ -36,10 +36,7 @@ export function SensorDetail(props: Omit<AirQualityCardProps, 'isLive'>) {
 
   return (
     <>
-      <UnitSummaryCard
-        unit={sensor}
-        actions={<UnitActions key={sensor.id} unit={sensor} type="sensor" />}
-      />
+      <UnitSummaryCard unit={sensor} />
       <AirQualityCard {...props} isLive={isLive} />
       {firstGroup && (
         <MetricHistoryCard
@@ -48,6 +45,7 @@ export function SensorDetail(props: Omit<AirQualityCardProps, 'isLive'>) {
           groups={[firstGroup, ...otherGroups]}
         />
       )}
+      <UnitSetupCard key={sensor.id} unit={sensor} type="sensor" />
     </>
   );
 }

@@ -90,6 +90,7 @@ export function AddUnitSheet({
   const location = useCurrentLocation();
   const creation = useCreateUnit(kind);
   const [addsAnother, setAddsAnother] = useState(false);
+  const [savedUnitId, setSavedUnitId] = useState<string | null>(null);
   const [initialValues, setInitialValues] = useState(() =>
     createUnitFormValues(defaultType, defaultController.id, defaultController.nextChannel),
   );
@@ -106,6 +107,7 @@ export function AddUnitSheet({
   function handleCreated(unit: Unit): void {
     showToast(t('added', { name: unit.name }));
     if (addsAnother) {
+      setSavedUnitId(unit.id);
       setInitialValues(getNextUnitFormValues(type, unit, controllers));
     } else {
       onClose();
@@ -121,7 +123,13 @@ export function AddUnitSheet({
 
   return (
     <FormSheet title={t(`add.${kind}`)} form={form} onClose={onClose}>
-      <UnitFields form={form} types={kind === 'device' ? DEVICE_TYPES : [kind]}>
+      <UnitFields
+        // Remounting after each save focuses the name of the next unit.
+        key={savedUnitId}
+        autoFocusName={savedUnitId !== null}
+        form={form}
+        types={kind === 'device' ? DEVICE_TYPES : [kind]}
+      >
         <ChannelFields form={form} controllers={controllers} />
       </UnitFields>
       {discoveredCount > 1 && driver !== 'modbus' && (

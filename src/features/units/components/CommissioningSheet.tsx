@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
@@ -16,6 +16,7 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { FormSheet } from '@/shared/components/FormSheet';
 import { Notice } from '@/shared/components/Notice';
 import { Row } from '@/shared/components/Row';
+import { KEYBOARD_OFFSET } from '@/shared/components/ScrollArea';
 import { SearchField } from '@/shared/components/SearchField';
 import { useLayout } from '@/shared/hooks/useLayout';
 import type { Controller, DiscoveredUnit } from '@watthall/core/controllers/schemas';
@@ -33,6 +34,10 @@ import {
 import { getUnitType } from '../unitTypes';
 import { CommissioningHeader, CommissioningRow } from './CommissioningRow';
 import { CountsInTotalField } from './CountsInTotalField';
+
+function renderScrollView(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
+}
 
 interface CommissioningSheetProps {
   controller: Controller;
@@ -170,7 +175,7 @@ export function CommissioningSheet({
               onChange={(changes) => updateDrafts([item], changes)}
             />
           )}
-          renderScrollComponent={KeyboardAwareScrollView}
+          renderScrollComponent={renderScrollView}
           keyboardShouldPersistTaps="handled"
           // A recycled row must not keep the focus, or typing would edit another unit.
           onScrollBeginDrag={Keyboard.dismiss}

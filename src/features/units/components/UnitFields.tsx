@@ -23,18 +23,23 @@ interface UnitFieldsProps {
   form: Form<UnitFormValues>;
   /** The types that the unit may have. */
   types: readonly UnitType[];
+  autoFocusName?: boolean;
   /** The controller and channel, which only a new unit can choose. */
   children: ReactNode;
 }
 
-export function UnitFields({ form, types, children }: UnitFieldsProps) {
+export function UnitFields({ form, types, autoFocusName, children }: UnitFieldsProps) {
   const { t } = useTranslation('units');
   const { formatUnitType } = useUnitText();
   const { type, driver } = form.values;
   return (
     <>
       <Columns minColumnWidth={200}>
-        <TextField label={t('fields.name')} {...form.getFieldProps('name')} />
+        <TextField
+          label={t('fields.name')}
+          autoFocus={autoFocusName}
+          {...form.getFieldProps('name')}
+        />
         {types.length > 1 && (
           <Select
             label={t('fields.type')}

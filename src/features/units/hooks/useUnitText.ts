@@ -10,8 +10,8 @@ export function useUnitText() {
     return type === 'sensor' || type === 'input' ? t(`kinds.${type}`) : t(`devices:types.${type}`);
   }
 
-  function formatDriver(connection: Connection | null): string {
-    return t(`drivers.${connection?.driver ?? 'none'}`);
+  function formatDriver(connection: Connection): string {
+    return t(`drivers.${connection.driver}`);
   }
 
   /** Where the driver finds the hardware: its Zigbee name, or its Modbus address and registers. */

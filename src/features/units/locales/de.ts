@@ -9,6 +9,11 @@ export const unitsDe: Translation<typeof unitsEn> = {
   delete: { device: 'Gerät löschen', sensor: 'Sensor löschen', input: 'Eingang löschen' },
   added: '„{{name}}“ wurde hinzugefügt',
   addAnother: 'Nach dem Speichern weitere hinzufügen',
+  setup: {
+    title: 'Einrichtung',
+    countedMeter: 'Zähler · zählt zur Summe des Standorts',
+    subMeter: 'Unterzähler · nicht in der Summe des Standorts',
+  },
   noController: {
     title: 'Zuerst einen Controller hinzufügen',
     message:

@@ -5,6 +5,11 @@ export const unitsEn = {
   delete: { device: 'Delete device', sensor: 'Delete sensor', input: 'Delete input' },
   added: '“{{name}}” was added',
   addAnother: 'Add another after saving',
+  setup: {
+    title: 'Setup',
+    countedMeter: 'Meter · counts in the location’s total',
+    subMeter: 'Sub-meter · not in the location’s total',
+  },
   noController: {
     title: 'Add a controller first',
     message:
