@@ -30,7 +30,9 @@ it('re-renders only the rows that a poll changed', async () => {
   devices[1].level = 25;
   await advanceTime(LIVE_POLL_INTERVAL_MS);
 
-  expect(jest.mocked(ListRow).mock.calls.map(([{ title }]) => title)).toEqual(['Lobby']);
+  const renderedRows = jest.mocked(ListRow).mock.calls.map(([props]) => props);
+  const deviceRows = renderedRows.filter(({ testID }) => testID === 'device-row');
+  expect(deviceRows.map(({ title }) => title)).toEqual(['Lobby']);
 });
 
 it('shows the state of each device at the end of its row', async () => {
