@@ -71,6 +71,11 @@ export const reportsDe: Translation<typeof reportsEn> = {
     measuredKwh: 'Gemessen',
     estimatedKwh: 'Geschätzt',
     billedKwh: 'Laut Rechnung',
+    tileLabels: {
+      measuredKwh: 'Gemessene Energie',
+      estimatedKwh: 'Geschätzte Energie',
+      billedKwh: 'Energie laut Rechnung',
+    },
     hints: {
       measuredKwh: 'Aus Zählerwerten',
       estimatedKwh: 'Über Lücken verteilt',

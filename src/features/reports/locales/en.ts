@@ -66,6 +66,11 @@ export const reportsEn = {
     measuredKwh: 'Measured',
     estimatedKwh: 'Estimated',
     billedKwh: 'Billed',
+    tileLabels: {
+      measuredKwh: 'Measured energy',
+      estimatedKwh: 'Estimated energy',
+      billedKwh: 'Billed energy',
+    },
     hints: {
       measuredKwh: 'From meter readings',
       estimatedKwh: 'Spread over gaps',

@@ -48,7 +48,7 @@ export function CustomView({ report, settings: { interval, metrics } }: ReportVi
           ORIGIN_FIELDS.map((field) => (
             <StatTile
               key={field}
-              label={t(`origins.${field}`)}
+              label={t(`origins.tileLabels.${field}`)}
               value={formatAmount(energySummary[field])}
               unit="kWh"
               caption={t(`origins.hints.${field}`)}

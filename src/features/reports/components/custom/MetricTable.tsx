@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MISSING_VALUE } from '@/lib/format/numbers';
 import { DataTable, type Column } from '@/shared/components/DataTable';
 import { Text } from '@/shared/components/Text';
 import type { CustomRow } from '@watthall/core/reports/responses/custom';
@@ -39,7 +40,11 @@ export function MetricTable({ metric, interval, rows }: MetricTableProps) {
       getSortValue: (row) => Date.parse(row.periodStart),
     },
     createFigureColumn('value', REPORT_METRIC_UNITS[metric], (value) => formatValue(metric, value)),
-    coverageColumn,
+    {
+      ...coverageColumn,
+      // A period without a value may lie in the future, where 0 % is no cause for a warning.
+      renderCell: (row) => (row.value === null ? MISSING_VALUE : coverageColumn.renderCell(row)),
+    },
     ...(metric === 'kWh' ? originColumns : []),
   ];
   return (
