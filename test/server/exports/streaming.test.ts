@@ -101,7 +101,7 @@ describe('a pack that is blocked before its raw readings', () => {
   let lockPool;
 
   beforeAll(() => {
-    lockPool = createPool(server.database.url, 1);
+    lockPool = createPool(server.database.url, { max: 1 });
   });
   afterAll(() => lockPool.end());
 

@@ -12,13 +12,14 @@ import type { ServerContext } from '../../lib/context';
 import { queryRow } from '../../lib/database';
 import { ApiError } from '../../lib/errors';
 import type { RouteRequest } from '../../lib/routes';
+import { refreshHistory } from '../history/refresh';
 import { getMetricGroup } from '../history/rollup/tasks';
 import { loadEnergyAndMixes } from '../reports/energyQueries';
 import {
   assertRowLimit,
   parseReportKind,
   resolveReportRange,
-  runInReportScope,
+  runInSnapshot,
   type ReportScope,
 } from '../reports/scope';
 import { loadHealthReport } from '../reports/service';
@@ -48,7 +49,8 @@ export function sendReportCsv(
   return runDownload(context.pool, request, async ({ locationIds, format }) => {
     const range = await resolveReportRange(context, kind, locationIds, request.query);
     const query = { ...request.query, ...range };
-    await runInReportScope(context, locationIds, listReadingMetrics(kind, query), (scope) => {
+    await refreshHistory(context.pool, locationIds, listReadingMetrics(kind, query));
+    await runInSnapshot(context, locationIds, (scope) => {
       response.attachment(buildFileName(kind, range, 'csv'));
       return pipeline(encodeReportCsv(scope, kind, query, format), response);
     });
@@ -81,16 +83,12 @@ async function runInConsistentScope(
   callback: (scope: ReportScope) => Promise<void>,
 ): Promise<void> {
   for (let attempt = 0; attempt < MAX_SNAPSHOT_ATTEMPTS; attempt += 1) {
-    const hasRun = await runInReportScope(
-      context,
-      locationIds,
-      PARTNER_PACK_METRICS,
-      async (scope) => {
-        if (await hasPendingHistory(scope, range)) return false;
-        await callback(scope);
-        return true;
-      },
-    );
+    await refreshHistory(context.pool, locationIds, PARTNER_PACK_METRICS);
+    const hasRun = await runInSnapshot(context, locationIds, async (scope) => {
+      if (await hasPendingHistory(scope, range)) return false;
+      await callback(scope);
+      return true;
+    });
     if (hasRun) return;
   }
   const message = `Readings up to ${range.to} are still being uploaded; retry when the upload has finished`;

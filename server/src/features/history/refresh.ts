@@ -3,12 +3,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { METRICS, type Metric } from '@watthall/core/readings/metrics';
 import type pg from 'pg';
 
+import { createConnectionLimit } from '../../lib/connectionLimit';
 import { prepareStatement, queryRows } from '../../lib/database';
 import { runRollupStep } from './rollup/step';
 import { getMetricGroup, MAX_LOCATIONS_PER_STEP, type MetricGroup } from './rollup/tasks';
 
 const MAX_CONNECTION_COUNT = 4;
 const LOCK_RETRY_DELAY_MS = 10;
+
+const runWithinLimit = createConnectionLimit(MAX_CONNECTION_COUNT);
 
 const SELECT_DIRTY_LOCATIONS = prepareStatement(`
   select id from unnest($1::uuid[]) as request (id)
@@ -21,11 +24,8 @@ async function finishLocations(
 ): Promise<void> {
   let pendingIds = locationIds;
   while (pendingIds.length > 0) {
-    const step = await runRollupStep(
-      pool,
-      pendingIds.slice(0, MAX_LOCATIONS_PER_STEP),
-      metricGroups,
-    );
+    const stepIds = pendingIds.slice(0, MAX_LOCATIONS_PER_STEP);
+    const step = await runWithinLimit(pool, () => runRollupStep(pool, stepIds, metricGroups));
     pendingIds = pendingIds.filter((id) => !step.finishedLocationIds.includes(id));
     if (!step.hasProgressed) await sleep(LOCK_RETRY_DELAY_MS);
   }

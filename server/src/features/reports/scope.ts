@@ -6,6 +6,7 @@ import { getReportRange } from '@watthall/core/reports/requirements';
 import { MAX_REPORT_ROWS, REPORT_KINDS, type ReportKind } from '@watthall/core/reports/schemas';
 import { getLocalDate } from '@watthall/core/time/zone';
 
+import { createConnectionLimit } from '../../lib/connectionLimit';
 import type { ServerContext } from '../../lib/context';
 import { runInTransaction, type Database } from '../../lib/database';
 import { ApiError, parseInput } from '../../lib/errors';
@@ -21,14 +22,16 @@ export interface ReportScope {
   now: number;
 }
 
-/** Rolls up the pending readings of `metrics`, then runs `callback` on a snapshot. */
-export async function runInReportScope<Result>(
+const MAX_CONCURRENT_REPORTS = 4;
+
+const runWithinLimit = createConnectionLimit(MAX_CONCURRENT_REPORTS);
+
+/** Reads what is rolled up; call `refreshHistory` first. */
+export function runInSnapshot<Result>(
   { pool, clock }: ServerContext,
   locationIds: string[],
-  metrics: readonly Metric[],
   callback: (scope: ReportScope) => Promise<Result>,
 ): Promise<Result> {
-  await refreshHistory(pool, locationIds, metrics);
   return runInTransaction(pool, async (database) => {
     // Compiling a plan with many small index scans takes longer than running it.
     await database.query(
@@ -37,6 +40,17 @@ export async function runInReportScope<Result>(
     const locations = await listLocations(database, locationIds);
     return callback({ database, locations, now: clock.now() });
   });
+}
+
+/** Rolls up the pending readings of `metrics`, then queues `callback` to run on a snapshot. */
+export async function runInReportScope<Result>(
+  context: ServerContext,
+  locationIds: string[],
+  metrics: readonly Metric[],
+  callback: (scope: ReportScope) => Promise<Result>,
+): Promise<Result> {
+  await refreshHistory(context.pool, locationIds, metrics);
+  return runWithinLimit(context.pool, () => runInSnapshot(context, locationIds, callback));
 }
 
 /** The dates of a report. The scorecard takes the whole month of `to`, and by default this month. */
