@@ -3,6 +3,7 @@ import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LocationRedirect } from '@/features/navigation/components/LocationRedirect';
 import { guardNavigation } from '@/lib/forms/unsavedChanges';
 import { queryClient } from '@/lib/queryClient';
 import { queryKeys } from '@/lib/queryKeys';
@@ -42,7 +43,7 @@ function Onboarding({ account }: { account: Account }) {
 
   if (account.organization && !creation.isPending) {
     if (!creation.data) return <Redirect href="/" />;
-    return <Redirect withAnchor href={`/locations/${creation.data.location.id}`} />;
+    return <LocationRedirect id={creation.data.location.id} />;
   }
   return (
     <WelcomePage

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ControllerBadge } from '@/features/live/components/ControllerBadge';
 import { LiveBanners } from '@/features/live/components/LiveBanners';
 import { useLive } from '@/features/live/hooks/useLive';
-import { useRouteParamRemoval } from '@/features/navigation/hooks/useRouteParamRemoval';
 import { useFormatters } from '@/lib/format/useFormatters';
 import { Page, type PageProps } from '@/shared/components/Page';
 import { useIsOffline } from '@/shared/hooks/useIsOffline';
@@ -11,9 +10,6 @@ import { useIsOffline } from '@/shared/hooks/useIsOffline';
 import { useCurrentLocation } from '../hooks/useCurrentLocation';
 import { getLocality } from '../services/address';
 import { closeLocation } from '../services/locationRoutes';
-
-/** A `withAnchor` link, as from Onboarding, leaves this parameter on its target. */
-const ANCHOR_PARAMS = ['initial'];
 
 /** The page of every `locations/[id]` screen: its header, controller badge and status banners. */
 export function LocationPage({
@@ -25,7 +21,6 @@ export function LocationPage({
   const location = useCurrentLocation();
   const { localTime, isOpen, openChangesAt } = useLive();
   const isOffline = useIsOffline();
-  useRouteParamRemoval(ANCHOR_PARAMS);
 
   const openingStatus = openChangesAt
     ? t(isOpen ? 'header.openUntil' : 'header.closedUntil', {

@@ -6,10 +6,8 @@ import { useAlertChannel } from '@/features/alerts/hooks/useAlertChannel';
 import { useUnreadAlertCount } from '@/features/alerts/hooks/useAlerts';
 import { createTabOptions, PillTabBar } from '@/shared/components/PillTabBar';
 
-import { useRouteParamRemoval } from '../hooks/useRouteParamRemoval';
+import { useAnchorParamReset } from '../hooks/useAnchorParamReset';
 
-/** A deep link to a location also copies its parameters to this route, which is its anchor. */
-const LOCATION_PARAMS = ['id', 'selected'];
 const MAX_BADGE_COUNT = 99;
 
 function formatBadge(count: number): string | undefined {
@@ -22,7 +20,7 @@ export function MainTabs() {
   const { canAdminister } = usePermissions();
   const unreadAlertCount = useUnreadAlertCount();
   useAlertChannel();
-  useRouteParamRemoval(LOCATION_PARAMS);
+  useAnchorParamReset();
 
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <PillTabBar {...props} />}>
