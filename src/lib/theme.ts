@@ -22,6 +22,9 @@ const lightColors = {
   selected: '#111827',
   onSelected: '#FFFFFF',
   backdrop: 'rgba(17, 24, 39, 0.45)',
+  mapLand: '#EEF3EA',
+  mapWater: '#CCE1F4',
+  mapBorder: '#C5CFC4',
 };
 
 export interface Theme {
@@ -61,6 +64,9 @@ export const darkTheme: Theme = {
     selected: '#F2F3F4',
     onSelected: '#111827',
     backdrop: 'rgba(0, 0, 0, 0.65)',
+    mapLand: '#293033',
+    mapWater: '#142230',
+    mapBorder: '#424A4F',
   },
   tones: {
     neutral: { foreground: '#BCC0C4', background: '#292E32' },

@@ -16,6 +16,6 @@ export const alertsDe: Translation<typeof alertsEn> = {
   titles: {
     ruleFired: 'Regel „{{name}}“ hat ausgelöst',
     writeFailed: '„{{name}}“ hat nicht geantwortet',
-    controllerOffline: '„{{name}}“ ist offline gegangen',
+    controllerOffline: '„{{name}}“ ging offline',
   },
 };

@@ -74,19 +74,21 @@ export function ClusterSheet({ locations, onClose }: ClusterSheetProps) {
     <Portal>
       <DialogLayer label={title} onDismiss={onClose}>
         <BottomSheet
+          detached
           enablePanDownToClose
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
           topInset={insets.top + spacing.xxl}
+          bottomInset={insets.bottom + spacing.lg}
           backdropComponent={SheetBackdrop}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           onClose={onClose}
-          style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+          style={{ marginHorizontal: Math.max(spacing.lg, (width - MAX_WIDTH) / 2) }}
         >
           <BottomSheetScrollView>
-            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
+            <View style={styles.content}>
               <SectionHeader
                 title={title}
                 actions={
@@ -116,8 +118,8 @@ export function ClusterSheet({ locations, onClose }: ClusterSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  background: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  background: { borderRadius: radii.card },
   handleArea: { alignItems: 'center', padding: spacing.sm },
   handle: { width: 36, height: 5, borderRadius: radii.pill },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
 });

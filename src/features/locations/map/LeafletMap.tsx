@@ -21,11 +21,10 @@ const MAX_ZOOM = 19;
 /** The browser's map: country outlines from the bundle, with no tile service. */
 export function LeafletMap({ buildings, describeBuilding, onSelect }: BuildingMapProps) {
   const { t } = useTranslation('locations');
-  const { colors, tones, isDark } = useTheme();
+  const { colors } = useTheme();
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map>();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const landColor = isDark ? colors.control : colors.card;
 
   useEffect(() => {
     if (!containerRef.current) return;
@@ -34,7 +33,6 @@ export function LeafletMap({ buildings, describeBuilding, onSelect }: BuildingMa
       zoom: 1,
       maxZoom: MAX_ZOOM,
       zoomSnap: 0.25,
-      maxBounds: latLngBounds([-89, -360], [89, 360]),
       attributionControl: false,
       zoomControl: false,
       trackResize: false,
@@ -55,10 +53,10 @@ export function LeafletMap({ buildings, describeBuilding, onSelect }: BuildingMa
 
   useEffect(() => {
     if (!map) return;
-    const style = { color: colors.track, weight: 1, fillColor: landColor, fillOpacity: 1 };
+    const style = { color: colors.mapBorder, weight: 1, fillColor: colors.mapLand, fillOpacity: 1 };
     const land = polygon(COUNTRY_POLYGONS, { ...style, interactive: false }).addTo(map);
     return () => void land.remove();
-  }, [map, landColor, colors.track]);
+  }, [map, colors]);
 
   useEffect(() => {
     if (!map) return;
@@ -80,7 +78,7 @@ export function LeafletMap({ buildings, describeBuilding, onSelect }: BuildingMa
   const containerStyle = {
     flex: 1,
     zIndex: 0,
-    background: tones.info.background,
+    background: colors.mapWater,
     visibility: width === 0 ? 'hidden' : 'inherit',
     '--card': colors.card,
     '--text': colors.text,
