@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
@@ -178,7 +178,7 @@ export function CommissioningSheet({
           renderScrollComponent={renderScrollView}
           keyboardShouldPersistTaps="handled"
           // A recycled row must not keep the focus, or typing would edit another unit.
-          onScrollBeginDrag={Keyboard.dismiss}
+          keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={listHeader}
           ListEmptyComponent={

@@ -79,7 +79,7 @@ export const unitsDe: Translation<typeof unitsEn> = {
     invalidWord: 'Geben Sie eine ganze Zahl wie 52 oder 0x34 ein.',
     dataType: 'Datentyp',
     scale: 'Faktor',
-    scaleHint: '{{rawValue}} = {{value}}',
+    scaleHint: 'Rohwert {{rawValue}} = {{value}}',
     onValue: 'Wert für Ein',
     offValue: 'Wert für Aus',
     lowWordFirst: 'Niederwertiges Wort zuerst',
@@ -90,7 +90,7 @@ export const unitsDe: Translation<typeof unitsEn> = {
     addMany: 'Mehrere hinzufügen',
   },
   commissioning: {
-    title: 'Gefundene Komponenten hinzufügen',
+    title: 'Komponenten hinzufügen',
     subtitle: '{{selectedCount}} von {{totalCount}} für {{locationName}} ausgewählt',
     selectNone: 'Keine auswählen',
     metersCount: 'Zählen die {{count}} noch offenen Zähler zur Summe des Standorts?',

@@ -75,7 +75,7 @@ export const unitsEn = {
     invalidWord: 'Enter a whole number such as 52 or 0x34.',
     dataType: 'Data type',
     scale: 'Scale',
-    scaleHint: '{{rawValue}} = {{value}}',
+    scaleHint: 'Raw {{rawValue}} = {{value}}',
     onValue: 'On value',
     offValue: 'Off value',
     lowWordFirst: 'Low word first',
