@@ -24,7 +24,7 @@ export const exportsDe: Translation<typeof exportsEn> = {
     title: 'Partnerpaket',
     explanation:
       'Eine ZIP-Datei, mit der sich bei einer Prüfung jede Zahl nachrechnen lässt: Summen, Faktoren, Rechnungen, Grenzwerte, Einzelwerte und die Methode.',
-    standard: 'Standard für Luftqualität',
+    standard: 'Norm für Luftqualität',
     includeRaw: 'Rohmesswerte beilegen',
     includeRawHint: 'Macht die Datei größer. Viertelstundenwerte sind immer enthalten.',
   },
