@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
-import { MIN_TOUCH_SIZE, radii, useTheme } from '@/lib/theme';
+import { MIN_TOUCH_SIZE, radii, typography, useTheme } from '@/lib/theme';
 
 import { Field, type CommonFieldProps } from './Field';
 import { Text } from './Text';
@@ -28,6 +28,8 @@ export interface TextFieldProps extends CommonFieldProps, InputProps {
   value: string;
   onChange: (value: string) => void;
   unit?: string;
+  /** `label` matches the text of a `Select` beside the field. */
+  textVariant?: keyof typeof typography;
 }
 
 export function TextField({
@@ -39,6 +41,7 @@ export function TextField({
   style,
   onChange,
   unit,
+  textVariant,
   ...inputProps
 }: TextFieldProps) {
   const { colors } = useTheme();
@@ -60,7 +63,11 @@ export function TextField({
           textColor={disabled ? colors.textMuted : colors.text}
           placeholderTextColor={colors.textMuted}
           outlineStyle={styles.outline}
-          contentStyle={[styles.content, unit ? { paddingRight: unitWidth } : null]}
+          contentStyle={[
+            styles.content,
+            textVariant && typography[textVariant],
+            unit ? { paddingRight: unitWidth } : null,
+          ]}
           style={[!inputProps.multiline && styles.singleLine, { backgroundColor: colors.control }]}
         />
         {/* Paper's own affix is hidden while the field is empty. */}

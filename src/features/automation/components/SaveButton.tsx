@@ -5,14 +5,20 @@ import { useIsOffline } from '@/shared/hooks/useIsOffline';
 
 import type { VersionedFormState } from '../hooks/useVersionedForm';
 
-export function SaveButton({ form, disabled }: { form: VersionedFormState; disabled?: boolean }) {
+interface SaveButtonProps {
+  form: VersionedFormState;
+  label?: string;
+  disabled?: boolean;
+}
+
+export function SaveButton({ form, label, disabled }: SaveButtonProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const hasChanges = form.isNew || form.isDirty;
   return (
     <Button
       variant="primary"
-      label={t('actions.save')}
+      label={label ?? t('actions.save')}
       loading={form.isSubmitting}
       disabled={disabled || isOffline || !hasChanges}
       onPress={form.submit}

@@ -12,6 +12,8 @@ interface VersionedFormOptions<Values, Schema extends z.ZodType> {
   /** The latest server data. `version` is undefined for a record that is not saved yet. */
   latest: { values: Values; version: number | undefined };
   toInput: (values: Values) => unknown;
+  /** Keeps the base version while a sheet edits a part of the values. */
+  isSheetOpen?: boolean;
   /** `version` is the one on which the edits are based. */
   saveRecord: (change: {
     input: z.output<Schema>;
@@ -30,6 +32,7 @@ export function useVersionedForm<Values extends object, Schema extends z.ZodType
   schema,
   latest,
   toInput,
+  isSheetOpen,
   saveRecord,
 }: VersionedFormOptions<Values, Schema>): Form<Values> & VersionedFormState {
   const { t } = useTranslation();
@@ -47,10 +50,11 @@ export function useVersionedForm<Values extends object, Schema extends z.ZodType
   });
 
   const hasNewerVersion = latest.version !== base.version;
-  if (hasNewerVersion && !form.isDirty) {
+  const canUpdateBase = hasNewerVersion && !isSheetOpen;
+  if (canUpdateBase && !form.isDirty) {
     setBase(latest);
     form.reset();
-  } else if (hasNewerVersion && isEqual(latest.values, base.values)) {
+  } else if (canUpdateBase && isEqual(latest.values, base.values)) {
     // Only a field outside the form changed, such as a rule's `enabled`, so there is no conflict.
     setBase(latest);
   }

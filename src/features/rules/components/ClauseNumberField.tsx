@@ -6,9 +6,9 @@ import { NumberField } from '@/shared/components/NumberField';
 const BASE_WIDTH = 82;
 const UNIT_CHARACTER_WIDTH = 8;
 
-/** A number field inside a `Clause`, sized for about five digits and its unit. */
+/** A number field inside a `Clause`, sized for four digits and its unit. */
 export function ClauseNumberField(props: ComponentProps<typeof NumberField> & { unit: string }) {
   const { fontScale } = useWindowDimensions();
   const width = (BASE_WIDTH + props.unit.length * UNIT_CHARACTER_WIDTH) * fontScale;
-  return <NumberField {...props} hideLabel style={{ width }} />;
+  return <NumberField {...props} hideLabel textVariant="label" style={{ width }} />;
 }

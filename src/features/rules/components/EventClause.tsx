@@ -119,7 +119,12 @@ export function EventClause({ form, disabled }: RuleFieldsProps) {
           />
         </Clause>
       )}
-      {draft.kind !== 'timer' && sources.length === 0 && <MissingSourceNotice kind={draft.kind} />}
+      {draft.kind !== 'timer' && (
+        <MissingSourceNotice
+          kind={draft.kind}
+          onCreated={(sourceId) => form.setValues({ sourceId })}
+        />
+      )}
     </>
   );
 }

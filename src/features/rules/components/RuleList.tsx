@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePermissions } from '@/features/accounts/hooks/usePermissions';
-import { SyncBadge } from '@/features/automation/components/SyncStatus';
 import { IconButton } from '@/shared/components/IconButton';
 import { ListCard } from '@/shared/components/ListCard';
 import { ListRow } from '@/shared/components/ListRow';
@@ -94,12 +93,7 @@ export function RuleList({
           tone={rule.enabled ? EVENT_ICONS[rule.event.kind].tone : 'neutral'}
           title={rule.name}
           subtitle={describeStatus(rule)}
-          trailing={
-            !isReordering &&
-            rule.syncStatus !== 'synced' && (
-              <SyncBadge enabled={rule.enabled} syncStatus={rule.syncStatus} />
-            )
-          }
+
           control={
             canOperate &&
             (isReordering ? renderOrderButtons(rule, index) : renderEnabledSwitch(rule))

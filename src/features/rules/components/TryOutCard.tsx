@@ -41,7 +41,8 @@ function TryOutChart({ event, tryOut }: TryOutResult) {
     series,
     emptyMessage: t('tryOut.noReadings'),
   };
-  if (event.kind === 'input') return <LineChart {...sourceProps} isStepped scale="onOff" />;
+  if (event.kind === 'input')
+    return <LineChart {...sourceProps} isStepped scale="onOff" markers={tryOut.firings} />;
   return (
     <LineChart
       {...sourceProps}

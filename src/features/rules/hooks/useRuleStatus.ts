@@ -10,7 +10,7 @@ export function useRuleStatus() {
   const { localTime } = useLive();
 
   /** For example "Running until 14:32 · fired 14:17" or "Last fired 10:41". */
-  function describeStatus({ enabled, runningUntil, lastFiredAt }: Rule): string {
+  function describeActivity({ enabled, runningUntil, lastFiredAt }: Rule): string {
     if (!enabled) return t('automation:disabled');
     if (!lastFiredAt) return t('status.neverFired');
     const firedTime = formatNearbyTime(lastFiredAt, localTime);
@@ -18,6 +18,13 @@ export function useRuleStatus() {
     return isRunning
       ? t('status.running', { firedTime, endTime: formatNearbyTime(runningUntil, localTime) })
       : t('status.lastFired', { firedTime });
+  }
+
+  function describeStatus(rule: Rule): string {
+    const activity = describeActivity(rule);
+    return rule.syncStatus === 'synced'
+      ? activity
+      : `${t(`status.sync.${rule.syncStatus}`)} · ${activity}`;
   }
 
   return { describeStatus };

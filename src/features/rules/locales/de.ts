@@ -30,6 +30,7 @@ export const rulesDe: Translation<typeof rulesEn> = {
   status: {
     running: 'Läuft bis {{endTime}} · ausgelöst {{firedTime}}',
     lastFired: 'Zuletzt ausgelöst {{firedTime}}',
+    sync: { pending: 'Noch nicht übertragen', error: 'Übertragung fehlgeschlagen' },
     neverFired: 'Noch nie ausgelöst',
   },
   order: {

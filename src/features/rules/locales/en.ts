@@ -26,6 +26,7 @@ export const rulesEn = {
   status: {
     running: 'Running until {{endTime}} · fired {{firedTime}}',
     lastFired: 'Last fired {{firedTime}}',
+    sync: { pending: 'Sync pending', error: 'Sync failed' },
     neverFired: 'Has not fired yet',
   },
   order: {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { EditorHeader } from '@/features/automation/components/EditorHeader';
 import { SaveButton } from '@/features/automation/components/SaveButton';
@@ -9,6 +10,7 @@ import { useConfirmedDeletion } from '@/features/automation/hooks/useConfirmedDe
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
 import { CopyDaySheet } from '@/features/locationSettings/components/CopyDaySheet';
 import { queryKeys } from '@/lib/queryKeys';
+import { Badge } from '@/shared/components/Badge';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { IconButton } from '@/shared/components/IconButton';
@@ -32,24 +34,31 @@ import { TargetBadges } from './TargetBadges';
 import { Week } from './Week';
 
 const MONDAY = 1;
+/** In a narrower window, the target badges get a row of their own. */
+const INLINE_BADGES_MIN_WIDTH = 1200;
 
 /** Edits `schedule`, or creates a schedule when it is undefined. */
 export function ScheduleEditor({ schedule }: { schedule?: Schedule }) {
-  const { t } = useTranslation('schedules');
+  const { t } = useTranslation(['schedules', 'automation']);
   const { hours } = useCurrentLocation();
   const { isPhone } = useLayout();
-  const { form, input, allowsLevel, overlaps, findOverlaps } = useScheduleForm(schedule);
+  const hasInlineBadges = useWindowDimensions().width >= INLINE_BADGES_MIN_WIDTH;
+  const [editedSlot, setEditedSlot] = useState<Slot | null>(null);
+  const { form, input, allowsLevel, overlaps, findOverlaps } = useScheduleForm(schedule, {
+    isSheetOpen: editedSlot !== null,
+  });
   const { confirmDeletion, isDeleting } = useConfirmedDeletion({
     message: t('deleteMessage'),
     queryKey: queryKeys.schedules.all,
     deleteRecord: deleteSchedule,
   });
   const [showsSettings, setShowsSettings] = useState(false);
-  const [editedSlot, setEditedSlot] = useState<Slot | null>(null);
   const [copiedWeekday, setCopiedWeekday] = useState<number | null>(null);
 
   const disabled = useIsOffline() || form.isSubmitting;
   const { slots, targetIds } = form.values;
+  const hasUnsupportedLevel = !allowsLevel && slots.some(({ action }) => action === 'setLevel');
+  const isSaveBlocked = overlaps.length > 0 || hasUnsupportedLevel;
   const openHoursSlots = createSlotsFromHours(hours);
   const setSlots = (newSlots: Slot[]) => form.setValues({ slots: newSlots });
   const optionFields = (
@@ -66,10 +75,10 @@ export function ScheduleEditor({ schedule }: { schedule?: Schedule }) {
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <EditorHeader
         title={schedule?.name ?? t('add')}
-        badges={schedule && !isPhone && <TargetBadges targetIds={targetIds} />}
+        badges={schedule && hasInlineBadges && <TargetBadges targetIds={targetIds} />}
         actions={
           <>
             {schedule && (
@@ -87,16 +96,24 @@ export function ScheduleEditor({ schedule }: { schedule?: Schedule }) {
                 onPress={() => addSlot(MONDAY)}
               />
             )}
-            <SaveButton form={form} disabled={overlaps.length > 0} />
+            <SaveButton form={form} disabled={isSaveBlocked} />
           </>
         }
       />
-      {schedule && isPhone && (
+      {!hasInlineBadges && targetIds.length > 0 && (
         <Row>
           <TargetBadges targetIds={targetIds} />
+          {overlaps.length > 0 && (
+            <Badge
+              tone="danger"
+              icon="alert-circle"
+              label={t('overlap.count', { count: overlaps.length })}
+            />
+          )}
         </Row>
       )}
       <SaveNotice form={form} />
+      {hasUnsupportedLevel && <Notice tone="danger">{t('automation:noLevels')}</Notice>}
       <SyncErrorNotice syncStatus={schedule?.syncStatus} />
       {!schedule && <NameAndTargetFields form={form} disabled={disabled} />}
       {schedule && showsSettings && (
@@ -132,6 +149,7 @@ export function ScheduleEditor({ schedule }: { schedule?: Schedule }) {
       <Week
         slots={slots}
         overlaps={overlaps}
+        showsOverlapsFirst={!schedule || showsSettings}
         actions={{
           disabled,
           onAddSlot: addSlot,
@@ -140,6 +158,13 @@ export function ScheduleEditor({ schedule }: { schedule?: Schedule }) {
         }}
       />
       {schedule ? <OptionsSummary schedule={input} /> : optionFields}
+      {/* At the end of a phone's list of days, the header has scrolled out of view. */}
+      {isPhone && form.isDirty && (
+        <>
+          <SaveNotice form={form} />
+          <SaveButton form={form} label={t('save')} disabled={isSaveBlocked} />
+        </>
+      )}
       {editedSlot && (
         <SlotSheet
           slot={editedSlot}
@@ -160,3 +185,7 @@ export function ScheduleEditor({ schedule }: { schedule?: Schedule }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+});

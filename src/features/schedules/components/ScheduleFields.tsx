@@ -6,7 +6,9 @@ import type { Form } from '@/lib/forms/useForm';
 import { spacing } from '@/lib/theme';
 import { Columns } from '@/shared/components/Columns';
 import { NumberField } from '@/shared/components/NumberField';
+import { Row } from '@/shared/components/Row';
 import { Switch } from '@/shared/components/Switch';
+import { Text } from '@/shared/components/Text';
 import { TextField } from '@/shared/components/TextField';
 import type { ScheduleDraft } from '@watthall/core/schedules/draft';
 
@@ -54,15 +56,18 @@ export function OptionFields({ form, disabled, hasSweep }: FieldsProps & { hasSw
           onChange={(value) => form.setValues({ hasSweep: value })}
         />
         {hasSweep && (
-          <NumberField
-            integer
-            hideLabel
-            label={t('options.sweepMin')}
-            unit={t('automation:minutes')}
-            disabled={disabled}
-            style={styles.sweepField}
-            {...form.getFieldProps('sweepMin')}
-          />
+          <Row style={styles.sweepRow}>
+            <Text>{t('options.sweepMin')}</Text>
+            <NumberField
+              integer
+              hideLabel
+              label={t('options.sweepMin')}
+              unit={t('automation:minutes')}
+              disabled={disabled}
+              style={styles.sweepField}
+              {...form.getFieldProps('sweepMin')}
+            />
+          </Row>
         )}
       </View>
     </Columns>
@@ -71,5 +76,6 @@ export function OptionFields({ form, disabled, hasSweep }: FieldsProps & { hasSw
 
 const styles = StyleSheet.create({
   column: { gap: spacing.sm },
-  sweepField: { width: 160, marginLeft: 62 },
+  sweepRow: { paddingLeft: 62 },
+  sweepField: { width: 148 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useActionText } from '@/features/commands/hooks/useActionText';
 import { useFormatters } from '@/lib/format/useFormatters';
-import { fonts, spacing, useTheme, type Tone } from '@/lib/theme';
+import { fonts, useTheme, type Tone } from '@/lib/theme';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import type { SlotSegment } from '@watthall/core/schedules/editing';
@@ -49,10 +49,10 @@ export function SlotBlock({ segment, overlaps, actions, hideText, style }: SlotB
   ];
   const content = !hideText && (
     <View style={styles.texts}>
-      <Text variant="badge" tone={tone} numberOfLines={1}>
+      <Text variant="badge" tone={tone} numberOfLines={1} style={styles.action}>
         {formatAction(slot)}
       </Text>
-      <Text variant="badge" tone={tone} numberOfLines={1} style={styles.time}>
+      <Text variant="badge" tone={tone} numberOfLines={2} style={styles.time}>
         {isContinuation
           ? t('slot.until', { time: formatClockTime(slot.end) })
           : formatTimeRange(slot)}
@@ -82,7 +82,9 @@ const styles = StyleSheet.create({
     borderRadius: SLOT_RADIUS,
     overflow: 'hidden',
   },
-  overlapping: { zIndex: 1, borderStyle: 'dashed' },
-  texts: { paddingLeft: spacing.sm, paddingVertical: spacing.xs },
-  time: { fontFamily: fonts.regular },
+  overlapping: { borderStyle: 'dashed' },
+  texts: { gap: 2, paddingLeft: 7 },
+  // Three lines fit in `SLOT_HEIGHT`, so that a time range can wrap.
+  action: { lineHeight: 14 },
+  time: { fontFamily: fonts.regular, lineHeight: 14 },
 });

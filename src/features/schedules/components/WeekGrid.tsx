@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
 import { useFormatters } from '@/lib/format/useFormatters';
-import { MIN_TOUCH_SIZE, spacing, useTheme } from '@/lib/theme';
+import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/lib/theme';
 import { Row } from '@/shared/components/Row';
 import { Text } from '@/shared/components/Text';
 import { getOpenMinutes, type MinuteRange } from '@watthall/core/locations/weekHours';
@@ -33,7 +33,7 @@ const AXIS_LABEL_WIDTH = 56;
 const DAY_LABEL_WIDTH = 48;
 const DEFAULT_TRACK_WIDTH = 740;
 /** A narrower block has no text, and is repeated at full size below its row. */
-const MIN_LABELED_BLOCK_WIDTH = 58;
+const MIN_LABELED_BLOCK_WIDTHS = { clock24: 58, clock12: 72 };
 
 function parseTimeRange({ start, end }: TimeRange): MinuteRange {
   return { start: parseClockTime(start), end: parseClockTime(end) };
@@ -61,7 +61,7 @@ function DayRow({
 }: WeekProps & { weekday: number; trackWidth: number }) {
   const { t } = useTranslation('schedules');
   const { colors } = useTheme();
-  const { formatWeekday } = useFormatters();
+  const { formatWeekday, uses24HourClock } = useFormatters();
   const { formatSlotTime } = useSlotText();
   const { hours } = useCurrentLocation();
   const { actions } = blockProps;
@@ -70,7 +70,8 @@ function DayRow({
 
   function isNarrow(range: TimeRange): boolean {
     const { start, end } = parseTimeRange(range);
-    return ((end - start) / MINUTES_PER_DAY) * trackWidth < MIN_LABELED_BLOCK_WIDTH;
+    const width = ((end - start) / MINUTES_PER_DAY) * trackWidth;
+    return width < MIN_LABELED_BLOCK_WIDTHS[uses24HourClock ? 'clock24' : 'clock12'];
   }
 
   return (
@@ -105,19 +106,16 @@ function DayRow({
               />
             ))}
           {segments.map((segment, index) => (
-            <SlotBlock
-              key={index}
-              {...blockProps}
-              segment={segment}
-              hideText={isNarrow(segment)}
-              style={getRangeStyle(parseTimeRange(segment))}
-            />
+            <View key={index} style={[getRangeStyle(parseTimeRange(segment)), styles.segment]}>
+              <SlotBlock {...blockProps} segment={segment} hideText={isNarrow(segment)} />
+            </View>
           ))}
         </View>
         {actions && <CopyDayButton weekday={weekday} actions={actions} />}
       </View>
       {narrowSegments.length > 0 && (
         <Row style={styles.narrowSlots}>
+          <Text variant="caption">{t('grid.shortSlots')}</Text>
           {narrowSegments.map((segment, index) => (
             <SlotBlock key={index} {...blockProps} segment={segment} style={styles.narrowSlot} />
           ))}
@@ -128,10 +126,13 @@ function DayRow({
 }
 
 export function WeekGrid(props: WeekProps) {
+  const { t } = useTranslation('schedules');
   const { orderedWeekdays, uses24HourClock, formatClockTime } = useFormatters();
   const [trackWidth, setTrackWidth] = useState(DEFAULT_TRACK_WIDTH);
+  const overlapNotice = <OverlapNotice overlaps={props.overlaps} />;
   return (
     <View style={styles.grid}>
+      {props.showsOverlapsFirst && overlapNotice}
       <View
         aria-hidden
         style={[styles.axis, props.actions && styles.axisWithButtons]}
@@ -152,7 +153,10 @@ export function WeekGrid(props: WeekProps) {
       {orderedWeekdays.map((weekday) => (
         <DayRow key={weekday} {...props} weekday={weekday} trackWidth={trackWidth} />
       ))}
-      <OverlapNotice overlaps={props.overlaps} />
+      {!props.showsOverlapsFirst && overlapNotice}
+      {props.overlaps.length === 0 && (
+        <Text variant="caption">{t(props.actions ? 'grid.editHint' : 'grid.viewHint')}</Text>
+      )}
     </View>
   );
 }
@@ -177,7 +181,13 @@ const styles = StyleSheet.create({
     borderRadius: SLOT_RADIUS,
     overflow: 'hidden',
   },
+  segment: { paddingHorizontal: 1 },
   openRange: { borderWidth: 1 },
   narrowSlots: { paddingLeft: DAY_LABEL_WIDTH },
-  narrowSlot: { paddingRight: spacing.sm },
+  narrowSlot: {
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.lg,
+    borderWidth: 0,
+    borderRadius: radii.pill,
+  },
 });

@@ -13,6 +13,8 @@ export interface WeekProps {
   /** An overnight slot is one entry. */
   slots: Slot[];
   overlaps: DraftOverlap[];
+  /** Places the grid's overlap notice above the rows, for a grid that ends below the viewport. */
+  showsOverlapsFirst?: boolean;
   /** Undefined for a read-only week. */
   actions?: WeekActions;
 }

@@ -14,7 +14,10 @@ import { scheduleInputSchema, type Schedule, type Slot } from '@watthall/core/sc
 import { useSaveSchedule, useSchedules } from './useSchedules';
 
 /** The form of `schedule`, or of a new schedule when it is undefined. */
-export function useScheduleForm(schedule: Schedule | undefined) {
+export function useScheduleForm(
+  schedule: Schedule | undefined,
+  { isSheetOpen }: { isSheetOpen: boolean },
+) {
   const schedules = useSchedules().data ?? [];
   const groups = useGroups().data ?? [];
   const { listTargetDevices } = useTargets();
@@ -29,6 +32,7 @@ export function useScheduleForm(schedule: Schedule | undefined) {
       version: schedule?.version,
     },
     toInput: (draft) => createScheduleInput(draft, listTargetTypes(draft)),
+    isSheetOpen,
     saveRecord,
   });
   const targetTypes = listTargetTypes(form.values);

@@ -4,6 +4,7 @@ import type { schedulesEn } from './en';
 
 export const schedulesDe: Translation<typeof schedulesEn> = {
   add: 'Neuer Zeitplan',
+  save: 'Zeitplan speichern',
   delete: 'Zeitplan löschen',
   deleteMessage:
     'Seine Geräte bleiben, wie sie jetzt sind. Das lässt sich nicht rückgängig machen.',
@@ -22,6 +23,12 @@ export const schedulesDe: Translation<typeof schedulesEn> = {
       'Ein Zeitplan schaltet und dimmt Geräte jede Woche zu festen Zeiten, auch wenn diese App geschlossen ist.',
   },
   closedDays: { none: 'Keine geplant', noneHint: 'Feiertage stehen in den Einstellungen' },
+  grid: {
+    shortSlots: 'Kurze Zeitfenster:',
+    viewHint: 'Zu schattierten Zeiten ist geschlossen.',
+    editHint:
+      'Tippen Sie auf ein Zeitfenster oder auf freie Zeit. Zu schattierten Zeiten ist geschlossen.',
+  },
   day: { open: 'Geöffnet {{time}}', closed: 'Geschlossen' },
   slot: {
     add: 'Neues Zeitfenster',
@@ -43,6 +50,8 @@ export const schedulesDe: Translation<typeof schedulesEn> = {
     withDevices: '{{slot}} überschneidet sich mit {{other}} für {{devices}}.',
     withoutDevices: '{{slot}} überschneidet sich mit {{other}}.',
     inSchedule: '{{time}} in „{{name}}“',
+    count_one: '{{count}} Überschneidung',
+    count_other: '{{count}} Überschneidungen',
     more_one: 'Es gibt {{count}} weitere Überschneidung.',
     more_other: 'Es gibt {{count}} weitere Überschneidungen.',
   },
@@ -52,7 +61,7 @@ export const schedulesDe: Translation<typeof schedulesEn> = {
     runsOnClosedDays: 'Auch an Schließtagen',
     runsOnClosedDaysHint: 'Sonst startet er an Feiertagen nichts.',
     sweep: 'Vergessene Geräte ausschalten',
-    sweepHint: 'Außerhalb der Zeitfenster von Hand eingeschaltet? Wieder aus nach:',
+    sweepHint: 'Für Geräte, die außerhalb der Zeitfenster von Hand eingeschaltet werden.',
     sweepMin: 'Wieder aus nach',
   },
   summary: {

@@ -1,5 +1,6 @@
 export const schedulesEn = {
   add: 'New schedule',
+  save: 'Save schedule',
   delete: 'Delete schedule',
   deleteMessage: 'Its devices stay as they are now. This cannot be undone.',
   showSettings: 'Schedule settings',
@@ -17,6 +18,11 @@ export const schedulesEn = {
       'A schedule switches and dims devices at set times each week, even while this app is closed.',
   },
   closedDays: { none: 'None coming up', noneHint: 'Holidays are kept in Settings' },
+  grid: {
+    shortSlots: 'Short slots:',
+    viewHint: 'Shaded hours are closed.',
+    editHint: 'Tap a slot to edit it, or free time to add one. Shaded hours are closed.',
+  },
   day: { open: 'Open {{time}}', closed: 'Closed' },
   slot: {
     add: 'Add slot',
@@ -38,6 +44,8 @@ export const schedulesEn = {
     withDevices: '{{slot}} overlaps {{other}} for {{devices}}.',
     withoutDevices: '{{slot}} overlaps {{other}}.',
     inSchedule: '{{time}} in “{{name}}”',
+    count_one: '{{count}} overlap',
+    count_other: '{{count}} overlaps',
     more_one: 'There is {{count}} more overlap.',
     more_other: 'There are {{count}} more overlaps.',
   },
@@ -47,7 +55,7 @@ export const schedulesEn = {
     runsOnClosedDays: 'Run on closed days',
     runsOnClosedDaysHint: 'Otherwise it starts nothing on holidays.',
     sweep: 'Switch off what is left on',
-    sweepHint: 'Switched on by hand outside a slot? Off again after:',
+    sweepHint: 'For a device switched on by hand outside a slot.',
     sweepMin: 'Off again after',
   },
   summary: {
