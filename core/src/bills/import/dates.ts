@@ -1,4 +1,4 @@
-import { isValid, lightFormat, parse, type Locale } from 'date-fns';
+import { formatISO, isValid, parse } from 'date-fns';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
 
@@ -29,9 +29,13 @@ function normalizeDate(text: string): string {
     .trim();
 }
 
-function parseDate(text: string, pattern: string, locale: Locale = enUS): string | undefined {
-  const date = parse(text, pattern, REFERENCE_DATE, { locale });
-  return isValid(date) ? lightFormat(date, 'yyyy-MM-dd') : undefined;
+function parseDate(text: string, pattern: string): string | undefined {
+  const hasMonthName = pattern.includes('MMMM');
+  for (const locale of hasMonthName ? [enUS, de] : [enUS]) {
+    const date = parse(text, pattern, REFERENCE_DATE, { locale });
+    if (isValid(date)) return formatISO(date, { representation: 'date' });
+  }
+  return undefined;
 }
 
 /** The date-fns pattern of a normalized date. Only all-numeric dates depend on `order`. */
@@ -52,8 +56,12 @@ export function interpretDate(text: string): Interpretations<DateOrder, string> 
   const date = normalizeDate(text);
   // Neither language puts a two-digit year first in a dotted date.
   const orders = /^\d\d\.\d\d\./.test(text) ? (['dmy', 'mdy'] as const) : DATE_ORDERS;
+  // Parsing is slow, and the orders share one pattern unless the date is ambiguous.
+  const datesByPattern = new Map<string, string | undefined>();
   return pickInterpretations<DateOrder, string>(orders, (order) => {
     const pattern = findPattern(date, order);
-    return pattern && (parseDate(date, pattern) ?? parseDate(date, pattern, de));
+    if (!pattern) return undefined;
+    if (!datesByPattern.has(pattern)) datesByPattern.set(pattern, parseDate(date, pattern));
+    return datesByPattern.get(pattern);
   });
 }

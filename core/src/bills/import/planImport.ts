@@ -1,3 +1,4 @@
+import { listYears } from '../../reports/periods';
 import { areBillsOverlapping } from '../periods';
 import type { Bill, ImportedBill, ImportProblem, ImportResult } from '../schemas';
 import type { ParsedBill, ParsedRows } from './parseRows';
@@ -23,23 +24,47 @@ function describeOverlap({ row }: ParsedBill, other: AcceptedBill): ImportProble
   return { row, code: 'billOverlap', message, details: { from, to } };
 }
 
+/** Holds bills by location and calendar year, so that a bill is compared with few others. */
+class BillIndex {
+  private readonly billsByKey = new Map<string, AcceptedBill[]>();
+
+  add(bill: AcceptedBill): void {
+    for (const yearBills of this.listYearBills(bill)) yearBills.push(bill);
+  }
+
+  /** Prefers a stored bill, and then the one in the first row. */
+  findOverlapping(bill: AcceptedBill): AcceptedBill | undefined {
+    const getRow = (other: AcceptedBill) => ('row' in other ? other.row : 0);
+    return this.listYearBills(bill)
+      .flatMap((yearBills) => yearBills.find((other) => areBillsOverlapping(bill, other)) ?? [])
+      .sort((first, second) => getRow(first) - getRow(second))[0];
+  }
+
+  private listYearBills(bill: AcceptedBill): AcceptedBill[][] {
+    return listYears(bill).map((year) => {
+      const key = `${bill.locationId} ${year}`;
+      const yearBills = this.billsByKey.get(key) ?? [];
+      this.billsByKey.set(key, yearBills);
+      return yearBills;
+    });
+  }
+}
+
 /** Marks each parsed bill as new or duplicate, and turns each overlap into a problem. */
 export function planImport(parsed: ParsedRows, storedBills: Bill[]): ImportResult {
   const bills: ImportedBill[] = [];
   const problems = [...parsed.problems];
-  for (const locationId of new Set(parsed.bills.map((bill) => bill.locationId))) {
-    const isAtLocation = (bill: AcceptedBill) => bill.locationId === locationId;
-    const locationBills: AcceptedBill[] = storedBills.filter(isAtLocation);
-    for (const bill of parsed.bills.filter(isAtLocation)) {
-      const overlapping = locationBills.find((other) => areBillsOverlapping(bill, other));
-      if (!overlapping) {
-        locationBills.push(bill);
-        bills.push({ ...bill, status: 'new' });
-      } else if (isSameBill(bill, overlapping)) {
-        bills.push({ ...bill, status: 'duplicate' });
-      } else {
-        problems.push(describeOverlap(bill, overlapping));
-      }
+  const acceptedBills = new BillIndex();
+  for (const bill of storedBills) acceptedBills.add(bill);
+  for (const bill of parsed.bills) {
+    const overlapping = acceptedBills.findOverlapping(bill);
+    if (!overlapping) {
+      acceptedBills.add(bill);
+      bills.push({ ...bill, status: 'new' });
+    } else if (isSameBill(bill, overlapping)) {
+      bills.push({ ...bill, status: 'duplicate' });
+    } else {
+      problems.push(describeOverlap(bill, overlapping));
     }
   }
   const compareRows = (first: { row: number }, second: { row: number }) => first.row - second.row;

@@ -1,4 +1,5 @@
 import { text as readText } from 'node:stream/consumers';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 import type { NamedLocation } from '@watthall/core/bills/import/cellParsers';
 import { isHeaderRow, type TableRow } from '@watthall/core/bills/import/columns';
@@ -67,6 +68,8 @@ export async function parseBillFile(
   format: ImportFormat,
 ): Promise<ParsedRows> {
   const lines = (await decodeText(bytes)).split(/\r\n|\r|\n/);
+  // Each stage takes long for a large file, so other requests are served in between.
+  await yieldToEventLoop();
   // Whatever stands above the header, such as a title or Excel's `sep=` line, is not data.
   const headerIndex = lines
     .slice(0, MAX_ROWS_ABOVE_HEADER + 1)
@@ -87,5 +90,6 @@ export async function parseBillFile(
   if (brokenRow) {
     return rejectFile(brokenRow.row, 'brokenQuotes', 'A quoted cell is not closed properly');
   }
+  await yieldToEventLoop();
   return parseBillRows(header, dataRows, locations, format);
 }
