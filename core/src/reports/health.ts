@@ -120,7 +120,8 @@ export function buildHealthReport(locations: LocationHealth[], standard: Standar
   return {
     rows: entries.flatMap(({ location, time }) =>
       listMetricShares(time, standard).map((shares) => ({
-        ...getLocationRef(location),
+        locationId: location.id,
+        locationName: location.name,
         ...shares,
       })),
     ),

@@ -25,8 +25,10 @@ const INSERT_READINGS = prepareStatement(`
   ), dirty as (
     insert into dirty_ranges
       (location_id, metric_group, stage, series_ids, start_ts, end_ts, received_at)
-    select location_id, metric_group, 'received', series_ids, start_ts, end_ts, now()
-    from json_populate_recordset(null::dirty_ranges, $7)
+    select "locationId", "metricGroup", 'received', "seriesIds",
+      to_timestamp(start / 1000), to_timestamp("end" / 1000), now()
+    from json_to_recordset($7) as range
+      ("locationId" uuid, "metricGroup" text, "seriesIds" integer[], start float8, "end" float8)
   )
   insert into readings (series_id, ts, value)
   select unnest($1::float8[]), to_timestamp(unnest($2::float8[]) / 1000), unnest($3::float8[])
@@ -48,14 +50,20 @@ function encodeColumns(batches: Pick<SeriesBatch, 'seriesId' | 'readings'>[]): B
 }
 
 function listDirtyRanges(batches: SeriesBatch[]) {
-  const groups = groupBy(batches, (batch) => batch.locationId + getMetricGroup(batch.metric));
-  return Array.from(groups.values(), (group) => ({
-    location_id: group[0].locationId,
-    metric_group: getMetricGroup(group[0].metric),
-    series_ids: group.map(({ seriesId }) => seriesId),
-    start_ts: new Date(Math.min(...group.map(({ readings }) => readings[0]!.ts))),
-    end_ts: new Date(Math.max(...group.map(({ readings }) => readings.at(-1)!.ts)) + 1),
-  }));
+  const ranges = [];
+  for (const [locationId, locationBatches] of groupBy(batches, (batch) => batch.locationId)) {
+    const groups = groupBy(locationBatches, (batch) => getMetricGroup(batch.metric));
+    for (const [metricGroup, group] of groups) {
+      ranges.push({
+        locationId,
+        metricGroup,
+        seriesIds: group.map(({ seriesId }) => seriesId),
+        start: Math.min(...group.map(({ readings }) => readings[0]!.ts)),
+        end: Math.max(...group.map(({ readings }) => readings.at(-1)!.ts)) + 1,
+      });
+    }
+  }
+  return ranges;
 }
 
 /** Inserts the readings, keeps the latest values and marks the ranges dirty, in one statement. */

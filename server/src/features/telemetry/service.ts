@@ -26,6 +26,7 @@ import {
 
 /** Sorts by time, and keeps the greatest of the values that share a timestamp. */
 function sortAndDeduplicate(readings: Reading[]): Reading[] {
+  if (readings.length === 1) return readings;
   return readings
     .sort((left, right) => left.ts - right.ts || left.value - right.value)
     .filter((reading, index) => reading.ts !== readings[index + 1]?.ts);

@@ -40,10 +40,15 @@ interface DirtyRangeRow {
   end: Date | null;
 }
 
+// Each message appends its own ranges. Those that start on the same day become one task anyway.
 const DELETE_DIRTY_RANGES = prepareStatement(`
-  delete from dirty_ranges where location_id = any($1) and metric_group = any($2)
-  returning location_id as "locationId", metric_group as "metricGroup", stage,
-    to_json(series_ids) as "seriesIds", start_ts as start, end_ts as end`);
+  with deleted as (
+    delete from dirty_ranges where location_id = any($1) and metric_group = any($2) returning *
+  )
+  select location_id as "locationId", metric_group as "metricGroup", stage,
+    to_json(series_ids) as "seriesIds", min(start_ts) as start, max(end_ts) as end
+  from deleted
+  group by location_id, metric_group, stage, series_ids, (start_ts at time zone 'UTC')::date`);
 
 /** Reaches the dates that the first and the last reading had in any previous time zone. */
 const WHOLE_HISTORY_MARGIN_MS = 2 * DAY_MS;
