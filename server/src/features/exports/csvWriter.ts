@@ -12,23 +12,24 @@ const CHUNK_LENGTH = 48 * 1024;
 
 type RowBatches<Row> = Iterable<Row[]> | AsyncIterable<Row[]>;
 
-function encodeCell(value: CsvCell, isTimestamp: boolean, format: CsvFormat): string {
+function encodeCell(value: CsvCell, format: CsvFormat): string {
   if (value === null) return '';
   if (typeof value === 'number') return formatCsvNumber(value, format);
-  if (typeof value === 'boolean' || isTimestamp) return String(value);
+  if (typeof value === 'boolean') return String(value);
   // Text with either delimiter is quoted, in case the file is opened under another locale.
   return stringify([[value]], { escape_formulas: true, quoted_match: /[,;\r\n]/, eof: false });
 }
 
 /** Reuses the last result, because most columns repeat their value over many rows. */
 function createCellEncoder(column: string, format: CsvFormat, terminator: string) {
-  const isTimestamp = isTimestampColumn(column);
+  // A timestamp needs no quoting, and differs in every row.
+  if (isTimestampColumn(column)) return (value: CsvCell) => (value ?? '') + terminator;
   let lastValue: CsvCell = null;
   let lastText = terminator;
   return (value: CsvCell): string => {
     if (value !== lastValue) {
       lastValue = value;
-      lastText = encodeCell(value, isTimestamp, format) + terminator;
+      lastText = encodeCell(value, format) + terminator;
     }
     return lastText;
   };
