@@ -10,7 +10,7 @@ import { createProxyMiddleware } from 'http-proxy-middleware';
 
 import { ensureDatabase, getDatabaseUrl } from './server/database';
 import { startDevBackend } from './server/devBackend';
-import { spawnMetro, waitForMetro } from './server/metro';
+import { buildWebBundle, spawnMetro, waitForMetro } from './server/metro';
 
 const HISTORY_MONTH_COUNT = 14;
 
@@ -35,7 +35,7 @@ async function runDevelopment(): Promise<void> {
   const metroUrl = `http://127.0.0.1:${metroPort}`;
   const expoGoUrl = `exp://${host}:${metroPort}`;
 
-  console.log('Starting Watthall. The first run also loads the demo history.');
+  console.log('Starting Watthall. The first run takes a minute or two to bundle the app.');
   const metro = spawnMetro({
     port: metroPort,
     serverUrl: `http://${host}:${port}`,
@@ -54,6 +54,7 @@ async function runDevelopment(): Promise<void> {
     serveApp: createProxyMiddleware({ target: metroUrl, ws: true }),
   });
   await waitForMetro(metro, metroUrl);
+  await buildWebBundle(metroUrl);
 
   console.log(`\nOpen ${backend.url}\n`);
   if (values.lan) console.log(`In Expo Go, open ${expoGoUrl}\n`);

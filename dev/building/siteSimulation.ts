@@ -17,12 +17,14 @@ import type { SimulatedHardware } from './simulatedHardware';
 /** A value fed in by hand stands this long before the simulation takes over again. */
 const OVERRIDE_DURATION_MS = MINUTE_MS;
 const CO2_TIME_CONSTANT_MS = 5 * MINUTE_MS;
+/** Below the demo rule's limit at any time of day, so that the rule starts armed. */
+const INITIAL_CO2_PPM = 650;
 const MAX_ZIGBEE_LEVEL = 254;
 
 interface UnitState {
   updatedAt: number;
   registerKwh: number;
-  co2?: number;
+  co2: number;
   overrides: Partial<Record<Metric, number>>;
   overridesUntil: number;
 }
@@ -84,6 +86,7 @@ export class SiteSimulation {
     const state = this.states.get(unit.id) ?? {
       updatedAt: Date.now(),
       registerKwh: this.initialKwhByUnitId.get(unit.id) ?? 0,
+      co2: INITIAL_CO2_PPM,
       overrides: {},
       overridesUntil: 0,
     };
@@ -128,7 +131,7 @@ export class SiteSimulation {
     const air = computeAir(sensor.name, conditions, Math.max(0, ...fanLevels) / 100);
 
     const decay = Math.exp(-(conditions.instant - state.updatedAt) / CO2_TIME_CONSTANT_MS);
-    const co2 = air.co2 + ((state.co2 ?? air.co2) - air.co2) * decay;
+    const co2 = air.co2 + (state.co2 - air.co2) * decay;
     const values = { ...air, co2, ...state.overrides };
     state.co2 = values.co2;
     this.hardware.getZigbeeUnit(sensor)?.publish({

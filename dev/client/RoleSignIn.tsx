@@ -1,12 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
+import { Linking } from 'react-native';
+import { z } from 'zod';
 
 import { callEndpoint } from '@/lib/api/client';
+import { getServerUrl } from '@/lib/api/serverUrl';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { Columns } from '@/shared/components/Columns';
 import { startSession } from '@/stores/session';
-import { z } from 'zod';
-
 import { ROLES } from '@watthall/core/accounts/roles';
 import { sessionSchema } from '@watthall/core/accounts/schemas';
 
@@ -45,6 +46,11 @@ export function RoleSignIn() {
           />
         ))}
       </Columns>
+      <Button
+        variant="text"
+        label="Read mail and steer the simulation"
+        onPress={() => Linking.openURL(`${getServerUrl()}/dev`)}
+      />
     </Card>
   );
 }

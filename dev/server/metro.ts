@@ -44,3 +44,11 @@ export async function waitForMetro(metro: ChildProcess, metroUrl: string): Promi
   }
   throw new Error(`expo start exited with code ${metro.exitCode}`);
 }
+
+/** Metro bundles on the first request, which would otherwise leave the browser blank for a minute. */
+export async function buildWebBundle(metroUrl: string): Promise<void> {
+  const html = await (await fetch(metroUrl, { headers: { Accept: 'text/html' } })).text();
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
+  if (!bundlePath) throw new Error(`The page at ${metroUrl} has no script element`);
+  await (await fetch(new URL(bundlePath, metroUrl))).arrayBuffer();
+}
