@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import http from 'node:http';
+import type http from 'node:http';
 import { fileURLToPath } from 'node:url';
 
 import { parseSettings } from '@watthall/core/settings/parseSettings';
@@ -7,13 +7,12 @@ import dotenv from 'dotenv';
 
 import { createServer } from './createServer';
 import { createPool } from './lib/database';
+import { createHttpServer } from './lib/httpServer';
 import { createLogger } from './lib/logger';
 import { createSmtpMailer } from './lib/mailer';
 import { migrateDatabase } from './lib/migrate';
 import { serverSettingsSchema } from './settings';
 
-/** Longer than the idle timeout of common load balancers, which is 60 s. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const DRAIN_TIMEOUT_MS = 25_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
@@ -46,7 +45,7 @@ async function runServer(): Promise<void> {
       webDirectory: fileURLToPath(new URL('../web', import.meta.url)),
     },
   });
-  const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, server.app);
+  const httpServer = createHttpServer(server.app);
   await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
   logger.info({ port: settings.PORT }, 'Listening');
 
