@@ -39,6 +39,19 @@ test('a new controller comes online with the displayed settings', async ({
   await expect(page.getByTestId('detail-pane').getByText('Online', { exact: true })).toBeVisible();
 });
 
+test('leaving the screen asks whether a new key is saved', async ({ page, server }) => {
+  const { admin, location } = await createOrganization(server);
+  await openAs(page, admin, `/locations/${location.id}/controllers?selected=new`);
+  await page.getByLabel('Serial').fill('WH-0003');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByTestId('controller-settings')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Devices' }).click();
+  await page.getByRole('button', { name: 'Not yet' }).click();
+
+  await expect(page.getByTestId('controller-settings')).toBeVisible();
+});
+
 test('discovered units are added at once and answer', async ({ page, server, startSimulation }) => {
   const site = await createSite(server);
   await startSimulation(site.controller);

@@ -8,6 +8,7 @@ import { useUnloadWarning } from './useUnloadWarning';
 
 interface DirtyForm {
   id: string;
+  confirm: () => Promise<boolean>;
   discard: () => void;
 }
 
@@ -40,10 +41,11 @@ export function discardUnsavedChanges(): void {
 
 /** Calls `navigate`, first asking the user to discard any unsaved changes. */
 export async function guardNavigation(navigate: () => void): Promise<void> {
-  if (useDirtyForms.getState().forms.length > 0) {
-    if (!(await confirmDiscard())) return;
-    discardUnsavedChanges();
+  const { forms } = useDirtyForms.getState();
+  for (const confirm of new Set(forms.map((form) => form.confirm))) {
+    if (!(await confirm())) return;
   }
+  discardUnsavedChanges();
   navigate();
 }
 
@@ -53,9 +55,14 @@ export function useHasUnsavedChanges(): boolean {
 
 /**
  * Makes `guardNavigation` and closing the browser tab ask first while `isDirty`. `useForm` calls it.
+ * `confirm` asks the question, and must keep its identity between renders.
  * Returns a function that releases the guard before the next render.
  */
-export function useUnsavedChangesGuard(isDirty: boolean, onDiscard: () => void): () => void {
+export function useUnsavedChangesGuard(
+  isDirty: boolean,
+  onDiscard: () => void,
+  confirm = confirmDiscard,
+): () => void {
   const id = useId();
   const onDiscardRef = useRef(onDiscard);
   useEffect(() => {
@@ -63,9 +70,9 @@ export function useUnsavedChangesGuard(isDirty: boolean, onDiscard: () => void):
   });
   useEffect(() => {
     if (!isDirty) return;
-    registerForm({ id, discard: () => onDiscardRef.current() });
+    registerForm({ id, confirm, discard: () => onDiscardRef.current() });
     return () => unregisterForm(id);
-  }, [id, isDirty]);
+  }, [id, isDirty, confirm]);
   useUnloadWarning(isDirty);
   return () => unregisterForm(id);
 }

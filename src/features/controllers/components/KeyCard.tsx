@@ -4,6 +4,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { httpClient } from '@/lib/api/client';
 import { requestConfirmation } from '@/lib/confirmation';
+import { useUnsavedChangesGuard } from '@/lib/forms/unsavedChanges';
+import { i18n } from '@/lib/i18n/i18n';
 import { radii, spacing, useTheme } from '@/lib/theme';
 import { showToast } from '@/lib/toast';
 import { Button } from '@/shared/components/Button';
@@ -20,11 +22,22 @@ interface KeyCardProps {
   onDismiss: () => void;
 }
 
+function confirmKeySaved(): Promise<boolean> {
+  const t = i18n.getFixedT(null, 'controllers');
+  return requestConfirmation({
+    title: t('key.savedQuestion'),
+    message: t('key.savedHint'),
+    confirmLabel: t('key.saved'),
+    cancelLabel: t('key.notSaved'),
+  });
+}
+
 /** Shows a newly issued key within the settings that the box needs. */
 export function KeyCard({ controller, onDismiss }: KeyCardProps) {
   const { t } = useTranslation('controllers');
   const { colors } = useTheme();
   const settings = formatEnvironmentFile(httpClient.getUri(), controller.serial, controller.key);
+  useUnsavedChangesGuard(true, onDismiss, confirmKeySaved);
 
   async function copyText(text: string) {
     if (await setStringAsync(text)) showToast(t('key.copied'));
@@ -32,12 +45,7 @@ export function KeyCard({ controller, onDismiss }: KeyCardProps) {
   }
 
   async function confirmDismissal() {
-    const isConfirmed = await requestConfirmation({
-      title: t('key.hideTitle'),
-      message: t('key.hideMessage'),
-      confirmLabel: t('key.hide'),
-    });
-    if (isConfirmed) onDismiss();
+    if (await confirmKeySaved()) onDismiss();
   }
 
   return (

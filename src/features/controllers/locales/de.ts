@@ -46,14 +46,16 @@ export const controllersDe: Translation<typeof controllersEn> = {
     instructions:
       'Speichern Sie diese Einstellungen auf dem Rechner als {{path}} und starten Sie dann den Dienst watthall-controller.',
     shownOnce:
-      'Der Schlüssel wird nur dieses eine Mal angezeigt. Sichern Sie ihn, bevor Sie diesen Standort schließen.',
+      'Der Schlüssel wird nur dieses eine Mal angezeigt. Sichern Sie ihn, bevor Sie diese Seite verlassen.',
     copySettings: 'Einstellungen kopieren',
     copyKey: 'Schlüssel kopieren',
     copied: 'Kopiert',
     copyFailed: 'Das Kopieren ist fehlgeschlagen. Markieren und kopieren Sie den Text von Hand.',
     hide: 'Schlüssel ausblenden',
-    hideTitle: 'Haben Sie den Schlüssel gesichert?',
-    hideMessage: 'Er lässt sich nicht noch einmal anzeigen.',
+    savedQuestion: 'Haben Sie den Schlüssel gesichert?',
+    savedHint: 'Er lässt sich nicht noch einmal anzeigen.',
+    saved: 'Ja, gesichert',
+    notSaved: 'Noch nicht',
   },
   replace: {
     title: 'Controller ersetzen',
