@@ -1,11 +1,15 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { useSelectedStandard } from '@/features/sensors/hooks/useSelectedStandard';
+
 import { addHistoryHandlers } from '../support/app/historyHandlers';
 import { buildInput } from '../support/app/liveRecords';
 import { buildLive, buildLocation, buildSensor, LOCATION_ID } from '../support/app/records';
-import { advanceTime, setUpApp } from '../support/app/setUpApp';
+import { advanceTime, killApp, setUpApp } from '../support/app/setUpApp';
 
 const app = setUpApp();
+
+beforeEach(() => useSelectedStandard.setState({ standard: 'default' }));
 
 function openSensors(liveOverrides, query = '') {
   app.server.live = buildLive(liveOverrides);
@@ -44,6 +48,14 @@ it('marks only the limits that are a convention', async () => {
   await selectStandard('GB/T 18883');
   expect(screen.getByText('Good ≤ 800*')).toBeOnTheScreen();
   expect(screen.getByText('Moderate ≤ 1,000')).toBeOnTheScreen();
+});
+
+it('keeps the selected standard when the screen is opened again', async () => {
+  await openSensor();
+  await selectStandard('US EPA');
+  await killApp();
+  await openSensor();
+  expect(screen.getByRole('button', { name: 'Standard: US EPA' })).toBeOnTheScreen();
 });
 
 it('warns of a provisional standard', async () => {

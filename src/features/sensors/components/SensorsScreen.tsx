@@ -20,10 +20,10 @@ import { SplitView } from '@/shared/components/SplitView';
 import { useLayout } from '@/shared/hooks/useLayout';
 import { useSelection } from '@/shared/hooks/useSelection';
 import { listLimits } from '@watthall/core/health/limits';
-import type { Standard } from '@watthall/core/health/standards';
 import type { ExternalInput } from '@watthall/core/inputs/schemas';
 import type { Sensor } from '@watthall/core/sensors/schemas';
 
+import { useSelectedStandard } from '../hooks/useSelectedStandard';
 import { isMetricSortKey, sortSensors, type SensorSort } from '../sensorValues';
 import { InputDetail } from './InputDetail';
 import { InputRow } from './InputRow';
@@ -50,7 +50,7 @@ export function SensorsScreen() {
   const { selectedId, selectItem } = useSelection();
   const [chosenKind, setChosenKind] = useState<ListKind>('sensor');
   const [sort, setSort] = useState<SensorSort>({ key: 'name', direction: 'ascending' });
-  const [standard, setStandard] = useState<Standard>('default');
+  const { standard, setStandard } = useSelectedStandard();
 
   // A link can select a unit of the segment that is not chosen.
   const selectedUnit = [...sensors, ...inputs].find(({ id }) => id === selectedId);
