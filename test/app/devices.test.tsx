@@ -72,11 +72,11 @@ const NEXT_CHANGE = {
 
 it.each([
   [
-    'At 60 because of schedule Office lights. Next: 25 at 18:00.',
+    'At 60 because of schedule Office lights. Next: level 25 at 18:00.',
     buildControl({ kind: 'schedule', name: 'Office lights' }, { next: NEXT_CHANGE }),
   ],
   [
-    'Limited to 60 because of rule Peak guard, until 14:40. Next: 25 at 18:00.',
+    'Limited to 60 because of rule Peak guard, until 14:40. Next: level 25 at 18:00.',
     buildControl(
       { kind: 'rule', name: 'Peak guard', limited: true },
       { until: buildTimestamp('14:40'), next: NEXT_CHANGE },

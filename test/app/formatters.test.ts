@@ -42,6 +42,13 @@ test.each([
 });
 
 test.each([
+  ['2027-01-07T18:00:00+05:30', 'at 18:00'],
+  ['2027-01-11T06:00:00+05:30', 'Mon at 06:00'],
+])('phrases the time %s as "%s"', (timestamp, expected) => {
+  expect(british.formatTimePhrase(timestamp, NOW)).toBe(expected);
+});
+
+test.each([
   ['2027-01-07T14:19:58+05:30', 'vor 2 s'],
   ['2027-01-06T14:00:00+05:30', 'vor 1 Tag'],
   ['2027-01-04T14:00:00+05:30', 'vor 3 Tagen'],

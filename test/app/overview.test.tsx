@@ -26,7 +26,7 @@ it('shows the time of the power reading once the server is unreachable', async (
   await openOverview();
   app.server.isReachable = false;
   await advanceTime(3500);
-  expect(screen.getByTestId('power-tile')).toHaveTextContent(/^Power42\.6.*At 14:20$/);
+  expect(screen.getByTestId('power-tile')).toHaveTextContent(/^Power42\.6.*As of 14:20$/);
 });
 
 it('marks the power of an unreachable meter as not live', async () => {

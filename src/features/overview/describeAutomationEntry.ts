@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import type { Formatters } from '@/lib/format/useFormatters';
 import type { Cause, Output } from '@watthall/core/devices/control';
 import type { Device } from '@watthall/core/devices/schemas';
 import type { AutomationEntry } from '@watthall/core/live/nowAndNext';
@@ -53,10 +54,16 @@ function describeCause({ kind, name = '' }: Cause, t: Translate): string | null 
   return isManual ? null : t(`now.causes.${kind}`, { name });
 }
 
-export function getEntrySubtitle(entry: AutomationEntry, timeText: string, t: Translate): string {
-  const values = { time: timeText };
+export function getEntrySubtitle(
+  entry: AutomationEntry,
+  now: string,
+  { formatNearbyTime, formatTimePhrase }: Formatters,
+  t: Translate,
+): string {
+  const values = { time: formatNearbyTime(entry.time, now) };
   if (entry.kind === 'hold')
     return entry.time ? t('now.heldUntil', values) : t('now.heldUntilReleased');
-  const timing = entry.kind === 'ruleRun' ? t('now.until', values) : t('now.at', values);
+  const timing =
+    entry.kind === 'ruleRun' ? t('now.until', values) : formatTimePhrase(entry.time, now);
   return [describeCause(entry.cause, t), timing].filter(Boolean).join(' · ');
 }

@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 import { addDaysToDate, countDays, WEEKDAYS } from '@watthall/core/time/calendar';
 
 import { MISSING_VALUE } from './numbers';
@@ -26,7 +28,14 @@ function parseWallClock(isoText: string): Date {
   return new Date(isoText.includes('T') ? isoText.replace(/(Z|[+-]\d\d:\d\d)?$/, 'Z') : isoText);
 }
 
-export function createDateFormatters(locale: string, language: string) {
+/** `null` on the day of `now`, the weekday within six days of it, else the date. */
+function getNearbyDateStyle(timestamp: string, now: string): DateStyle | null {
+  const dayDistance = Math.abs(countDays(now.slice(0, 10), timestamp.slice(0, 10)) - 1);
+  if (dayDistance === 0) return null;
+  return dayDistance <= 6 ? 'weekdayShort' : 'dayMonth';
+}
+
+export function createDateFormatters(locale: string, language: string, t: TFunction) {
   // Month and weekday names follow `language`; their order and the clock follow `locale`.
   const dateLocale = locale.replace(/^[a-z]+(-[A-Z][a-z]{3})?/, language);
   const formatCache = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
@@ -65,12 +74,20 @@ export function createDateFormatters(locale: string, language: string) {
     return timestamp ? `${formatDate(timestamp, style)} ${formatTime(timestamp)}` : MISSING_VALUE;
   }
 
-  /** The time alone on the day of `now`, with the weekday within six days, else with the date. */
+  /** For example "06:00" on the day of `now`, "Mon 06:00" or "11 Jan 06:00". */
   function formatNearbyTime(timestamp: IsoText, now: string): string {
     if (!timestamp) return MISSING_VALUE;
-    const dayDistance = Math.abs(countDays(now.slice(0, 10), timestamp.slice(0, 10)) - 1);
-    if (dayDistance === 0) return formatTime(timestamp);
-    return formatDateTime(timestamp, dayDistance <= 6 ? 'weekdayShort' : 'dayMonth');
+    const dateStyle = getNearbyDateStyle(timestamp, now);
+    return dateStyle ? formatDateTime(timestamp, dateStyle) : formatTime(timestamp);
+  }
+
+  /** For example "at 06:00" on the day of `now`, "Mon at 06:00" or "11 Jan at 06:00". */
+  function formatTimePhrase(timestamp: IsoText, now: string): string {
+    if (!timestamp) return MISSING_VALUE;
+    const time = formatTime(timestamp);
+    const dateStyle = getNearbyDateStyle(timestamp, now);
+    if (!dateStyle) return t('time.at', { time });
+    return t('time.dateAt', { date: formatDate(timestamp, dateStyle), time });
   }
 
   /** `clockTime` is `HH:mm`, up to 24:00. */
@@ -96,6 +113,7 @@ export function createDateFormatters(locale: string, language: string) {
     formatDateRange,
     formatDateTime,
     formatNearbyTime,
+    formatTimePhrase,
     formatClockTime,
     formatWeekday,
   };

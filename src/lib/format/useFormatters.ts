@@ -8,12 +8,13 @@ import { createDurationFormatters } from './durations';
 import { createNumberFormatters } from './numbers';
 
 export function createFormatters(locale: string, language: Language) {
+  const t = i18n.getFixedT(language);
   return {
     locale,
     language,
     ...createNumberFormatters(locale),
-    ...createDateFormatters(locale, language),
-    ...createDurationFormatters(i18n.getFixedT(language)),
+    ...createDateFormatters(locale, language, t),
+    ...createDurationFormatters(t),
   };
 }
 export type Formatters = ReturnType<typeof createFormatters>;

@@ -68,6 +68,8 @@ export const commonDe: Translation<typeof commonEn> = {
     seconds: '{{count}} s',
     minutes: '{{count}} Min.',
     hours: '{{count}} Std.',
+    at: 'um {{time}}',
+    dateAt: '{{date}} um {{time}}',
     ago: 'vor {{duration}}',
     daysAgo_one: 'vor {{count}} Tag',
     daysAgo_other: 'vor {{count}} Tagen',

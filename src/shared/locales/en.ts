@@ -64,6 +64,8 @@ export const commonEn = {
     seconds: '{{count}} s',
     minutes: '{{count}} min',
     hours: '{{count}} h',
+    at: 'at {{time}}',
+    dateAt: '{{date}} at {{time}}',
     ago: '{{duration}} ago',
     daysAgo_one: '{{count}} day ago',
     daysAgo_other: '{{count}} days ago',

@@ -22,7 +22,7 @@ const UNNAMED_CAUSE_KINDS: Cause['kind'][] = ['holdEnd', 'atDevice', 'initial'];
 /** Says why a device has its confirmed output and what comes next, and offers to release a hold. */
 export function ReasonNotice({ device }: { device: Device }) {
   const { t } = useTranslation(['devices', 'commands']);
-  const { formatNearbyTime } = useFormatters();
+  const { formatNearbyTime, formatTimePhrase } = useFormatters();
   const { localTime } = useLive();
   const userEmail = useAccount().data?.user.email;
   const { canOperate, getStatus, acceptsCommands } = useControlState();
@@ -38,10 +38,7 @@ export function ReasonNotice({ device }: { device: Device }) {
 
   function describeNext({ next }: ControlStatus): string {
     if (!next) return t('reason.nothingPlanned');
-    const isToday = next.at.slice(0, 10) === localTime.slice(0, 10);
-    const time = t(isToday ? 'reason.today' : 'reason.otherDay', {
-      time: formatNearbyTime(next.at, localTime),
-    });
+    const time = formatTimePhrase(next.at, localTime);
     return t(`reason.next.${getOutputKey(next)}`, { level: next.level ?? 0, time });
   }
 

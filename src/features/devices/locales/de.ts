@@ -64,12 +64,10 @@ export const devicesDe: Translation<typeof devicesEn> = {
     until: 'bis {{time}}',
     untilReleased: 'bis zur Freigabe',
     next: {
-      on: 'Als Nächstes: ein {{time}}.',
-      off: 'Als Nächstes: aus {{time}}.',
-      level: 'Als Nächstes: {{level}} {{time}}.',
+      on: 'Als Nächstes: {{time}} ein.',
+      off: 'Als Nächstes: {{time}} aus.',
+      level: 'Als Nächstes: {{time}} auf {{level}}.',
     },
-    today: 'um {{time}}',
-    otherDay: 'ab {{time}}',
     nothingPlanned: 'Keine Änderung geplant.',
   },
   usedBy: {

@@ -57,10 +57,8 @@ export const devicesEn = {
     next: {
       on: 'Next: on {{time}}.',
       off: 'Next: off {{time}}.',
-      level: 'Next: {{level}} {{time}}.',
+      level: 'Next: level {{level}} {{time}}.',
     },
-    today: 'at {{time}}',
-    otherDay: 'from {{time}}',
     nothingPlanned: 'No change is planned.',
   },
   usedBy: { title: 'Used by', none: 'No schedule or rule uses this.', disabled: 'Paused' },

@@ -25,7 +25,7 @@ function getEntrySubject({ cause, devices }: AutomationEntry) {
 
 export function NowAndNextSection() {
   const { t } = useTranslation('overview');
-  const { formatNearbyTime } = useFormatters();
+  const formatters = useFormatters();
   const location = useCurrentLocation();
   const live = useLive();
 
@@ -37,7 +37,7 @@ export function NowAndNextSection() {
         icon={icon}
         tone={tone}
         title={getEntryTitle(entry, t)}
-        subtitle={getEntrySubtitle(entry, formatNearbyTime(entry.time, live.localTime), t)}
+        subtitle={getEntrySubtitle(entry, live.localTime, formatters, t)}
         onPress={() => openLocation(location.id, tab, id)}
       />
     );

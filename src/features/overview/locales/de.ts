@@ -75,7 +75,6 @@ export const overviewDe: Translation<typeof overviewEn> = {
       sweep: 'Automatische Abschaltung',
       holdEnd: 'Halten endet',
     },
-    at: 'ab {{time}}',
     until: 'bis {{time}}',
     heldUntil: 'Bis {{time}}',
     heldUntilReleased: 'Bis zur Freigabe',

@@ -2,7 +2,7 @@ export const overviewEn = {
   tiles: {
     power: 'Power',
     powerNow: 'Power now',
-    measuredAt: 'At {{time}}',
+    measuredAt: 'As of {{time}}',
     exporting: 'Exporting',
     today: 'Today',
     closedEnergy: '{{energy}} while closed',
@@ -71,7 +71,6 @@ export const overviewEn = {
       sweep: 'Automatic switch-off',
       holdEnd: 'Hold ends',
     },
-    at: 'at {{time}}',
     until: 'until {{time}}',
     heldUntil: 'Until {{time}}',
     heldUntilReleased: 'Until released',
@@ -79,7 +78,7 @@ export const overviewEn = {
   attention: {
     title: 'Needs attention',
     empty: 'Nothing needs attention.',
-    emptyWhileStale: 'Nothing needed attention at {{time}}.',
+    emptyWhileStale: 'Nothing needed attention as of {{time}}.',
     controllerOffline: 'Controller offline · last seen {{age}}',
     writeFailed: 'Device did not respond · {{time}}',
     onWhileClosed: 'On while closed, with no schedule, rule or hold',
