@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useImperativeHandle, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -15,8 +15,13 @@ interface PendingConfirmation extends ConfirmationRequest {
   resolve: (isConfirmed: boolean) => void;
 }
 
+export interface ConfirmationHandle {
+  isOpen: boolean;
+  cancel: () => void;
+}
+
 /** Renders the dialog of `requestConfirmation`. */
-export function ConfirmationHost() {
+export function ConfirmationHost({ ref }: { ref?: Ref<ConfirmationHandle> }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
@@ -33,6 +38,11 @@ export function ConfirmationHost() {
     pending?.resolve(isConfirmed);
     setPending(null);
   }
+
+  useImperativeHandle(ref, () => ({
+    isOpen: pending !== null,
+    cancel: () => resolveConfirmation(false),
+  }));
 
   if (!pending) return null;
   return (

@@ -2,6 +2,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
   type DateTimePickerEvent,
 } from '@react-native-community/datetimepicker';
+import { endOfDay } from 'date-fns/endOfDay';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
@@ -20,6 +21,7 @@ export interface DateTimeInputProps extends Pick<CommonFieldProps, 'label' | 'er
   /** `YYYY-MM-DD` or `HH:mm` according to `mode`; empty when unset. */
   value: string;
   onChange: (value: string) => void;
+  /** Required when `mode` is `date`. */
   minDate?: string;
   maxDate?: string;
 }
@@ -29,7 +31,7 @@ const REFERENCE_DATE = '2024-01-10';
 
 function parsePickerValue(mode: DateTimeInputProps['mode'], value: string): Date {
   if (value === '') return new Date();
-  return parseISO(mode === 'date' ? value : `${REFERENCE_DATE}T${value}`);
+  return parseISO(mode === 'date' ? value : `${REFERENCE_DATE}T${value.replace('24:00', '00:00')}`);
 }
 
 /** The platform's picker behind `DateField` and `TimeField`. */
@@ -37,17 +39,18 @@ export function DateTimeInput({
   mode,
   value,
   onChange,
-  minDate,
-  maxDate,
+  minDate = REFERENCE_DATE,
+  maxDate = REFERENCE_DATE,
   ...buttonProps
 }: DateTimeInputProps) {
   const { t } = useTranslation();
   const { locale, uses24HourClock, formatDate, formatClockTime } = useFormatters();
   const [draftDate, setDraftDate] = useState<Date | null>(null);
   const formatValue = mode === 'date' ? formatDate : formatClockTime;
+  // iOS recycles the native picker, and reads a limit that is no longer set as 1 January 1970.
   const limits = {
-    minimumDate: minDate ? parseISO(minDate) : undefined,
-    maximumDate: maxDate ? parseISO(maxDate) : undefined,
+    minimumDate: parseISO(minDate),
+    maximumDate: endOfDay(parseISO(maxDate)),
   };
 
   function commitDate(date: Date) {

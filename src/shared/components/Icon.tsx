@@ -13,5 +13,15 @@ interface IconProps {
 /** Decorative: the surrounding control provides the accessible name. */
 export function Icon({ name, size = 20, color }: IconProps) {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={color ?? colors.text} />;
+  // An icon is a `Text`, which ignores `aria-hidden` on iOS and Android.
+  return (
+    <Ionicons
+      aria-hidden
+      accessible={false}
+      importantForAccessibility="no"
+      name={name}
+      size={size}
+      color={color ?? colors.text}
+    />
+  );
 }

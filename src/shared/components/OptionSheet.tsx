@@ -1,6 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { matchesSearch } from '@/lib/search';
 
@@ -47,8 +48,10 @@ export function OptionSheet<Value extends OptionValue>({
         <Text muted>{t(options.length === 0 ? 'select.noOptions' : 'select.noMatches')}</Text>
       ) : (
         <View role={multiple ? 'group' : 'menu'} style={styles.list}>
-          <FlatList
-            initialNumToRender={20}
+          <FlashList
+            // Remounting scrolls to the first match.
+            key={searchText}
+            maintainVisibleContentPosition={{ disabled: true }}
             data={matches}
             extraData={selectedValues}
             keyboardShouldPersistTaps="handled"

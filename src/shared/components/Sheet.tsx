@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,12 +8,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing, useTheme } from '@/lib/theme';
 import { useLayout } from '@/shared/hooks/useLayout';
 
-import { ConfirmationHost } from './ConfirmationHost';
+import { ConfirmationHost, type ConfirmationHandle } from './ConfirmationHost';
 import { IconButton } from './IconButton';
 import { PrivacyCover } from './PrivacyCover';
 import { Row } from './Row';
 import { ScrollArea } from './ScrollArea';
 import { SectionHeader } from './SectionHeader';
+import { SheetLayer } from './SheetLayer';
 import { ToastHost } from './ToastHost';
 
 const MAX_WIDTHS = { small: 400, medium: 560, large: 960 } as const;
@@ -47,6 +48,7 @@ export function Sheet({
   const { colors } = useTheme();
   const { isPhone, pagePadding } = useLayout();
   const insets = useSafeAreaInsets();
+  const confirmationRef = useRef<ConfirmationHandle>(null);
   const isFullScreen = isPhone && size !== 'small';
   const padding = { paddingHorizontal: pagePadding, paddingBottom: spacing.lg };
   const safeArea = {
@@ -56,16 +58,14 @@ export function Sheet({
     marginRight: insets.right,
   };
 
+  /** An Android modal receives the back button itself, so `BackHandler` cannot close its dialog. */
+  function handleDismiss() {
+    if (confirmationRef.current?.isOpen) confirmationRef.current.cancel();
+    else onClose();
+  }
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetLayer label={title} onDismiss={handleDismiss}>
       <Portal.Host>
         <KeyboardAvoidingView
           behavior="padding"
@@ -109,10 +109,10 @@ export function Sheet({
           </View>
         </KeyboardAvoidingView>
       </Portal.Host>
-      <ConfirmationHost />
+      <ConfirmationHost ref={confirmationRef} />
       <ToastHost />
       <PrivacyCover />
-    </Modal>
+    </SheetLayer>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { Platform, StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { useHasUnsavedChanges } from '@/lib/forms/unsavedChanges';
 import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
@@ -30,7 +30,10 @@ export function SplitView({ list, detail, listWidth = '40%' }: SplitViewProps) {
 
   return (
     <View style={[styles.split, { gap }]}>
-      <View style={[isWide ? { width: listWidth } : styles.fill, showsOnlyDetail && styles.hidden]}>
+      <View
+        aria-hidden={showsOnlyDetail}
+        style={[isWide ? { width: listWidth } : styles.fill, showsOnlyDetail && styles.invisible]}
+      >
         {list}
       </View>
       {/* A hidden detail stays mounted while dirty, so that rotating a tablet loses no edits. */}
@@ -47,4 +50,11 @@ const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   hidden: { display: 'none' },
+  // Without a layout, FlashList measures every row as 0 high and renders them all.
+  invisible: {
+    ...StyleSheet.absoluteFillObject,
+    ...Platform.select({ web: { visibility: 'hidden' } }),
+    opacity: 0,
+    pointerEvents: 'none',
+  },
 });
