@@ -1,6 +1,7 @@
 import { jwtDecode } from 'jwt-decode';
 import { create } from 'zustand';
 
+import { deleteExportedFiles } from '@/lib/files/exportedFiles';
 import { clearOfflineCache } from '@/lib/offlineCache';
 import { secureStorage } from '@/lib/storage/secureStorage';
 import { hideToast } from '@/lib/toast';
@@ -52,5 +53,9 @@ export async function startSession(token: string): Promise<void> {
 export async function clearSession(signOutReason: SignOutReason | null): Promise<void> {
   useSessionState.setState({ session: null, signOutReason });
   hideToast();
-  await Promise.all([clearOfflineCache(), secureStorage.removeItem(TOKEN_KEY)]);
+  await Promise.all([
+    clearOfflineCache(),
+    deleteExportedFiles(),
+    secureStorage.removeItem(TOKEN_KEY),
+  ]);
 }

@@ -12,7 +12,6 @@ import { advanceTime, setUpApp } from '../support/app/setUpApp';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => jest.requireActual('../support/app/memoryFileSystem'));
 
 const app = setUpApp();
 

@@ -16,13 +16,12 @@ import {
 import { advanceTime, setUpApp } from '../support/app/setUpApp';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => jest.requireActual('../support/app/memoryFileSystem'));
 jest.mock('expo-file-system/legacy', () => jest.requireActual('../support/app/downloadTasks'));
 
 const app = setUpApp();
 
-const CSV_URI = 'file:///cache/watthall-scorecard-2027-01-01-to-2027-01-31.csv';
-const PACK_URI = 'file:///cache/watthall-partner-pack-2027-01-01-to-2027-01-31.zip';
+const CSV_URI = 'file:///cache/exports/watthall-scorecard-2027-01-01-to-2027-01-31.csv';
+const PACK_URI = 'file:///cache/exports/watthall-partner-pack-2027-01-01-to-2027-01-31.zip';
 
 beforeEach(() => {
   bytesByUri.clear();

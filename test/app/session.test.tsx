@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { LocationPage } from '@/features/locations/components/LocationPage';
+import { getExportFile } from '@/lib/files/exportedFiles';
 import { api } from '@watthall/core/endpoints';
 import { MINUTE_MS } from '@watthall/core/time/durations';
 
@@ -69,6 +70,14 @@ describe('background timeout of 5 minutes', () => {
     skipMinutes(6);
     await changeAppState('active');
     expect(app.server.getRequests(api.auth.deleteSession)).toHaveLength(1);
+  });
+
+  test('deletes the exported files', async () => {
+    const file = getExportFile('scorecard.csv');
+    file.create();
+    skipMinutes(6);
+    await changeAppState('active');
+    expect(file.exists).toBe(false);
   });
 
   test('clears the cached data', async () => {

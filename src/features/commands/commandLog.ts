@@ -60,6 +60,10 @@ export function addLogEntry(entry: Omit<LogEntry, 'id'>, pollTime: number): numb
   return lastEntryId;
 }
 
+export function clearCommandLog(): void {
+  useCommandLog.setState({ entries: [] });
+}
+
 export function removeLogEntry(entryId: number): void {
   useCommandLog.setState(({ entries }) => ({
     entries: entries.filter(({ id }) => id !== entryId),

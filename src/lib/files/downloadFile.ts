@@ -1,9 +1,10 @@
 import axios, { AxiosError, CanceledError, HttpStatusCode, type AxiosAdapter } from 'axios';
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import type { File } from 'expo-file-system';
 // In SDK 54, `File.downloadFileAsync` cannot be canceled and discards an error response's body.
 import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system/legacy';
 
+import { getExportFile } from './exportedFiles';
 import { shareFile } from './shareFile';
 import type { DownloadRequest, FileMetadata } from './types';
 
@@ -47,14 +48,14 @@ export async function downloadFile(
   sendRequest: DownloadRequest,
   signal: AbortSignal,
 ): Promise<void> {
-  const partialFile = new File(Paths.cache, `${randomUUID()}.part`);
+  const partialFile = getExportFile(`${randomUUID()}.part`);
   try {
     await sendRequest({ signal, adapter: createFileAdapter(partialFile, signal) });
   } catch (error) {
     if (partialFile.exists) partialFile.delete();
     throw error;
   }
-  const completeFile = new File(Paths.cache, metadata.name);
+  const completeFile = getExportFile(metadata.name);
   if (completeFile.exists) completeFile.delete();
   partialFile.move(completeFile);
   await shareFile(completeFile, metadata);

@@ -4,10 +4,36 @@ export const bytesByUri = new Map<string, Uint8Array>();
 
 export const Paths = { cache: 'file:///cache' };
 
-export class File {
+export class Directory {
   uri: string;
 
   constructor(...pathSegments: string[]) {
+    this.uri = pathSegments.join('/');
+  }
+
+  get exists() {
+    return this.listFileUris().length > 0;
+  }
+
+  create() {}
+
+  delete() {
+    for (const uri of this.listFileUris()) bytesByUri.delete(uri);
+  }
+
+  toString() {
+    return this.uri;
+  }
+
+  private listFileUris() {
+    return [...bytesByUri.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+  }
+}
+
+export class File {
+  uri: string;
+
+  constructor(...pathSegments: (string | Directory)[]) {
     this.uri = pathSegments.join('/');
   }
 

@@ -24,6 +24,8 @@ jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }));
 
+jest.mock('expo-file-system', () => jest.requireActual('./memoryFileSystem'));
+
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   useFonts: () => [true, null],

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { clearCommandLog } from '@/features/commands/commandLog';
 import { watchConnectivity } from '@/lib/connectivity';
 import { persistOfflineCache } from '@/lib/offlineCache';
 import { useSessionState } from '@/stores/session';
@@ -21,6 +22,9 @@ export function useSessionLifecycle() {
     if (!userId) return;
     return persistOfflineCache(userId, () => useSessionState.getState().session?.userId === userId);
   }, [userId]);
+  // The next user must not see this user's commands as their own.
+  useEffect(() => clearCommandLog, [userId]);
+
   useBackgroundTimeout(isSignedIn);
 
   return { isRestored, isSignedIn };
