@@ -15,6 +15,7 @@ test.each([
   ['de-DE', '0.400', 0.4],
   ['fr-FR', '1 200,5', 1200.5],
   ['en-GB', ' ', null],
+  ['ar-EG', '١٢٫٥', 12.5],
   ['en-GB', '1.2.3', NaN],
   ['en-GB', '12 kW', NaN],
 ])('in %s, "%s" parses as %s', (locale, text, expected) => {

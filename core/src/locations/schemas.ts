@@ -56,21 +56,24 @@ export type ClosedPeriod = z.infer<typeof closedPeriodSchema>;
 
 export const closedDaysSchema = z.array(closedPeriodSchema).max(500);
 
-export const locationInputSchema = z.object({
+const timeZoneNameSchema = z.string().trim().min(1).max(64);
+
+/** Leaves the lookup of `timeZone` to the server, since an older phone rejects newer zones. */
+export const locationFormSchema = z.object({
   name: nameSchema,
   address: createTextSchema(300),
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
-  timeZone: z
-    .string()
-    .trim()
-    .max(64)
-    .refine(
-      isValidTimeZone,
-      describeProblem('invalidTimeZone', 'must be an IANA time zone such as Europe/Berlin'),
-    ),
+  timeZone: timeZoneNameSchema,
   floorAreaM2: z.number().min(1).max(10_000_000).nullish(),
   outdoorCo2Ppm: z.number().min(300).max(1000).optional(),
+});
+
+export const locationInputSchema = locationFormSchema.extend({
+  timeZone: timeZoneNameSchema.refine(
+    isValidTimeZone,
+    describeProblem('invalidTimeZone', 'must be an IANA time zone such as Europe/Berlin'),
+  ),
 });
 export type LocationInput = z.infer<typeof locationInputSchema>;
 

@@ -68,9 +68,18 @@ export function createNumberFormatters(locale: string) {
   };
 }
 
+const ARABIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
+
+/** The number pads of Arabic regions type their own digits and decimal mark. */
+function convertArabicNumerals(text: string): string {
+  return text
+    .replace(/[\u0660-\u0669]/g, (digit) => String(ARABIC_DIGITS.indexOf(digit)))
+    .replace('\u066b', '.');
+}
+
 /** For values below 1,000, such as coordinates, where either mark can only be the decimal mark. */
 export function parseUngroupedDecimal(text: string): number | null {
-  const normalizedText = text.trim().replace('−', '-').replace(',', '.');
+  const normalizedText = convertArabicNumerals(text).trim().replace('−', '-').replace(',', '.');
   if (normalizedText === '') return null;
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : NaN;
 }

@@ -9,6 +9,9 @@ import { Notice } from '@/shared/components/Notice';
 import { TextField } from '@/shared/components/TextField';
 import { useIsOffline } from '@/shared/hooks/useIsOffline';
 import { organizationInputSchema, type OrganizationInput } from '@watthall/core/accounts/schemas';
+import { locationFormSchema } from '@watthall/core/locations/schemas';
+
+const organizationFormSchema = organizationInputSchema.extend({ location: locationFormSchema });
 
 export function OrganizationForm({
   onSubmit,
@@ -18,7 +21,7 @@ export function OrganizationForm({
   const { t } = useTranslation('accounts');
   const isOffline = useIsOffline();
   const form = useForm({
-    schema: organizationInputSchema,
+    schema: organizationFormSchema,
     initialValues: { organizationName: '', ...getLocationFormValues() },
     toInput: ({ organizationName, ...location }) => ({ name: organizationName, location }),
     onSubmit,

@@ -15,7 +15,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
 import { NumberField } from '@/shared/components/NumberField';
 import { useIsOffline } from '@/shared/hooks/useIsOffline';
-import { locationInputSchema } from '@watthall/core/locations/schemas';
+import { locationFormSchema } from '@watthall/core/locations/schemas';
 
 import { useUpdateLocation } from '../hooks/useLocationSettings';
 import { FormCard } from './FormCard';
@@ -30,7 +30,7 @@ function GeneralForm() {
     outdoorCo2Ppm: location.outdoorCo2Ppm,
   };
   const form = useForm({
-    schema: locationInputSchema,
+    schema: locationFormSchema,
     initialValues: { ...getLocationFormValues(location), ...measurements },
     onSubmit: update.mutateAsync,
     onSuccess: () => showToast(t('common:states.saved')),

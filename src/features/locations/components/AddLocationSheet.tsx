@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useForm } from '@/lib/forms/useForm';
 import { FormSheet } from '@/shared/components/FormSheet';
-import { locationInputSchema } from '@watthall/core/locations/schemas';
+import { locationFormSchema } from '@watthall/core/locations/schemas';
 
 import { useCreateLocation } from '../hooks/useLocations';
 import { getLocationFormValues } from '../services/locationForm';
@@ -12,7 +12,7 @@ export function AddLocationSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('locations');
   const creation = useCreateLocation();
   const form = useForm({
-    schema: locationInputSchema,
+    schema: locationFormSchema,
     initialValues: getLocationFormValues(),
     onSubmit: creation.mutateAsync,
     onSuccess: onClose,
