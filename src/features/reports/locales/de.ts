@@ -9,7 +9,7 @@ export const reportsDe: Translation<typeof reportsEn> = {
     co2: 'CO₂-Bilanz',
     health: 'Raumklima',
     social: 'Soziales',
-    custom: 'Eigener',
+    custom: 'Individuell',
   },
   locations: 'Standorte',
   allLocations: 'Alle Standorte',
@@ -241,5 +241,7 @@ export const reportsDe: Translation<typeof reportsEn> = {
   problems: {
     reportTooLarge:
       'Dafür sind {{rowCount, number}} Zeilen nötig, die Grenze liegt bei {{limit, number}}. Wählen Sie weniger Standorte oder einen kürzeren Zeitraum.',
+    tooManySavedReports:
+      'Es sind höchstens {{limit, number}} gespeicherte Berichte möglich. Löschen Sie zuerst einen.',
   },
 };

@@ -231,5 +231,6 @@ export const reportsEn = {
   problems: {
     reportTooLarge:
       'This needs {{rowCount, number}} rows, and the limit is {{limit, number}}. Choose fewer locations or a shorter period.',
+    tooManySavedReports: 'There is room for {{limit, number}} saved reports. Delete one first.',
   },
 } as const;

@@ -62,6 +62,7 @@ export const socialDe: Translation<typeof socialEn> = {
   },
   problems: {
     ageGroupsAboveTotal: 'Die Altersgruppen ergeben {{sum}}, es gibt aber {{total}} Beschäftigte.',
+    categoryMismatch: 'Diese Kennzahl gehört zu einer anderen Kategorie.',
     duplicateIndicator: 'Eine andere Kennzahl dieses Jahres hat diesen Namen.',
     reservedIndicator: 'Diesen Namen verwendet der Bericht. Wählen Sie einen anderen.',
     subsetAboveTotal: 'Darf „$t(social:fields.{{totalField}})“ ({{total}}) nicht übersteigen.',
