@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
 
+import { getOutputKey } from '@/features/commands/hooks/useActionText';
 import type { Formatters } from '@/lib/format/useFormatters';
-import type { Cause, Output } from '@watthall/core/devices/control';
+import type { Cause } from '@watthall/core/devices/control';
 import type { Device } from '@watthall/core/devices/schemas';
 import type { AutomationEntry } from '@watthall/core/live/nowAndNext';
 
@@ -18,10 +19,6 @@ function describeSubject(devices: AutomationEntry['devices'], t: Translate): str
   return devices.every(({ type }) => type === 'motor')
     ? t('now.motors', { total })
     : t('now.devices', { total });
-}
-
-function getOutputKey({ state, level }: Output) {
-  return state === 'on' && level !== null ? 'level' : state;
 }
 
 export function getEntryTitle(

@@ -36,7 +36,7 @@ function translateInvalidFormat(format: string): string {
 }
 
 /** `issue` must come from a parse with `reportInput: true`. */
-export function translateIssue(issue: z.core.$ZodIssue, { formatNumber }: Formatters): string {
+function translateIssue(issue: z.core.$ZodIssue, { formatNumber }: Formatters): string {
   switch (issue.code) {
     case 'too_small':
       return translateTooSmall(issue, formatNumber(Number(issue.minimum)));

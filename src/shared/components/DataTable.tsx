@@ -1,10 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '@/lib/format/useFormatters';
 import { sortRows } from '@/lib/sorting';
-import { spacing } from '@/lib/theme';
 
 import {
   DataTableHeader,
@@ -13,8 +12,9 @@ import {
   type Column,
   type TableSort,
 } from './DataTableRow';
+import { TableScrollView } from './TableScrollView';
 
-export type { Column, TableSort };
+export type { Column };
 
 const MAX_UNVIRTUALIZED_ROW_COUNT = 50;
 
@@ -76,12 +76,7 @@ export function DataTable<Row>({
   }
 
   return (
-    <ScrollView
-      horizontal
-      tabIndex={0}
-      style={[styles.scrollView, fill ? styles.fill : styles.fitContent]}
-      contentContainerStyle={styles.grow}
-    >
+    <TableScrollView minContentWidth={minWidth * fontScale} fill={fill}>
       <View role="table" aria-label={label} style={[styles.grow, { width: minWidth * fontScale }]}>
         <DataTableHeader columns={columns} sort={sort} onSort={toggleSort} />
         {isVirtualized ? (
@@ -104,13 +99,11 @@ export function DataTable<Row>({
         )}
         {totalRow !== undefined && <DataTableRow isTotal columns={columns} row={totalRow} />}
       </View>
-    </ScrollView>
+    </TableScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -spacing.xs },
   fill: { flex: 1 },
-  fitContent: { flexGrow: 0, flexShrink: 0 },
   grow: { flexGrow: 1 },
 });

@@ -1,5 +1,3 @@
-import { ScrollView, StyleSheet } from 'react-native';
-
 import { Chip } from './Chip';
 import type { Option, OptionValue } from './option';
 import { Row } from './Row';
@@ -11,8 +9,6 @@ interface SegmentsProps<Value extends OptionValue> {
   value: Value | null;
   onChange: (value: Value) => void;
   disabled?: boolean;
-  /** Scrolls horizontally instead of wrapping. */
-  scroll?: boolean;
 }
 
 export function Segments<Value extends OptionValue>({
@@ -21,10 +17,9 @@ export function Segments<Value extends OptionValue>({
   value,
   onChange,
   disabled,
-  scroll,
 }: SegmentsProps<Value>) {
-  const group = (
-    <Row role="radiogroup" aria-label={label} style={scroll && styles.singleLine}>
+  return (
+    <Row role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -38,15 +33,4 @@ export function Segments<Value extends OptionValue>({
       ))}
     </Row>
   );
-  if (!scroll) return group;
-  return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
-      {group}
-    </ScrollView>
-  );
 }
-
-const styles = StyleSheet.create({
-  singleLine: { flexWrap: 'nowrap' },
-  scrollView: { flexGrow: 0, flexShrink: 0, maxWidth: '100%' },
-});

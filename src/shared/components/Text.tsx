@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { typography, useTheme, type Tone } from '@/lib/theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   tone?: Tone;
   /** Defaults to true for the `caption` variant. */

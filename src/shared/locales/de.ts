@@ -13,6 +13,7 @@ export const commonDe: Translation<typeof commonEn> = {
     done: 'Fertig',
     edit: 'Bearbeiten',
     loadMore: 'Mehr anzeigen',
+    remove: '{{name}} entfernen',
     retry: 'Erneut versuchen',
     save: 'Speichern',
     search: 'Suchen',
@@ -41,6 +42,9 @@ export const commonDe: Translation<typeof commonEn> = {
     offlineSince: 'Offline – zuletzt aktualisiert {{time}}',
     crashed: 'Etwas ist schiefgelaufen',
     crashedHint: 'Ihre gespeicherten Daten sind sicher. Zeitpläne und Regeln laufen weiter.',
+    itemMissing: 'Das gibt es nicht mehr',
+    itemMissingHint:
+      'Es wurde möglicherweise gelöscht. Wählen Sie einen anderen Eintrag aus der Liste.',
     pageNotFound: 'Diese Seite gibt es nicht',
     pageNotFoundHint: 'Der Link ist möglicherweise veraltet.',
     goHome: 'Zur Startseite',
@@ -53,7 +57,9 @@ export const commonDe: Translation<typeof commonEn> = {
     selectAll: 'Alle auswählen',
     clear: 'Leeren',
   },
+  copyDay: { title: '{{weekday}} kopieren auf', submit: 'Kopieren' },
   table: {
+    scrollHint: 'Für weitere Spalten seitwärts scrollen',
     sortBy: 'Nach {{column}} sortieren',
     ascending: '{{label}}, aufsteigend',
     descending: '{{label}}, absteigend',
@@ -125,6 +131,7 @@ export const commonDe: Translation<typeof commonEn> = {
     levelRequired: 'Geben Sie eine Stufe von 0 bis 100 ein.',
     limitNeedsDuration: 'Eine Begrenzung braucht eine Stufe und eine Dauer.',
     outOfRange: 'Geben Sie einen Wert von {{min}} bis {{max}} ein.',
+    rangeTooLong: 'Wählen Sie einen Zeitraum von höchstens {{maxDays, number}} Tagen.',
     staleVersion:
       'Jemand hat das inzwischen geändert. Öffnen Sie es erneut, um die Änderungen zu sehen.',
   },

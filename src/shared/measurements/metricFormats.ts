@@ -2,7 +2,7 @@ import type { Tone } from '@/lib/theme';
 import type { Band } from '@watthall/core/health/limits';
 import type { Metric } from '@watthall/core/readings/metrics';
 
-export interface MetricFormat {
+interface MetricFormat {
   unit: string;
   fractionDigits: number;
 }

@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type DimensionValue } from 'react-native';
 
 import { usePermissions } from '@/features/accounts/hooks/usePermissions';
@@ -11,6 +10,7 @@ import { Card } from '@/shared/components/Card';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { HeaderAction } from '@/shared/components/HeaderAction';
 import type { IconName } from '@/shared/components/Icon';
+import { MissingItemState } from '@/shared/components/MissingItemState';
 import { QueryBoundary } from '@/shared/components/QueryBoundary';
 import { ScrollArea } from '@/shared/components/ScrollArea';
 import { SplitView } from '@/shared/components/SplitView';
@@ -41,7 +41,6 @@ export function AutomationPage<Item extends { id: string }>({
   renderList,
   renderDetail,
 }: AutomationPageProps<Item>) {
-  const { t } = useTranslation('sensors');
   const { canOperate, isOffline } = usePermissions();
   const { selectedId, selectItem } = useSelection();
   const groupsQuery = useGroups();
@@ -65,14 +64,7 @@ export function AutomationPage<Item extends { id: string }>({
   function renderDetailPane() {
     if (record) return renderDetail(record);
     if (isCreating) return newRecordEditor;
-    return (
-      <EmptyState
-        icon="help-circle"
-        tone="neutral"
-        title={t('missing.title')}
-        message={t('missing.message')}
-      />
-    );
+    return <MissingItemState />;
   }
 
   function renderContent(records: Item[]) {

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '@/lib/format/useFormatters';
-import { Button } from '@/shared/components/Button';
 import { ListRow } from '@/shared/components/ListRow';
+import { PagedRows } from '@/shared/components/PagedRows';
 import { Text } from '@/shared/components/Text';
 import { allocateBills } from '@watthall/core/bills/periods';
 import type { Bill } from '@watthall/core/bills/schemas';
@@ -12,14 +11,14 @@ import type { Bill } from '@watthall/core/bills/schemas';
 const PAGE_SIZE = 24;
 
 export function BillList({ bills, onEdit }: { bills: Bill[]; onEdit?: (bill: Bill) => void }) {
-  const { t } = useTranslation(['bills', 'common']);
+  const { t } = useTranslation('bills');
   const { formatDateRange, formatNumber, formatQuantity } = useFormatters();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const visibleBills = allocateBills(bills).reverse().slice(0, visibleCount);
 
   return (
-    <View>
-      {visibleBills.map((bill) => (
+    <PagedRows
+      items={allocateBills(bills).reverse()}
+      pageSize={PAGE_SIZE}
+      renderRow={(bill) => (
         <ListRow
           key={bill.id}
           title={formatDateRange(bill.from, bill.to)}
@@ -36,15 +35,8 @@ export function BillList({ bills, onEdit }: { bills: Bill[]; onEdit?: (bill: Bil
           }
           onPress={onEdit && (() => onEdit(bill))}
         />
-      ))}
-      {visibleCount < bills.length && (
-        <Button
-          variant="text"
-          label={t('common:actions.loadMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
       )}
-    </View>
+    />
   );
 }
 

@@ -1,36 +1,20 @@
-import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useLive } from '@/features/live/hooks/useLive';
 import { useFormatters } from '@/lib/format/useFormatters';
 import { Badge } from '@/shared/components/Badge';
-import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
+import { PagedRows } from '@/shared/components/PagedRows';
 import type { ControllerDetail } from '@watthall/core/controllers/schemas';
 import { METRICS } from '@watthall/core/readings/metrics';
 import { REJECTION_REASONS } from '@watthall/core/readings/validation';
 
-const COLLAPSED_ROW_COUNT = 5;
+const PAGE_SIZE = 5;
 
 interface FaultCardProps {
   controller: ControllerDetail;
-}
-
-function CollapsibleRows({ children: rows }: { children: ReactElement[] }) {
-  const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
-  return (
-    <View>
-      {visibleRows}
-      {visibleRows.length < rows.length && (
-        <Button label={t('actions.loadMore')} onPress={() => setIsExpanded(true)} />
-      )}
-    </View>
-  );
 }
 
 function useChannelFormatter({ units }: ControllerDetail) {
@@ -62,8 +46,10 @@ export function FaultsCard({ controller }: FaultCardProps) {
       ) : null}
       {health?.storageFault && <Notice tone="danger">{t(`faults.${health.storageFault}`)}</Notice>}
       {driverFaults.length > 0 && (
-        <CollapsibleRows>
-          {driverFaults.map(({ driver, channel, message }, index) => (
+        <PagedRows
+          items={driverFaults}
+          pageSize={PAGE_SIZE}
+          renderRow={({ driver, channel, message }, index) => (
             <ListRow
               key={index}
               icon="warning"
@@ -71,8 +57,8 @@ export function FaultsCard({ controller }: FaultCardProps) {
               title={channel === null ? t('faults.driver', { driver }) : formatChannel(channel)}
               subtitle={message}
             />
-          ))}
-        </CollapsibleRows>
+          )}
+        />
       )}
     </Card>
   );
@@ -107,7 +93,7 @@ export function RejectionsCard({ controller }: FaultCardProps) {
 
   return (
     <Card title={t('rejections.title')} subtitle={t('rejections.hint')}>
-      <CollapsibleRows>{controller.rejections.map(renderRejection)}</CollapsibleRows>
+      <PagedRows items={controller.rejections} pageSize={PAGE_SIZE} renderRow={renderRejection} />
     </Card>
   );
 }

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { usePermissions } from '@/features/accounts/hooks/usePermissions';
 import { DEVICE_ICONS } from '@/features/devices/icons';
@@ -15,6 +14,7 @@ import { Badge } from '@/shared/components/Badge';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
+import { PagedRows } from '@/shared/components/PagedRows';
 import { SearchField } from '@/shared/components/SearchField';
 import { Text } from '@/shared/components/Text';
 import type { ControllerDetail } from '@watthall/core/controllers/schemas';
@@ -54,7 +54,6 @@ export function UnitSettingsCard({ controller }: { controller: ControllerDetail 
   const { formatUnitType, formatDriver, formatAddress } = useUnitText();
   const addAction = useAddUnitAction('device');
   const [searchText, setSearchText] = useState('');
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const { units, locations } = controller;
 
   function formatSettings(unit: ControllerUnit): string {
@@ -95,16 +94,12 @@ export function UnitSettingsCard({ controller }: { controller: ControllerDetail 
       {matchingUnits.length === 0 ? (
         <Text muted>{t(units.length === 0 ? 'units.empty' : 'common:select.noMatches')}</Text>
       ) : (
-        <View>
-          {matchingUnits.slice(0, visibleCount).map((unit) => (
+        <PagedRows
+          items={matchingUnits}
+          pageSize={PAGE_SIZE}
+          renderRow={(unit) => (
             <UnitRow key={unit.id} unit={unit} settingsText={formatSettings(unit)} />
-          ))}
-        </View>
-      )}
-      {matchingUnits.length > visibleCount && (
-        <Button
-          label={t('common:actions.loadMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          )}
         />
       )}
       {addAction.sheetProps && (

@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { translateError } from '@/lib/i18n/translateError';
 import { showToast } from '@/lib/toast';
 import { Badge } from '@/shared/components/Badge';
-import { Button } from '@/shared/components/Button';
+import { DeletionSheet } from '@/shared/components/DeletionSheet';
 import { ListRow } from '@/shared/components/ListRow';
-import { Notice } from '@/shared/components/Notice';
 import { QueryBoundary } from '@/shared/components/QueryBoundary';
-import { Sheet } from '@/shared/components/Sheet';
 import { Text } from '@/shared/components/Text';
-import { useIsOffline } from '@/shared/hooks/useIsOffline';
 import type { Usage } from '@watthall/core/units/schemas';
 
 import { useDeleteRecord, useUsages } from '../hooks/useDeletion';
@@ -58,8 +54,7 @@ export function DeleteWithUsagesSheet({
   onDeleted,
   onClose,
 }: DeleteWithUsagesSheetProps) {
-  const { t } = useTranslation(['devices', 'common']);
-  const isOffline = useIsOffline();
+  const { t } = useTranslation('devices');
   const usagesQuery = useUsages(collection, record.id);
   const deletion = useDeleteRecord(collection, () => {
     showToast(t('deletion.done', { name: record.name }));
@@ -68,25 +63,15 @@ export function DeleteWithUsagesSheet({
   });
 
   return (
-    <Sheet
+    <DeletionSheet
       title={t('deletion.title', { name: record.name })}
+      deletion={deletion}
+      confirmDisabled={!usagesQuery.data}
+      onConfirm={() => deletion.mutate(record.id)}
       onClose={onClose}
-      notice={deletion.error && <Notice tone="danger">{translateError(deletion.error)}</Notice>}
-      footer={
-        <>
-          <Button label={t('common:actions.cancel')} onPress={onClose} />
-          <Button
-            variant="danger"
-            label={t('common:actions.delete')}
-            loading={deletion.isPending}
-            disabled={isOffline || !usagesQuery.data}
-            onPress={() => deletion.mutate(record.id)}
-          />
-        </>
-      }
     >
       <Text>{t(collection === 'groups' ? 'deletion.groupMessage' : 'deletion.unitMessage')}</Text>
       <QueryBoundary query={usagesQuery}>{(usages) => <UsageList usages={usages} />}</QueryBoundary>
-    </Sheet>
+    </DeletionSheet>
   );
 }

@@ -14,6 +14,7 @@ import { sortRows } from '@/lib/sorting';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { HeaderAction } from '@/shared/components/HeaderAction';
+import { MissingItemState } from '@/shared/components/MissingItemState';
 import { QueryBoundary } from '@/shared/components/QueryBoundary';
 import { SplitView } from '@/shared/components/SplitView';
 import { useLayout } from '@/shared/hooks/useLayout';
@@ -24,7 +25,7 @@ import { DeviceDetail } from './DeviceDetail';
 import { DeviceList, isGroup, type ListItem, type ListKind } from './DeviceList';
 
 export function DevicesScreen() {
-  const { t } = useTranslation(['devices', 'groups', 'sensors']);
+  const { t } = useTranslation(['devices', 'groups']);
   const { locale } = useFormatters();
   const { isWide } = useLayout();
   const { canAdminister, canOperate, isOffline } = usePermissions();
@@ -87,18 +88,7 @@ export function DevicesScreen() {
 
   function renderDetail() {
     if (!detailItem)
-      return (
-        <QueryBoundary query={groupsQuery}>
-          {() => (
-            <EmptyState
-              icon="help-circle"
-              tone="neutral"
-              title={t('sensors:missing.title')}
-              message={t('sensors:missing.message')}
-            />
-          )}
-        </QueryBoundary>
-      );
+      return <QueryBoundary query={groupsQuery}>{() => <MissingItemState />}</QueryBoundary>;
     if (isGroup(detailItem))
       return (
         <GroupDetail key={detailItem.id} group={detailItem} onDeleted={() => selectKind('group')} />

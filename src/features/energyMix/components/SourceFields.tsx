@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { FieldGroup } from '@/features/locationSettings/components/FieldGroup';
 import type { FieldErrors } from '@/lib/forms/fieldErrors';
 import { Badge } from '@/shared/components/Badge';
 import { Columns } from '@/shared/components/Columns';
+import { FieldGroup } from '@/shared/components/FieldGroup';
 import { NumberField } from '@/shared/components/NumberField';
 import { Select } from '@/shared/components/Select';
 import { Text } from '@/shared/components/Text';

@@ -18,7 +18,7 @@ export interface SourceValues {
   note: string;
 }
 
-export interface MixValues {
+interface MixValues {
   /** Null until the user has chosen, since a correction changes past reports. */
   mode: (typeof SAVE_MODES)[number] | null;
   validFrom: string;

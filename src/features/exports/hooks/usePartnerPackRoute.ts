@@ -1,25 +1,15 @@
-import {
-  useIsFocused,
-  useNavigation,
-  useRoute,
-  type NavigationProp,
-} from '@react-navigation/native';
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused } from '@react-navigation/native';
 
-type ExportParams = { export?: string };
+import { useRouteParam } from '@/shared/hooks/useRouteParam';
 
 /** The partner pack dialog is open while the route has `?export=pack`, so screens can link to it. */
 export function usePartnerPackRoute() {
-  const navigation = useNavigation<NavigationProp<Record<string, ExportParams>>>();
-  const { params = {} } = useRoute();
-  const isRequested = useLocalSearchParams<ExportParams>().export === 'pack';
+  const [exportKind, setExportKind] = useRouteParam('export');
   const isFocused = useIsFocused();
-  const otherParams = Object.fromEntries(
-    Object.entries(params).filter(([name]) => name !== 'export'),
-  );
+
   return {
-    isPackOpen: isRequested && isFocused,
-    openPack: () => navigation.setParams({ export: 'pack' }),
-    closePack: () => navigation.replaceParams(otherParams),
+    isPackOpen: exportKind === 'pack' && isFocused,
+    openPack: () => setExportKind('pack'),
+    closePack: () => setExportKind(null),
   };
 }

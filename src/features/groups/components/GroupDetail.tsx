@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { usePermissions } from '@/features/accounts/hooks/usePermissions';
 import { DeleteWithUsagesSheet } from '@/features/devices/components/DeleteWithUsagesSheet';
 import { DeviceRow } from '@/features/devices/components/DeviceRow';
 import { UsedByCard } from '@/features/devices/components/UsedByCard';
-import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { IconButton } from '@/shared/components/IconButton';
+import { PagedRows } from '@/shared/components/PagedRows';
 import type { Group } from '@watthall/core/groups/schemas';
 
 import { useTargets } from '../hooks/useTargets';
@@ -18,22 +17,15 @@ import { GroupSheet } from './GroupSheet';
 const MEMBER_PAGE_SIZE = 20;
 
 function MembersCard({ group }: { group: Group }) {
-  const { t } = useTranslation(['groups', 'common']);
+  const { t } = useTranslation('groups');
   const members = useTargets().listTargetDevices(group.deviceIds);
-  const [visibleCount, setVisibleCount] = useState(MEMBER_PAGE_SIZE);
   return (
     <Card title={t('members')}>
-      <View>
-        {members.slice(0, visibleCount).map((device) => (
-          <DeviceRow key={device.id} device={device} />
-        ))}
-      </View>
-      {members.length > visibleCount && (
-        <Button
-          label={t('common:actions.loadMore')}
-          onPress={() => setVisibleCount(visibleCount + MEMBER_PAGE_SIZE)}
-        />
-      )}
+      <PagedRows
+        items={members}
+        pageSize={MEMBER_PAGE_SIZE}
+        renderRow={(device) => <DeviceRow key={device.id} device={device} />}
+      />
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import { useLayout } from '@/shared/hooks/useLayout';
 
 import { useLive } from '../hooks/useLive';
 
-function useControllerStatus(): { label: string; tone: Tone } {
+function useControllerSummary(): { label: string; tone: Tone } {
   const { t } = useTranslation('live');
   const { controllers, isStale } = useLive();
   const count = controllers.length;
@@ -25,7 +25,7 @@ function useControllerStatus(): { label: string; tone: Tone } {
 export function ControllerBadge() {
   const { isPhone } = useLayout();
   const location = useCurrentLocation();
-  const { label, tone } = useControllerStatus();
+  const { label, tone } = useControllerSummary();
   return (
     <Touchable aria-label={label} onPress={() => openLocation(location.id, 'controllers')}>
       {isPhone ? (

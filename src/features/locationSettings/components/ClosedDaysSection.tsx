@@ -84,7 +84,7 @@ export function ClosedDaysSection() {
               canOperate && (
                 <IconButton
                   icon="trash-outline"
-                  label={t('remove', { name: period.name })}
+                  label={t('common:actions.remove', { name: period.name })}
                   disabled={isOffline}
                   onPress={() => confirmRemoval(period)}
                 />

@@ -91,7 +91,7 @@ export function DayHoursRow({ day, error, onChange, onCopy }: DayHoursRowProps) 
         )}
         <IconButton
           icon="copy-outline"
-          label={t('copyDay.open', { weekday })}
+          label={t('copyDay', { weekday })}
           disabled={isOffline}
           onPress={onCopy}
         />

@@ -4,21 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
 import { closeLocation } from '@/features/locations/services/locationRoutes';
-import { translateError } from '@/lib/i18n/translateError';
 import { showToast } from '@/lib/toast';
 import { Button } from '@/shared/components/Button';
+import { DeletionSheet } from '@/shared/components/DeletionSheet';
 import { Notice } from '@/shared/components/Notice';
 import { Row } from '@/shared/components/Row';
-import { Sheet } from '@/shared/components/Sheet';
 import { Text } from '@/shared/components/Text';
 import { TextField } from '@/shared/components/TextField';
-import { useIsOffline } from '@/shared/hooks/useIsOffline';
 
 import { useDeleteLocation } from '../hooks/useLocationSettings';
 
 export function DeleteLocationSheet({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation(['locationSettings', 'common']);
-  const isOffline = useIsOffline();
+  const { t } = useTranslation('locationSettings');
   const { id, name } = useCurrentLocation();
   const [typedName, setTypedName] = useState('');
   const deletion = useDeleteLocation(id, () => {
@@ -33,23 +30,14 @@ export function DeleteLocationSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <Sheet
+    <DeletionSheet
       title={t('deletion.title')}
       subtitle={name}
+      deletion={deletion}
+      confirmLabel={t('deletion.confirm')}
+      confirmDisabled={typedName.trim().normalize() !== name.normalize()}
+      onConfirm={() => deletion.mutate(typedName)}
       onClose={onClose}
-      notice={deletion.error && <Notice tone="danger">{translateError(deletion.error)}</Notice>}
-      footer={
-        <>
-          <Button label={t('common:actions.cancel')} onPress={onClose} />
-          <Button
-            variant="danger"
-            label={t('deletion.confirm')}
-            loading={deletion.isPending}
-            disabled={isOffline || typedName.trim().normalize() !== name.normalize()}
-            onPress={() => deletion.mutate(typedName)}
-          />
-        </>
-      }
     >
       <Notice tone="warning">{t('deletion.consequences')}</Notice>
       <Text>{t('deletion.packHint')}</Text>
@@ -63,6 +51,6 @@ export function DeleteLocationSheet({ onClose }: { onClose: () => void }) {
         value={typedName}
         onChange={setTypedName}
       />
-    </Sheet>
+    </DeletionSheet>
   );
 }

@@ -8,13 +8,13 @@ import { useFormatters } from '@/lib/format/useFormatters';
 import { useForm } from '@/lib/forms/useForm';
 import { showToast } from '@/lib/toast';
 import { Card } from '@/shared/components/Card';
+import { CopyDaySheet } from '@/shared/components/CopyDaySheet';
 import { ListRow } from '@/shared/components/ListRow';
 import { Text } from '@/shared/components/Text';
 import { weekHoursSchema, type DayHours } from '@watthall/core/locations/schemas';
 
 import { useSaveHours } from '../hooks/useLocationSettings';
 import { listWeekHours } from '../services/hoursForm';
-import { CopyDaySheet } from './CopyDaySheet';
 import { DayHoursRow } from './DayHoursRow';
 import { FormCard } from './FormCard';
 

@@ -26,7 +26,6 @@ export const locationSettingsDe: Translation<typeof locationSettingsEn> = {
     controllers_one: '{{count}} Controller',
     controllers_other: '{{count}} Controller',
   },
-  remove: '{{name}} entfernen',
   general: {
     floorArea: 'Fläche',
     floorAreaHint: 'Optional. Ergibt kWh/m² in der Scorecard.',
@@ -45,11 +44,7 @@ export const locationSettingsDe: Translation<typeof locationSettingsEn> = {
     allDayOn: '{{weekday}} 24 h geöffnet',
     closesNextDay: 'Schließt nach Mitternacht, am Folgetag',
   },
-  copyDay: {
-    open: '{{weekday}} auf andere Tage kopieren',
-    title: '{{weekday}} kopieren auf',
-    submit: 'Kopieren',
-  },
+  copyDay: '{{weekday}} auf andere Tage kopieren',
   closedDays: {
     subtitle:
       'Berichte und Regeln werten diese Tage als geschlossen; Zeitpläne können sie auslassen.',

@@ -22,7 +22,6 @@ export const locationSettingsEn = {
     controllers_one: '{{count}} controller',
     controllers_other: '{{count}} controllers',
   },
-  remove: 'Remove {{name}}',
   general: {
     floorArea: 'Floor area',
     floorAreaHint: 'Optional. Gives kWh/m² on the scorecard.',
@@ -41,7 +40,7 @@ export const locationSettingsEn = {
     allDayOn: '{{weekday}} open 24 h',
     closesNextDay: 'Closes after midnight, on the next day',
   },
-  copyDay: { open: 'Copy {{weekday}} to other days', title: 'Copy {{weekday}} to', submit: 'Copy' },
+  copyDay: 'Copy {{weekday}} to other days',
   closedDays: {
     subtitle: 'Reports and rules count these days as closed, and schedules can skip them.',
     add: 'Add closed days',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useLive } from '@/features/live/hooks/useLive';
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
 import { openLocation, type LocationTab } from '@/features/locations/services/locationRoutes';
+import { UNIT_TABS } from '@/features/units/unitTypes';
 import { useFormatters } from '@/lib/format/useFormatters';
 import type { Tone } from '@/lib/theme';
 import type { IconName } from '@/shared/components/Icon';
@@ -26,9 +27,7 @@ const REASON_STYLES: Record<AttentionReason, { icon: IconName; tone: Tone }> = {
 
 const SUBJECT_TABS: Record<AttentionItem['subjectKind'], LocationTab> = {
   controller: 'controllers',
-  device: 'devices',
-  sensor: 'sensors',
-  input: 'sensors',
+  ...UNIT_TABS,
 };
 
 export function AttentionSection() {

@@ -6,12 +6,10 @@ import { useFormatters } from '@/lib/format/useFormatters';
 import { StatTile } from '@/shared/components/StatTile';
 import { useLayout } from '@/shared/hooks/useLayout';
 import { useMeasurementText } from '@/shared/measurements/useMeasurementText';
+import { LOW_COVERAGE_PCT } from '@watthall/core/exports/schemas';
 import type { Live } from '@watthall/core/live/schemas';
 
 import { hasCountedMeter, isPowerLive } from '../liveFigures';
-
-/** Today's energy states its coverage when that is below this. */
-const LOW_COVERAGE_PCT = 95;
 
 function getMissingValueKey(live: Live, addMeterKey: 'addMeterForPower' | 'addMeterForEnergy') {
   if (hasCountedMeter(live)) return 'noReadings';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { UNIT_SYMBOLS } from '@/features/social/unitSymbols';
+import { useSocialValueText } from '@/features/social/hooks/useSocialValueText';
 import { useFormatters } from '@/lib/format/useFormatters';
 import type { SocialTotal } from '@watthall/core/reports/responses/social';
 import type { SocialUnit } from '@watthall/core/social/catalogue';
@@ -8,7 +8,8 @@ import { isSocialIndicator } from '@watthall/core/social/indicators';
 
 export function useSocialText() {
   const { t } = useTranslation('reports');
-  const { formatDate, formatNumber, formatPercent, formatQuantity } = useFormatters();
+  const { formatPercent } = useFormatters();
+  const { formatEntryValue } = useSocialValueText();
 
   function getIndicatorLabel({ indicator, isCustom }: SocialTotal): string {
     return !isCustom && isSocialIndicator(indicator)
@@ -17,10 +18,8 @@ export function useSocialText() {
   }
 
   function formatSocialValue(value: SocialTotal['value'], unit: SocialUnit | null): string {
-    if (typeof value === 'string') return unit === 'date' ? formatDate(value) : value;
-    if (unit === 'percent') return formatPercent(value, 1);
-    const symbol = unit && UNIT_SYMBOLS[unit];
-    return symbol ? formatQuantity(value, symbol) : formatNumber(value);
+    const isShare = unit === 'percent' && typeof value === 'number';
+    return isShare ? formatPercent(value, 1) : formatEntryValue(value, unit);
   }
 
   return { getIndicatorLabel, formatSocialValue };

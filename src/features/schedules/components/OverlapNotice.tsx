@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/shared/components/Notice';
 import type { DraftOverlap } from '@watthall/core/schedules/draftOverlaps';
 
-import { useOverlapText } from '../hooks/useSlotText';
+import { useOverlapText } from '../hooks/useOverlapText';
 
 /** Describes the first overlap and counts the others. */
 export function OverlapNotice({ overlaps }: { overlaps: DraftOverlap[] }) {

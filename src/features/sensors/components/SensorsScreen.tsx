@@ -11,9 +11,9 @@ import { useAddUnitAction } from '@/features/units/hooks/useAddUnitAction';
 import { useFormatters } from '@/lib/format/useFormatters';
 import { sortRows } from '@/lib/sorting';
 import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
 import { HeaderAction } from '@/shared/components/HeaderAction';
 import { ListCard } from '@/shared/components/ListCard';
+import { MissingItemState } from '@/shared/components/MissingItemState';
 import { Row } from '@/shared/components/Row';
 import { Segments } from '@/shared/components/Segments';
 import { SplitView } from '@/shared/components/SplitView';
@@ -87,15 +87,7 @@ export function SensorsScreen() {
   }
 
   function renderDetail() {
-    if (!detailUnit)
-      return (
-        <EmptyState
-          icon="help-circle"
-          tone="neutral"
-          title={t('missing.title')}
-          message={t('missing.message')}
-        />
-      );
+    if (!detailUnit) return <MissingItemState />;
     if (isInput(detailUnit)) return <InputDetail input={detailUnit} />;
     return (
       <SensorDetail

@@ -55,8 +55,4 @@ export const sensorsDe: Translation<typeof sensorsEn> = {
     },
     askAdmin: 'Ein Admin kann einen hinzufügen.',
   },
-  missing: {
-    title: 'Das gibt es nicht mehr',
-    message: 'Es wurde möglicherweise gelöscht. Wählen Sie einen anderen Eintrag aus der Liste.',
-  },
 };

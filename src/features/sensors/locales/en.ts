@@ -46,8 +46,4 @@ export const sensorsEn = {
     },
     askAdmin: 'An admin can add one.',
   },
-  missing: {
-    title: 'This no longer exists',
-    message: 'Someone may have deleted it. Choose another from the list.',
-  },
 } as const;

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePermissions } from '@/features/accounts/hooks/usePermissions';
-import { useFormatters } from '@/lib/format/useFormatters';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { DataTable, type Column } from '@/shared/components/DataTable';
@@ -10,14 +9,14 @@ import { Text } from '@/shared/components/Text';
 import { isSocialField, SOCIAL_FIELDS } from '@watthall/core/social/catalogue';
 import type { SocialEntry } from '@watthall/core/social/schemas';
 
+import { useSocialValueText } from '../hooks/useSocialValueText';
 import { listCategoryFields, listCustomEntries } from '../services/categoryForm';
-import { UNIT_SYMBOLS } from '../unitSymbols';
 import { CategorySheet, type CategoryData } from './CategorySheet';
 
 export function CategoryCard(props: CategoryData) {
   const { category, year, entries, previousEntries } = props;
   const { t } = useTranslation(['social', 'common']);
-  const { formatDate, formatNumber, formatQuantity } = useFormatters();
+  const { formatEntryValue } = useSocialValueText();
   const { canOperate, isOffline } = usePermissions();
   const [isEditing, setIsEditing] = useState(false);
   const title = t(`categories.${category}`);
@@ -29,10 +28,7 @@ export function CategoryCard(props: CategoryData) {
 
   function formatValue(yearEntries: SocialEntry[], indicator: string): string {
     const value = yearEntries.find((entry) => entry.indicator === indicator)?.value;
-    const unit = isSocialField(indicator) ? SOCIAL_FIELDS[indicator].unit : undefined;
-    if (typeof value === 'string') return unit === 'date' ? formatDate(value) : value;
-    const symbol = unit && UNIT_SYMBOLS[unit];
-    return symbol ? formatQuantity(value, symbol) : formatNumber(value);
+    return formatEntryValue(value, isSocialField(indicator) ? SOCIAL_FIELDS[indicator].unit : null);
   }
 
   const columns: Column<string>[] = [

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FieldGroup } from '@/features/locationSettings/components/FieldGroup';
+import { FieldGroup } from '@/shared/components/FieldGroup';
 import { NumberField } from '@/shared/components/NumberField';
 import { Segments } from '@/shared/components/Segments';
 import { TextField } from '@/shared/components/TextField';

@@ -7,7 +7,7 @@ const BAR_WIDTH_RATIO = 0.65;
 const MAX_BAR_WIDTH = 48;
 const MAX_CORNER_RADIUS = 6;
 
-export interface StackSegment {
+interface StackSegment {
   seriesIndex: number;
   /** The cumulative value at the segment's outer edge. */
   end: number;

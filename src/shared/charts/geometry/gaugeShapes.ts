@@ -26,7 +26,7 @@ export function getGaugeLayout(width: number) {
 }
 
 /** Converts `segments` to ranges from 0 to 1, followed by the gray remainder. */
-export function listGaugeArcs({ segments, total = 100 }: GaugeOptions) {
+function listGaugeArcs({ segments, total = 100 }: GaugeOptions) {
   const remainder: GaugeSegment = { value: Infinity, color: 'gray' };
   let end = 0;
   return [...segments.filter(({ value }) => value > 0), remainder]

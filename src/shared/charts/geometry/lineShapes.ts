@@ -53,7 +53,7 @@ export function addTimeScale(plot: Plot, { from, to }: Pick<LineOptions, 'from' 
 }
 
 /** Returns one polyline for each run of points between gaps. */
-export function splitAtGaps(plot: TimePlot, points: LinePoint[], isStepped = false): Position[][] {
+function splitAtGaps(plot: TimePlot, points: LinePoint[], isStepped = false): Position[][] {
   let polyline: Position[] = [];
   const polylines = [polyline];
   for (const { ts, value } of points) {

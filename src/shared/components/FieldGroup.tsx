@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useTheme } from '@/lib/theme';
-import { IconButton } from '@/shared/components/IconButton';
-import { Row } from '@/shared/components/Row';
+
+import { IconButton } from './IconButton';
+import { Row } from './Row';
 
 interface FieldGroupProps {
   /** The accessible name. */
@@ -17,7 +18,7 @@ interface FieldGroupProps {
 
 /** The fields of one item in a form's list. */
 export function FieldGroup({ name, header, onRemove, children }: FieldGroupProps) {
-  const { t } = useTranslation('locationSettings');
+  const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <View role="group" aria-label={name} style={[styles.group, { borderColor: colors.track }]}>
@@ -26,7 +27,7 @@ export function FieldGroup({ name, header, onRemove, children }: FieldGroupProps
         {onRemove && (
           <IconButton
             icon="trash-outline"
-            label={t('remove', { name })}
+            label={t('actions.remove', { name })}
             onPress={onRemove}
             style={styles.removeButton}
           />

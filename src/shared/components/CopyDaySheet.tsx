@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '@/lib/format/useFormatters';
-import { Button } from '@/shared/components/Button';
-import { OptionRow } from '@/shared/components/OptionRow';
-import { Sheet } from '@/shared/components/Sheet';
+
+import { Button } from './Button';
+import { OptionRow } from './OptionRow';
+import { Sheet } from './Sheet';
 
 interface CopyDaySheetProps {
   sourceWeekday: number;
@@ -14,7 +15,7 @@ interface CopyDaySheetProps {
 }
 
 export function CopyDaySheet({ sourceWeekday, onCopy, onClose }: CopyDaySheetProps) {
-  const { t } = useTranslation(['locationSettings', 'common']);
+  const { t } = useTranslation();
   const { orderedWeekdays, formatWeekday } = useFormatters();
   const [targetWeekdays, setTargetWeekdays] = useState<number[]>([]);
   const otherWeekdays = orderedWeekdays.filter((weekday) => weekday !== sourceWeekday);
@@ -39,10 +40,7 @@ export function CopyDaySheet({ sourceWeekday, onCopy, onClose }: CopyDaySheetPro
       onClose={onClose}
       footer={
         <>
-          <Button
-            label={t('common:select.selectAll')}
-            onPress={() => setTargetWeekdays(otherWeekdays)}
-          />
+          <Button label={t('select.selectAll')} onPress={() => setTargetWeekdays(otherWeekdays)} />
           <Button
             variant="primary"
             label={t('copyDay.submit')}
