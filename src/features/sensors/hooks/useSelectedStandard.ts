@@ -1,8 +1,9 @@
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { cacheStorage } from '@/lib/storage/cacheStorage';
-import type { Standard } from '@watthall/core/health/standards';
+import { STANDARDS, type Standard } from '@watthall/core/health/standards';
+
+const STANDARD_KEY = 'watthall.standard';
 
 interface StandardSelection {
   standard: Standard;
@@ -10,9 +11,17 @@ interface StandardSelection {
 }
 
 /** The standard that the sensor pages rate against. It is stored on this device. */
-export const useSelectedStandard = create<StandardSelection>()(
-  persist((set) => ({ standard: 'default', setStandard: (standard) => set({ standard }) }), {
-    name: 'watthall.standard',
-    storage: createJSONStorage(() => cacheStorage),
-  }),
-);
+export const useSelectedStandard = create<StandardSelection>((set) => {
+  // `zustand/middleware` contains `import.meta`, which is a syntax error in the web bundle.
+  void cacheStorage.getItem(STANDARD_KEY).then((storedValue) => {
+    const standard = STANDARDS.find((candidate) => candidate === storedValue);
+    if (standard) set({ standard });
+  });
+
+  function setStandard(standard: Standard) {
+    set({ standard });
+    void cacheStorage.setItem(STANDARD_KEY, standard);
+  }
+
+  return { standard: 'default', setStandard };
+});
