@@ -7,9 +7,9 @@ import { SCREENS } from './support/screenTour';
 import { openAs } from './support/session';
 import { listEditingControls } from './support/viewerControls';
 
-async function openScreen(page, { clicks, text }) {
+async function openScreen(page, { clicks, loadedText }) {
   for (const [role, name] of clicks) await page.getByRole(role, { name }).click();
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await expect(page.getByText(loadedText).filter({ visible: true }).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 }
 
