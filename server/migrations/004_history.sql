@@ -7,12 +7,13 @@ create table series (
   unique (unit_id, metric)
 );
 
--- The free space lets each update stay on its page.
+-- Every message updates these rows. Room for ten versions of each keeps the updates on their page,
+-- also while concurrent transactions delay the pruning of old versions.
 create table latest_readings (
   series_id integer primary key references series on delete cascade,
   ts timestamptz not null,
   value double precision not null
-) with (fillfactor = 50);
+) with (fillfactor = 10);
 
 -- Raw readings, as received. A foreign key would cost a look-up for each row.
 create table readings (
