@@ -54,9 +54,9 @@ export class SimulatedHardware {
     private readonly gateway: ModbusGateway,
   ) {}
 
-  static async start(): Promise<SimulatedHardware> {
+  static async start(setDelayMs?: number): Promise<SimulatedHardware> {
     const broker = await startBroker();
-    const bridge = await startZigbeeBridge(broker.url);
+    const bridge = await startZigbeeBridge(broker.url, setDelayMs);
     for (const unit of SPARE_UNITS) bridge.addUnit(unit);
     return new SimulatedHardware(broker, bridge, await startModbusGateway());
   }

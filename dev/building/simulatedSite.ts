@@ -18,6 +18,7 @@ export interface SiteOptions {
   serverUrl: string;
   serial: string;
   key: string;
+  deviceDelayMs?: number;
   initialKwhByUnitId?: Map<string, number>;
 }
 
@@ -68,7 +69,7 @@ function createFactories(simulation: SiteSimulation): Parameters<typeof startCon
 
 /** Runs the real controller on simulated hardware that grows with its configuration. */
 export async function startSimulatedSite(options: SiteOptions): Promise<SimulatedSite> {
-  const hardware = await SimulatedHardware.start();
+  const hardware = await SimulatedHardware.start(options.deviceDelayMs);
   const simulation = new SiteSimulation(hardware, options.initialKwhByUnitId ?? new Map());
   const updateTimer = setInterval(() => simulation.updateUnits(), UPDATE_INTERVAL_MS);
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'watthall-controller-'));

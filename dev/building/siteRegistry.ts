@@ -6,6 +6,9 @@ import type pg from 'pg';
 
 import { startSimulatedSite, type SimulatedSite } from './simulatedSite';
 
+/** Long enough for a person to see that a command is pending. */
+const DEVICE_DELAY_MS = 800;
+
 type Credentials = Pick<ControllerWithKey, 'id' | 'serial' | 'key'>;
 
 /** Runs a simulated site for each controller in the development database. */
@@ -81,6 +84,7 @@ export class SiteRegistry {
       serverUrl: this.serverUrl,
       serial,
       key,
+      deviceDelayMs: DEVICE_DELAY_MS,
       initialKwhByUnitId,
     });
     this.sitesByControllerId.set(id, site);

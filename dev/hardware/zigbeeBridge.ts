@@ -1,4 +1,5 @@
 import { Socket } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { setImmediate } from 'node:timers/promises';
 
 import mqtt from 'mqtt';
@@ -21,8 +22,8 @@ export interface ZigbeeBridge {
   stop(): Promise<void>;
 }
 
-/** Starts a simulated Zigbee2MQTT 2.x on the broker at `brokerUrl`. */
-export async function startZigbeeBridge(brokerUrl: string): Promise<ZigbeeBridge> {
+/** Starts a simulated Zigbee2MQTT 2.x on the broker at `brokerUrl`. A `/set` takes `setDelayMs`. */
+export async function startZigbeeBridge(brokerUrl: string, setDelayMs = 0): Promise<ZigbeeBridge> {
   const units = new Map<string, SimulatedZigbeeUnit>();
   let online = true;
   let deviceListIsStale = false;
@@ -71,8 +72,9 @@ export async function startZigbeeBridge(brokerUrl: string): Promise<ZigbeeBridge
   client.on('connect', handleConnect);
   // The client reconnects by itself after a broker restart.
   client.on('error', () => {});
-  client.on('message', (topic, payload) => {
+  client.on('message', async (topic, payload) => {
     const [, name = '', operation] = REQUEST_TOPIC.exec(topic) ?? [];
+    if (operation === 'set' && setDelayMs > 0) await sleep(setDelayMs);
     const unit = online ? units.get(name) : undefined;
     if (operation === 'set') unit?.handleSet(JSON.parse(payload.toString()));
     if (operation === 'get') unit?.handleGet();

@@ -48,13 +48,11 @@ export class DriverSet {
 
   getFaults(): ControllerHealth['driverFaults'] {
     return [...this.drivers].flatMap(([name, driver]) =>
-      driver
-        .getFaults()
-        .map(({ channel, message }) => ({
-          driver: name,
-          channel,
-          message: sanitizeText(message, 500),
-        })),
+      driver.getFaults().map(({ channel, message }) => ({
+        driver: name,
+        channel,
+        message: sanitizeText(message, 500),
+      })),
     );
   }
 
