@@ -15,7 +15,6 @@ import {
 import { getEnergyOrigins, type EnergyTotals } from './energy';
 import { groupBy } from './groupBy';
 import { getLocationRef } from './locations';
-import type { GapList } from './responses/common';
 import type { CustomFigures, CustomReport, CustomRow } from './responses/custom';
 import type { ReportMetric } from './schemas';
 
@@ -184,7 +183,9 @@ function buildSummary(metric: ReportMetric, cells: CustomCell[]): CustomReport['
   };
 }
 
-export function buildCustomReport(cells: CustomCell[]): Omit<CustomReport, keyof GapList> {
+export function buildCustomReport(
+  cells: CustomCell[],
+): Pick<CustomReport, 'rows' | 'total' | 'summary'> {
   return {
     rows: cells.map(buildCustomRow),
     total: groupByPeriod(cells).flatMap((periodCells) =>

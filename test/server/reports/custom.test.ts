@@ -14,6 +14,7 @@ import {
   JUNE_2,
   saveGridMix,
   sendSeries,
+  setDailyHours,
 } from '../../support/reports/fixtures';
 import { readError } from '../../support/server/responses';
 import { setUpTestServer } from '../../support/server/setUpTestServer';
@@ -35,6 +36,22 @@ test('the default is daily kWh, with null for a day without data', async () => {
     { periodStart: '2025-06-01T00:00:00+00:00', metric: 'kWh', value: null, coveragePct: 0 },
     { periodStart: '2025-06-02T00:00:00+00:00', metric: 'kWh', value: 12, coveragePct: 25 },
   ]);
+});
+
+test('an hourly report on one location has its closed intervals', async () => {
+  const site = await createUtcSite(server, { timeZone: 'Asia/Kolkata' });
+  await setDailyHours(site, '08:00', '18:00');
+  const { closedIntervals } = await getReport(site, 'custom', { ...JUNE_2, interval: 'hour' });
+  expect(closedIntervals).toEqual([
+    { start: '2025-06-02T00:00:00+05:30', end: '2025-06-02T08:00:00+05:30' },
+    { start: '2025-06-02T18:00:00+05:30', end: '2025-06-03T00:00:00+05:30' },
+  ]);
+});
+
+test('an hourly report on several locations has no closed intervals', async () => {
+  const site = await addUtcSite(await createUtcSite(server));
+  const { closedIntervals } = await getReport(site, 'custom', { ...JUNE_2, interval: 'hour' });
+  expect(closedIntervals).toEqual([]);
 });
 
 test('hours follow the local clock in a half-hour zone', async () => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { timestampSchema } from '../../api/fields';
+import { timeRangeSchema } from '../../history/schemas';
 import { REPORT_METRICS } from '../schemas';
 import { energyOriginShape, figureSchema, gapListShape, locationRefSchema } from './common';
 
@@ -28,6 +29,8 @@ export const customReportSchema = z.object({
   total: z.array(customFiguresSchema.extend({ periodStart: timestampSchema })),
   /** All locations and the whole range, by metric. */
   summary: z.array(customFiguresSchema.extend({ missingLocations: z.array(locationRefSchema) })),
+  /** The closed hours of an hourly report on one location; otherwise empty. */
+  closedIntervals: z.array(timeRangeSchema),
   ...gapListShape,
 });
 export type CustomReport = z.infer<typeof customReportSchema>;

@@ -9,8 +9,9 @@ import {
   listScorecardSplitDates,
 } from '@watthall/core/reports/scorecard';
 import { buildSocialReport } from '@watthall/core/reports/social';
-import { getLocalDate } from '@watthall/core/time/zone';
+import { getDayInterval, getLocalDate } from '@watthall/core/time/zone';
 
+import { listClosedIntervals } from '../history/service';
 import { listSocialRecords } from '../social/queries';
 import { loadCustomCells } from './customCells';
 import { loadEnergy, loadEnergyAndMixes } from './energyQueries';
@@ -45,6 +46,18 @@ export async function loadSocialReport({ database, locations }: ReportScope, que
   return buildSocialReport(locations, records, years);
 }
 
+/** Several locations have different hours, and a longer interval spans open and closed time. */
+function listShadedIntervals({ locations }: ReportScope, { from, to, interval }: ReportQuery) {
+  const [location] = locations;
+  if (!location || locations.length > 1 || interval !== 'hour') return [];
+  const { start } = getDayInterval(from, location.timeZone);
+  const { end } = getDayInterval(to, location.timeZone);
+  return listClosedIntervals(location, { start, end });
+}
+
 export async function loadCustomReport(scope: ReportScope, query: ReportQuery) {
-  return buildCustomReport(await loadCustomCells(scope, query));
+  return {
+    ...buildCustomReport(await loadCustomCells(scope, query)),
+    closedIntervals: listShadedIntervals(scope, query),
+  };
 }

@@ -73,6 +73,7 @@ export function CustomView({ report, settings: { interval, metrics } }: ReportVi
                 interval={interval}
                 rows={rows}
                 totals={report.total.filter((total) => total.metric === metric)}
+                closedIntervals={report.closedIntervals}
               />
               <MissingLocationsNotice reason="noData" locations={missingLocations} />
             </Card>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { createClosedBands } from '@/features/history/lineData';
 import { useFormatters } from '@/lib/format/useFormatters';
 import { BarChart } from '@/shared/charts/BarChart';
 import { LineChart } from '@/shared/charts/LineChart';
@@ -24,6 +25,7 @@ interface MetricChartProps {
   interval: ReportInterval;
   rows: CustomRow[];
   totals: CustomReport['total'];
+  closedIntervals: CustomReport['closedIntervals'];
 }
 
 function getLocalDate({ periodStart }: { periodStart: string }): string {
@@ -45,7 +47,7 @@ function listLocationSeries(rows: CustomRow[], totals: CustomReport['total']) {
   });
 }
 
-export function MetricChart({ metric, interval, rows, totals }: MetricChartProps) {
+export function MetricChart({ metric, interval, rows, totals, closedIntervals }: MetricChartProps) {
   const { t } = useTranslation('reports');
   const { formatDate } = useFormatters();
   const { formatShare, getMetricLabel } = useReportText();
@@ -69,6 +71,7 @@ export function MetricChart({ metric, interval, rows, totals }: MetricChartProps
         {...chartProps}
         from={from}
         to={to}
+        bands={createClosedBands(closedIntervals)}
         scale={isSummed || metric === 'kW' ? 'zero' : 'fit'}
         formatTimestamp={formatPeriodStart}
         series={series.map(({ label, values }) => ({
