@@ -30,7 +30,11 @@ export function ListCard<Item>({
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: cardPadding, paddingBottom: spacing.sm }}
+          contentContainerStyle={{
+            flexGrow: 1,
+            paddingHorizontal: cardPadding,
+            paddingBottom: spacing.sm,
+          }}
           {...listProps}
         />
       </View>

@@ -32,16 +32,18 @@ export function Notice({ tone = 'info', icon, action, children }: NoticeProps) {
       style={[styles.notice, { backgroundColor: background }]}
     >
       <Icon name={icon ?? TONE_ICONS[tone]} color={foreground} />
-      <Text tone={tone} style={styles.message}>
-        {children}
-      </Text>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="label" tone={tone} style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <View style={styles.body}>
+        <Text tone={tone} style={styles.message}>
+          {children}
+        </Text>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="label" tone={tone} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -54,7 +56,23 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radii.control,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
-  action: { minWidth: MIN_TOUCH_SIZE, maxWidth: '35%' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  // The action wraps below the message rather than making it narrower than `flexBasis`.
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  // The touch target extends into the padding of `body`.
+  action: {
+    minWidth: MIN_TOUCH_SIZE,
+    flexShrink: 1,
+    marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

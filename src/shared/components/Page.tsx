@@ -45,7 +45,7 @@ export function Page({
 }: PageProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isWide, pagePadding, gap } = useLayout();
+  const { isPhone, isWide, pagePadding, gap } = useLayout();
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
   const isFocused = useIsFocused();
@@ -78,7 +78,13 @@ export function Page({
             />
           )}
           <View style={styles.fill}>
-            <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="title"
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+              style={isPhone && onBack && styles.compactTitle}
+            >
               {title}
             </Text>
             {subtitle ? (
@@ -114,5 +120,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: MIN_TOUCH_SIZE,
   },
+  compactTitle: { fontSize: 20, lineHeight: 24 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -10,7 +10,18 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const BAR_HEIGHT = 56;
-const LABELED_TAB_WIDTH = 136;
+const INLINE_TAB_WIDTH = 136;
+const STACKED_TAB_WIDTH = 100;
+/** A larger label does not fit below its icon. */
+const MAX_STACKED_FONT_SCALE = 1.2;
+
+/** The label is beside the icon, below it, or left out. */
+function getTabLayout(widthPerTab: number, fontScale: number) {
+  if (widthPerTab >= INLINE_TAB_WIDTH * fontScale) return 'inline';
+  return widthPerTab >= STACKED_TAB_WIDTH && fontScale <= MAX_STACKED_FONT_SCALE
+    ? 'stacked'
+    : 'iconOnly';
+}
 
 function getBottomOffset(bottomInset: number): number {
   return Math.max(bottomInset + spacing.xs, 18);
@@ -48,10 +59,17 @@ export function PillTabBar({
   sharedParams,
 }: PillTabBarProps) {
   const { t } = useTranslation();
-  const { colors, tones } = useTheme();
+  const { colors, tones, isDark } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const routes = state.routes.filter((route) => descriptors[route.key]?.options.tabBarIcon);
-  const showsLabels = width >= routes.length * LABELED_TAB_WIDTH * fontScale;
+  const layout = getTabLayout(width / routes.length, fontScale);
+
+  /** Pressing the open tab drops its selection, which returns from a detail to its list. */
+  function pressTab({ name, params = {} }: (typeof routes)[number], focused: boolean) {
+    if (focused && !('selected' in params)) return;
+    const newParams = { ...(focused ? {} : params), ...sharedParams };
+    void guardNavigation(() => navigation.navigate(name, newParams));
+  }
 
   return (
     <View
@@ -61,7 +79,8 @@ export function PillTabBar({
         {
           bottom: getBottomOffset(insets.bottom),
           backgroundColor: colors.card,
-          borderColor: colors.divider,
+          // In dark mode, the shadow does not separate the bar from the cards behind it.
+          borderColor: isDark ? colors.track : colors.divider,
         },
       ]}
     >
@@ -73,23 +92,18 @@ export function PillTabBar({
         } = descriptors[route.key]?.options ?? {};
         const focused = route.key === state.routes[state.index]?.key;
         const color = focused ? colors.onSelected : tones.neutral.foreground;
-        const openTab = () => navigation.navigate(route.name, { ...route.params, ...sharedParams });
         return (
           <Touchable
             key={route.key}
             role="tab"
             aria-selected={focused}
             aria-label={badge ? t('tabs.withBadge', { title, badge }) : title}
-            onPress={() => focused || guardNavigation(openTab)}
-            style={[
-              styles.tab,
-              showsLabels ? styles.labeledTab : styles.iconTab,
-              focused && { backgroundColor: colors.selected },
-            ]}
+            onPress={() => pressTab(route, focused)}
+            style={[styles.tab, styles[layout], focused && { backgroundColor: colors.selected }]}
           >
             {tabBarIcon?.({ focused, color, size: 19 })}
-            {showsLabels && (
-              <Text variant="label" style={[styles.label, { color }]}>
+            {layout !== 'iconOnly' && (
+              <Text variant="badge" style={[layout === 'inline' && styles.inlineLabel, { color }]}>
                 {title}
               </Text>
             )}
@@ -97,7 +111,7 @@ export function PillTabBar({
               <View
                 style={[
                   styles.badge,
-                  !showsLabels && styles.cornerBadge,
+                  layout !== 'inline' && styles.cornerBadge,
                   { backgroundColor: tones.danger.foreground },
                 ]}
               >
@@ -125,10 +139,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     boxShadow: shadows.floating,
   },
-  tab: { flexDirection: 'row', alignItems: 'center', gap: 6, borderRadius: radii.pill },
-  labeledTab: { paddingHorizontal: spacing.lg },
-  iconTab: { width: 48, minWidth: MIN_TOUCH_SIZE, flexShrink: 1 },
-  label: { fontSize: 13 },
+  tab: { alignItems: 'center', borderRadius: radii.pill },
+  inline: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.lg },
+  stacked: { minWidth: 84, paddingHorizontal: spacing.lg },
+  iconOnly: { width: 48, minWidth: MIN_TOUCH_SIZE, flexShrink: 1 },
+  inlineLabel: { fontSize: 13, lineHeight: 19 },
   badge: {
     minWidth: 18,
     alignItems: 'center',

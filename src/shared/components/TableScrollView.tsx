@@ -32,7 +32,7 @@ export function TableScrollView({ minContentWidth, fill, children }: TableScroll
         {children}
       </ScrollView>
       {hasHiddenColumns && (
-        <View style={styles.hint}>
+        <View style={[styles.hint, fill && styles.bottomHint]}>
           <Icon name="swap-horizontal" size={16} color={colors.textMuted} />
           <Text variant="caption" style={styles.hintText}>
             {t('table.scrollHint')}
@@ -52,7 +52,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.xs,
   },
+  bottomHint: { paddingBottom: spacing.lg },
   hintText: { flexShrink: 1 },
 });

@@ -11,6 +11,8 @@ import { useCurrentLocation } from '../hooks/useCurrentLocation';
 import { getLocality } from '../services/address';
 import { closeLocation } from '../services/locationRoutes';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** The page of every `locations/[id]` screen: its header, controller badge and status banners. */
 export function LocationPage({
   onBack = closeLocation,
@@ -30,7 +32,7 @@ export function LocationPage({
   const subtitleParts = [
     getLocality(location.address),
     t('header.localTime', { time: formatTime(localTime) }),
-    openingStatus,
+    openingStatus.replaceAll(' ', NO_BREAK_SPACE),
   ];
 
   return (
