@@ -84,6 +84,17 @@ test('saving over a newer edit is refused until the editor reloads', async ({ pa
   await saveEditor(page);
 });
 
+test('a deleted schedule leaves the list', async ({ page, server }) => {
+  const { site, schedule } = await createScheduledSite(server);
+  await openAutomationTab(page, site, 'schedules', schedule.id);
+
+  await getButton(page, 'Schedule settings').click();
+  await getButton(page, 'Delete schedule').click();
+  await getButton(page, 'Delete').click();
+
+  await expect(page.getByText('No schedules yet')).toBeVisible();
+});
+
 test('leaving with unsaved changes asks first', async ({ page, server }) => {
   const { site } = await createScheduledSite(server);
   await openAutomationTab(page, site, 'schedules');

@@ -19,5 +19,5 @@ export const automationDe: Translation<typeof automationEn> = {
     'Nicht gespeichert: Jemand anderes hat dies zuerst geändert. Laden Sie neu, um die Änderung zu sehen.',
   reload: 'Neu laden',
   deleteTitle: '„{{name}}“ löschen?',
-  deleted: '„{{name}}“ gelöscht',
+  deleted: '„{{name}}“ wurde gelöscht',
 };

@@ -14,5 +14,5 @@ export const automationEn = {
   saveRefused: 'Not saved: someone else changed this first. Reload to see their version.',
   reload: 'Reload',
   deleteTitle: 'Delete “{{name}}”?',
-  deleted: '“{{name}}” deleted',
+  deleted: '“{{name}}” was deleted',
 } as const;

@@ -26,12 +26,13 @@ import { KeyCard } from './KeyCard';
 function ControllerRow({ controller, selected }: { controller: Controller; selected: boolean }) {
   const { selectItem } = useSelection();
   const { tone, label, lastSeenText } = useControllerStatus(controller);
+  const { name, serial } = controller;
   return (
     <ListRow
       icon="hardware-chip"
       tone={tone}
-      title={controller.name}
-      subtitle={`${controller.serial} · ${lastSeenText}`}
+      title={name}
+      subtitle={name === serial ? lastSeenText : `${serial} · ${lastSeenText}`}
       trailing={<Badge tone={tone} label={label} />}
       selected={selected}
       onPress={() => selectItem(controller.id)}

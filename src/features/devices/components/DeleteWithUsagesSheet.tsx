@@ -64,6 +64,7 @@ export function DeleteWithUsagesSheet({
 
   return (
     <DeletionSheet
+      size="small"
       title={t('deletion.title', { name: record.name })}
       deletion={deletion}
       confirmDisabled={!usagesQuery.data}

@@ -15,8 +15,10 @@ export const devicesDe: Translation<typeof devicesEn> = {
     kindLabel: 'Anzeigen',
     kinds: { device: 'Geräte', group: 'Gruppen' },
     search: {
+      device_zero: 'Geräte suchen',
       device_one: 'In {{count}} Gerät suchen',
       device_other: 'In {{count}} Geräten suchen',
+      group_zero: 'Gruppen suchen',
       group_one: 'In {{count}} Gruppe suchen',
       group_other: 'In {{count}} Gruppen suchen',
     },
@@ -73,7 +75,7 @@ export const devicesDe: Translation<typeof devicesEn> = {
   usedBy: {
     title: 'Verwendet von',
     none: 'Von keinem Zeitplan und keiner Regel verwendet.',
-    disabled: 'Pausiert',
+    disabled: 'Deaktiviert',
   },
   activity: {
     title: 'Aktivität',

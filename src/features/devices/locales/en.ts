@@ -11,8 +11,10 @@ export const devicesEn = {
     kindLabel: 'Show',
     kinds: { device: 'Devices', group: 'Groups' },
     search: {
+      device_zero: 'Search devices',
       device_one: 'Search {{count}} device',
       device_other: 'Search {{count}} devices',
+      group_zero: 'Search groups',
       group_one: 'Search {{count}} group',
       group_other: 'Search {{count}} groups',
     },
@@ -61,7 +63,7 @@ export const devicesEn = {
     },
     nothingPlanned: 'No change is planned.',
   },
-  usedBy: { title: 'Used by', none: 'No schedule or rule uses this.', disabled: 'Paused' },
+  usedBy: { title: 'Used by', none: 'No schedule or rule uses this.', disabled: 'Disabled' },
   activity: {
     title: 'Activity',
     empty: 'Each change will be listed here with its cause.',

@@ -52,7 +52,7 @@ export function MixCard({ mix, nextMix, isFirst, isCurrent, onEdit }: MixCardPro
       {canOperate && (
         <>
           <IconButton
-            icon="create-outline"
+            icon="pencil"
             label={t('editMix', { date })}
             disabled={isOffline}
             onPress={onEdit}

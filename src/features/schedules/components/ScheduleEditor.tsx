@@ -18,6 +18,7 @@ import { Notice } from '@/shared/components/Notice';
 import { Row } from '@/shared/components/Row';
 import { useIsOffline } from '@/shared/hooks/useIsOffline';
 import { useLayout } from '@/shared/hooks/useLayout';
+import { useSelection } from '@/shared/hooks/useSelection';
 import {
   copyDaySlots,
   createSlotsFromHours,
@@ -39,9 +40,10 @@ const INLINE_BADGES_MIN_WIDTH = 1200;
 
 /** Edits `schedule`, or creates a schedule when it is undefined. */
 export function ScheduleEditor({ schedule }: { schedule?: Schedule }) {
-  const { t } = useTranslation(['schedules', 'automation']);
+  const { t } = useTranslation(['schedules', 'automation', 'common']);
   const { hours } = useCurrentLocation();
   const { isPhone } = useLayout();
+  const { selectItem } = useSelection();
   const hasInlineBadges = useWindowDimensions().width >= INLINE_BADGES_MIN_WIDTH;
   const [editedSlot, setEditedSlot] = useState<Slot | null>(null);
   const { form, input, allowsLevel, overlaps, findOverlaps } = useScheduleForm(schedule, {
@@ -95,6 +97,9 @@ export function ScheduleEditor({ schedule }: { schedule?: Schedule }) {
                 disabled={disabled}
                 onPress={() => addSlot(MONDAY)}
               />
+            )}
+            {!schedule && !isPhone && (
+              <Button label={t('common:actions.cancel')} onPress={() => selectItem(null)} />
             )}
             <SaveButton form={form} disabled={isSaveBlocked} />
           </>

@@ -4,6 +4,7 @@ import { SyncBadge } from '@/features/automation/components/SyncStatus';
 import { useTargets } from '@/features/groups/hooks/useTargets';
 import { ListCard } from '@/shared/components/ListCard';
 import { ListRow } from '@/shared/components/ListRow';
+import { Text } from '@/shared/components/Text';
 import { useSelection } from '@/shared/hooks/useSelection';
 import type { Schedule } from '@watthall/core/schedules/schemas';
 
@@ -35,6 +36,7 @@ export function ScheduleList({ schedules, highlightedId }: ScheduleListProps) {
           onPress={() => selectItem(id)}
         />
       )}
+      ListEmptyComponent={<Text muted>{t('empty.title')}</Text>}
       ListFooterComponent={UpcomingClosedDays}
     />
   );

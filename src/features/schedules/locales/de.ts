@@ -41,7 +41,7 @@ export const schedulesDe: Translation<typeof schedulesEn> = {
     endsNextDay: 'Endet am nächsten Tag',
     until: 'bis {{time}}',
     continued: 'Fortsetzung von {{slot}}',
-    actions: { on: 'An', off: 'Aus', setLevel: 'Stufe setzen' },
+    actions: { on: 'Ein', off: 'Aus', setLevel: 'Stufe setzen' },
     onHint: 'Am Ende gehen die Geräte aus, sofern dann kein anderes Zeitfenster beginnt.',
     offHint: 'Zu Beginn gehen die Geräte aus. Am Ende wird nichts eingeschaltet.',
     levelHint: 'Geräte ohne Stufen gehen bei jeder Stufe über 0 an.',
