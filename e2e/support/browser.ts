@@ -11,7 +11,7 @@ export const VIEWPORTS = {
 function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ||
-    ['chromium', 'chromium-browser', 'google-chrome']
+    ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
       .map((name) => which.sync(name, { nothrow: true }))
       .find(Boolean);
   if (!executablePath)
