@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { LoadingState } from '@/shared/components/QueryBoundary';
@@ -10,12 +11,14 @@ function loadMapModule() {
 }
 
 export function BuildingMap({ errorFallback, ...mapProps }: BuildingMapProps) {
+  const isFocused = useIsFocused();
   const [mapModule, setMapModule] = useState<Awaited<ReturnType<typeof loadMapModule>>>();
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
 
+  // A link to a location also mounts this screen, hidden below it.
   useEffect(() => {
-    loadMapModule().then(setMapModule, () => setHasLoadFailed(true));
-  }, []);
+    if (isFocused) loadMapModule().then(setMapModule, () => setHasLoadFailed(true));
+  }, [isFocused]);
 
   if (hasLoadFailed) return errorFallback;
   return mapModule ? <mapModule.LeafletMap {...mapProps} /> : <LoadingState />;
