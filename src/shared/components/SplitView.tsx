@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View, type DimensionValue } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { useHasUnsavedChanges } from '@/lib/forms/unsavedChanges';
 import { useHardwareBack } from '@/shared/hooks/useHardwareBack';
 import { useLayout } from '@/shared/hooks/useLayout';
 import { useSelection } from '@/shared/hooks/useSelection';
 
+import { invisibleStyle } from './invisibleStyle';
 import { ScrollArea } from './ScrollArea';
 
 interface SplitViewProps {
@@ -50,11 +51,5 @@ const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   hidden: { display: 'none' },
-  // Without a layout, FlashList measures every row as 0 high and renders them all.
-  invisible: {
-    ...StyleSheet.absoluteFillObject,
-    ...Platform.select({ web: { visibility: 'hidden' } }),
-    opacity: 0,
-    pointerEvents: 'none',
-  },
+  invisible: { ...StyleSheet.absoluteFillObject, ...invisibleStyle },
 });
