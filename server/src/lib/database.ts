@@ -32,7 +32,10 @@ export async function queryRows<Row extends pg.QueryResultRow>(
   statement: string | pg.QueryConfig,
   values: unknown[] = [],
 ): Promise<Row[]> {
-  return (await database.query<Row>(statement, values)).rows;
+  const { rows } = await database.query<Row>(statement, values);
+  // A client's result stays reachable until the next major garbage collection, because V8 allocates
+  // pg's query callback in the old generation. Moving the rows out lets them be freed early.
+  return rows.splice(0);
 }
 
 /** For a statement that always returns a row, such as `insert … returning`. */
