@@ -20,7 +20,8 @@ create table readings (
   ts timestamptz not null,
   value double precision not null,
   series_id integer not null,
-  primary key (series_id, ts)
+  -- Rows lie in arrival order, so without value in the index a series costs a page read for each row.
+  primary key (series_id, ts) include (value)
 ) partition by range (ts);
 
 -- Creates the missing partitions for the UTC months that start on the given dates.
