@@ -12,6 +12,7 @@ import { useLayout } from '@/shared/hooks/useLayout';
 import { useSelection } from '@/shared/hooks/useSelection';
 
 import { IconButton } from './IconButton';
+import { invisibleStyle } from './invisibleStyle';
 import { OfflineBanner } from './OfflineBanner';
 import { getTabBarClearance } from './PillTabBar';
 import { ScrollArea } from './ScrollArea';
@@ -113,7 +114,7 @@ export function Page({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   // Native navigators detach an inactive tab; in a browser it would still receive keyboard focus.
-  hidden: { display: 'none' },
+  hidden: invisibleStyle,
   header: {
     flexDirection: 'row',
     alignItems: 'center',
