@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { fonts, type Theme } from './theme';
 
@@ -6,13 +6,14 @@ const paperFonts = configureFonts({
   config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
 });
 
+/** Importing `MD3DarkTheme` would bundle all of Paper, since its Babel plugin cannot resolve it. */
 export function createPaperTheme({ isDark, colors, tones }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: paperFonts,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: tones.success.background,
@@ -30,7 +31,7 @@ export function createPaperTheme({ isDark, colors, tones }: Theme): MD3Theme {
       error: tones.danger.foreground,
       backdrop: colors.backdrop,
       elevation: {
-        ...baseTheme.colors.elevation,
+        ...DefaultTheme.colors.elevation,
         level1: colors.card,
         level2: colors.card,
         level3: colors.card,
