@@ -43,6 +43,7 @@ export function ListRow({
   testID,
 }: ListRowProps) {
   const { colors } = useTheme();
+  const selectedStyle = selected && { backgroundColor: colors.selectedRow };
   const content = (
     <View style={styles.content}>
       {icon && <IconSquare icon={icon} tone={tone} />}
@@ -57,7 +58,7 @@ export function ListRow({
     </View>
   );
   return (
-    <View testID={testID} style={[styles.row, selected && { backgroundColor: colors.selectedRow }]}>
+    <View testID={testID} style={[styles.row, selectedStyle]}>
       {divider && !selected && <Divider bold style={styles.divider} />}
       {onPress ? (
         <TouchableRipple
@@ -66,7 +67,7 @@ export function ListRow({
           aria-current={selected}
           accessibilityState={{ selected }}
           onPress={() => onPress()}
-          style={styles.main}
+          style={[styles.main, selectedStyle]}
         >
           {content}
         </TouchableRipple>

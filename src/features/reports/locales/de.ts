@@ -83,9 +83,9 @@ export const reportsDe: Translation<typeof reportsEn> = {
     },
   },
   missing: {
-    noEnergy: 'Nicht in der Summe, da im Zeitraum ohne Zählerwerte oder Rechnungen: {{names}}.',
-    noAirReadings: 'Nicht im Gesamtwert, da im Zeitraum ohne bewertete Luftmesswerte: {{names}}.',
-    noData: 'Nicht im Gesamtwert, da im Zeitraum ohne Daten: {{names}}.',
+    noEnergy: 'Nicht erfasst, da im Zeitraum ohne Zählerwerte oder Rechnungen: {{names}}.',
+    noAirReadings: 'Nicht erfasst, da im Zeitraum ohne bewertete Luftmesswerte: {{names}}.',
+    noData: 'Nicht erfasst, da im Zeitraum ohne Daten: {{names}}.',
     noMix: '{{name}} hat keinen Energiemix und fehlt daher in der Bilanz.',
     noMixForViewer:
       '{{name}} hat keinen Energiemix und fehlt daher in der Bilanz. Bitten Sie jemanden mit Schreibrechten, ihn festzulegen.',

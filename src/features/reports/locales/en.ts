@@ -78,9 +78,9 @@ export const reportsEn = {
     },
   },
   missing: {
-    noEnergy: 'The total leaves out {{names}}: no meter readings or bills in this period.',
-    noAirReadings: 'The total leaves out {{names}}: no rated air readings in this period.',
-    noData: 'The total leaves out {{names}}: no data in this period.',
+    noEnergy: 'Not counted, with no meter readings or bills in this period: {{names}}.',
+    noAirReadings: 'Not counted, with no rated air readings in this period: {{names}}.',
+    noData: 'Not counted, with no data in this period: {{names}}.',
     noMix: '{{name}} has no energy mix, so the footprint leaves it out.',
     noMixForViewer:
       '{{name}} has no energy mix, so the footprint leaves it out. Ask an operator or admin to set one.',
