@@ -3,7 +3,8 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { signInAs } from '../../dev/server/testLogins';
 import { createMember, generateEmail } from '../support/server/organizations';
-import { createRecords, ROUTE_TABLE } from '../support/server/routeTable';
+import { createRecords } from '../support/server/routeRecords';
+import { ROUTE_TABLE } from '../support/server/routeTable';
 import { setUpTestServer } from '../support/server/setUpTestServer';
 
 const server = setUpTestServer();

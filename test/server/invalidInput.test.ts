@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 
-import { createRecords, ROUTE_TABLE } from '../support/server/routeTable';
+import { createRecords } from '../support/server/routeRecords';
+import { ROUTE_TABLE } from '../support/server/routeTable';
 import { setUpTestServer } from '../support/server/setUpTestServer';
 
 const server = setUpTestServer();
