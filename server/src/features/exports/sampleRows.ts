@@ -134,6 +134,21 @@ async function includeAdjacentReadings(
   return { start: before?.getTime() ?? start, end: after ? after.getTime() + 1 : end };
 }
 
+/**
+ * Not an object literal: once a whole batch survives a garbage collection, V8 allocates all later
+ * objects of that literal in the old generation, which grows the heap by 80 MB.
+ */
+class ReadingRow {
+  constructor(
+    readonly locationName: string,
+    readonly sourceId: string,
+    readonly metric: Metric,
+    readonly ts: string,
+    readonly value: number,
+    readonly flag: string | null,
+  ) {}
+}
+
 async function* streamReadings(database: Database, series: Series, range: DateRange) {
   const { source, metric } = series;
   const { name, timeZone } = source.location;
@@ -157,14 +172,17 @@ async function* streamReadings(database: Database, series: Series, range: DateRa
       start: remaining.start,
       end: batchEnd,
     });
-    yield readings.map(({ ts, value }) => ({
-      locationName: name,
-      sourceId: source.id,
-      metric,
-      ts: formatTimestamp(ts),
-      value,
-      flag: flagsByTs.get(ts) ?? null,
-    }));
+    yield readings.map(
+      ({ ts, value }) =>
+        new ReadingRow(
+          name,
+          source.id,
+          metric,
+          formatTimestamp(ts),
+          value,
+          flagsByTs.get(ts) ?? null,
+        ),
+    );
     remaining.start = batchEnd;
   }
 }

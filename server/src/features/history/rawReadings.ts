@@ -13,12 +13,22 @@ const PACKED_READINGS = `coalesce(string_agg(timestamptz_send(ts) || float8send(
 const PACKED_READING_BYTES = 16;
 const POSTGRES_EPOCH = Date.UTC(2000, 0, 1);
 
+/** A class for the same reason as `ReadingRow` in exports/sampleRows.ts. */
+class RawReading implements Reading {
+  constructor(
+    readonly ts: number,
+    readonly value: number,
+  ) {}
+}
+
 function unpackReadings(buffer: Buffer): Reading[] {
   const view = new DataView(buffer.buffer, buffer.byteOffset, buffer.length);
   const readings: Reading[] = [];
   for (let offset = 0; offset < buffer.length; offset += PACKED_READING_BYTES) {
     const microseconds = view.getInt32(offset) * 2 ** 32 + view.getUint32(offset + 4);
-    readings.push({ ts: POSTGRES_EPOCH + microseconds / 1000, value: view.getFloat64(offset + 8) });
+    readings.push(
+      new RawReading(POSTGRES_EPOCH + microseconds / 1000, view.getFloat64(offset + 8)),
+    );
   }
   return readings.sort((left, right) => left.ts - right.ts);
 }
