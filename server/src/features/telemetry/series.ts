@@ -37,10 +37,11 @@ const LOOK_UP_CONTROLLER_UNITS = prepareUnitLookup('controller_id');
 
 /** The first dates of the UTC months in which the readings lie. */
 function listMonths(readings: Reading[]): string[] {
-  const timestamps = new Set(readings.map(({ ts }) => ts));
-  return [
-    ...new Set(Array.from(timestamps, (ts) => `${new Date(ts).toISOString().slice(0, 7)}-01`)),
-  ];
+  // A message's readings are adjacent and share their timestamp.
+  const dates = readings
+    .filter(({ ts }, index) => ts !== readings[index + 1]?.ts)
+    .map(({ ts }) => new Date(ts));
+  return [...new Set(dates.map((date) => `${date.getUTCFullYear()}-${date.getUTCMonth() + 1}-1`))];
 }
 
 /** Runs `lookup`, and creates the series that the units' readings need. */
