@@ -11,6 +11,8 @@ async function openScreen(page, { clicks, loadedText }) {
   for (const [role, name] of clicks) await page.getByRole(role, { name }).click();
   await expect(page.getByText(loadedText).filter({ visible: true }).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  // react-native-web gives a modal its role when the opening animation ends.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
 }
 
 async function listSeriousViolations(page) {
