@@ -1,7 +1,5 @@
 import type { z } from 'zod';
 
-export class SettingsError extends Error {}
-
 /** Parses environment variables, where an empty value counts as missing. */
 export function parseSettings<Schema extends z.ZodType>(
   schema: Schema,
@@ -15,5 +13,5 @@ export function parseSettings<Schema extends z.ZodType>(
     const name = String(issue.path[0]);
     return name in values ? `Invalid setting ${name}: ${issue.message}` : `Missing setting ${name}`;
   });
-  throw new SettingsError(lines.join('\n'));
+  throw new Error(lines.join('\n'));
 }
