@@ -3,6 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import type { api } from '@watthall/core/endpoints';
 import { findReadinessIssues } from '@watthall/core/exports/readiness';
 import type { ReadinessIssue } from '@watthall/core/exports/schemas';
+import { buildFileName } from '@watthall/core/exports/fileName';
 import { countMonths, listYears, type DateRange } from '@watthall/core/reports/periods';
 import { listReadingMetrics, PARTNER_PACK_METRICS } from '@watthall/core/reports/requirements';
 import type { ReportQuery } from '@watthall/core/reports/schemas';
@@ -35,10 +36,6 @@ const MAX_SNAPSHOT_ATTEMPTS = 3;
 
 /** Live readings arrive all the time, so those of the last minutes may be pending in a snapshot. */
 const MAX_PENDING_AGE_MS = 5 * MINUTE_MS;
-
-function buildFileName(name: string, { from, to }: DateRange, extension: string): string {
-  return `watthall-${name}-${from}-to-${to}.${extension}`;
-}
 
 export function sendReportCsv(
   request: RouteRequest<typeof api.reports.export>,

@@ -3,12 +3,8 @@ import { downloadFile } from '@/lib/files/downloadFile';
 import { CSV_FILE_TYPE, ZIP_FILE_TYPE } from '@/lib/files/types';
 import type { EndpointInput } from '@watthall/core/api/endpoint';
 import { api } from '@watthall/core/endpoints';
-import type { DateRange } from '@watthall/core/reports/periods';
+import { buildFileName } from '@watthall/core/exports/fileName';
 import type { ReportKind, ReportQueryInput } from '@watthall/core/reports/schemas';
-
-function buildFileName(subject: string, range: DateRange, extension: 'csv' | 'zip'): string {
-  return `watthall-${subject}-${range.from}-to-${range.to}.${extension}`;
-}
 
 export function downloadCsv(
   kind: ReportKind,
