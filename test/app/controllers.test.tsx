@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { DEFAULT_PREFERENCES } from '@watthall/core/accounts/schemas';
 import { api } from '@watthall/core/endpoints';
 
 import { pressControl } from '../support/app/pressControl';
@@ -81,10 +82,34 @@ test('reported faults are listed', async () => {
     /^Behind/,
     /disk is full/,
     'Stairs (channel 1)',
-    /Its reason: unknown driver/,
+    /Technical detail: unknown driver/,
     'No unit on this channel',
   ];
   for (const text of expectedTexts) expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+describe('a driver fault in German', () => {
+  async function openFault(code) {
+    app.server.account = buildAccount({ preferences: { ...DEFAULT_PREFERENCES, language: 'de' } });
+    const driverFaults = [{ driver: 'modbus', channel: null, code, message: 'Timed out' }];
+    const health = { backlogCount: 0, clockDriftMs: 0, storageFault: null, driverFaults };
+    await openController({ detail: { health: { ...health, reportedAt: LOCAL_TIME } } });
+  }
+
+  test.each([
+    ['noResponse', /^Das Gerät antwortet nicht/],
+    ['codeOfNewerController', 'Der Controller meldet eine Störung.'],
+    [undefined, 'Der Controller meldet eine Störung.'],
+  ])('is explained by its code, %s', async (code, expectedText) => {
+    await openFault(code);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('keeps its driver and message for the electrician', async () => {
+    await openFault('noResponse');
+    expect(screen.getByText('Alle Komponenten an Modbus TCP')).toBeOnTheScreen();
+    expect(screen.getByText('Technisches Detail: Timed out')).toBeOnTheScreen();
+  });
 });
 
 test('a new key is copied to the clipboard', async () => {

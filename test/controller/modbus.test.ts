@@ -171,7 +171,11 @@ describe('writing', () => {
     const { driver } = await startDriver([new SimulatedRelayBoard()], [['relay', 1, profile]]);
     await expect(driver.write(0, ON, EXPIRES_IN_MS)).rejects.toThrow('read-only');
     expect(driver.getFaults()).toEqual([
-      { channel: 0, message: 'Cannot write state: discreteInput 0 is read-only' },
+      {
+        channel: 0,
+        code: 'writeRejected',
+        message: 'Cannot write state: discreteInput 0 is read-only',
+      },
     ]);
   });
 });
@@ -219,8 +223,25 @@ describe('one connection', () => {
     const { driver, listener } = await startDriver([new SimulatedRelayBoard(1)], listRelays(2));
     await expect
       .poll(() => driver.getFaults())
-      .toEqual([{ channel: 1, message: expect.stringContaining('Illegal data address') }]);
+      .toEqual([
+        {
+          channel: 1,
+          code: 'readRejected',
+          message: expect.stringContaining('Illegal data address'),
+        },
+      ]);
     expect(listener.getLastReport(0)).toEqual({ state: 0 });
+  });
+
+  test('a stopped gateway is a fault that names its address', async () => {
+    const { driver, gateway } = await startDriver([new SimulatedRelayBoard(1)], listRelays(1), {
+      responseTimeoutMs: 100,
+    });
+    await gateway.stop();
+    const message = expect.stringContaining(`unit 1 at ${gateway.host}:${gateway.port}`);
+    await expect
+      .poll(() => driver.getFaults())
+      .toEqual([{ channel: 0, code: 'noResponse', message }]);
   });
 
   test('is opened again when the gateway returns', async () => {

@@ -26,7 +26,7 @@ describe('the broker', () => {
   test('a write made while it is away is not delivered when it returns', async () => {
     const { driver, device, network, flushMessages } = await startWithLight();
     network.cut();
-    await expect.poll(() => driver.getFaults()[0]?.message).toContain('MQTT broker unavailable');
+    await expect.poll(() => driver.getFaults()[0]?.code).toBe('brokerUnavailable');
     await expect(driver.write(1, ON)).rejects.toThrow('Not connected');
     network.restore();
     await flushMessages();
@@ -61,6 +61,14 @@ describe('the broker', () => {
     network.cut();
     await expect.poll(() => listener.unreachableChannels).toContain(1);
   });
+});
+
+test('an offline bridge is a fault of the whole driver', async () => {
+  const { driver, bridge } = await startWithLight();
+  bridge.setOnline(false);
+  await expect
+    .poll(() => driver.getFaults())
+    .toMatchObject([{ channel: null, code: 'bridgeOffline' }]);
 });
 
 describe('old state', () => {

@@ -72,7 +72,7 @@ test('a motor that is only a relay is switched, and its missing level is a fault
   const { driver, getSetRequest } = await startWithDescribedFan([relay]);
   await driver.write(FAN.channel, { state: 'on', level: 100 });
   await expect.poll(getSetRequest).toEqual({ state: 'ON' });
-  expect(driver.getFaults()[0].message).toContain('exposes no level');
+  expect(driver.getFaults()[0]).toMatchObject({ channel: FAN.channel, code: 'levelUnsupported' });
 });
 
 test('a lock that is registered as a motor gets no write', async () => {

@@ -153,8 +153,8 @@ describe('commissioning', () => {
       [createZigbeeUnit(1, 'light', 'wal'), createZigbeeUnit(2, 'light', 'wall')],
     );
     expect(driver.getFaults()).toEqual([
-      { channel: 1, message: 'Zigbee2MQTT has no device named "wal"' },
-      { channel: 2, message: '"wall" (endpoint: none) exposes no light' },
+      { channel: 1, code: 'unknownDevice', message: 'Zigbee2MQTT has no device named "wal"' },
+      { channel: 2, code: 'typeMismatch', message: '"wall" (endpoint: none) exposes no light' },
     ]);
   });
 });

@@ -90,6 +90,16 @@ describe('status', () => {
     expect((await getController()).health).toMatchObject({ backlogCount: 0, clockDriftMs: 12 });
   });
 
+  test.each(['noResponse', 'codeOfNewerController', undefined])(
+    'a driver fault with the code %s is stored',
+    async (code) => {
+      const driverFaults = [{ driver: 'modbus', channel: 1, code, message: 'Timed out' }];
+      const health = { backlogCount: 0, clockDriftMs: 0, storageFault: null, driverFaults };
+      await site.sendEvents({ kind: 'health', ...health });
+      expect((await getController()).health.driverFaults).toEqual(driverFaults);
+    },
+  );
+
   test('registering the relay of a metering plug leaves its meter among the discovered units', async () => {
     const connection = { driver: 'zigbee2mqtt', name: 'kitchen/plug' };
     const plug = { kind: 'device', name: 'Plug', model: null, connection };

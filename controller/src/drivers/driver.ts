@@ -1,3 +1,4 @@
+import type { DriverFaultCode } from '@watthall/core/controllers/driverFaults';
 import type { DiscoveredUnit } from '@watthall/core/controllers/schemas';
 import type { Output } from '@watthall/core/devices/control';
 import type { ConfigUnit } from '@watthall/core/protocol/config';
@@ -13,10 +14,16 @@ export type DriverUnit<Name extends DriverName> = ConfigUnit & {
   connection: Extract<Connection, { driver: Name }>;
 };
 
-export interface DriverFault {
+export interface Fault {
+  /** Selects the explanation that the app shows in the user's language. */
+  code?: DriverFaultCode;
+  /** The technical detail, such as the address and the error. */
+  message: string;
+}
+
+export interface DriverFault extends Fault {
   /** Null for a fault of the whole driver. */
   channel: number | null;
-  message: string;
 }
 
 export interface DriverListener {

@@ -48,9 +48,10 @@ export class DriverSet {
 
   getFaults(): ControllerHealth['driverFaults'] {
     return [...this.drivers].flatMap(([name, driver]) =>
-      driver.getFaults().map(({ channel, message }) => ({
+      driver.getFaults().map(({ channel, code, message }) => ({
         driver: name,
         channel,
+        code,
         message: sanitizeText(message, 500),
       })),
     );

@@ -9,6 +9,7 @@ import { newSensorSchema } from '../sensors/schemas';
 import { MINUTE_MS } from '../time/durations';
 import { connectionSchema } from '../units/connection';
 import { channelSchema, UNIT_KINDS, unitSchema } from '../units/schemas';
+import { driverFaultSchema } from './driverFaults';
 
 export const CONTROLLER_OFFLINE_AFTER_MS = 5 * MINUTE_MS;
 
@@ -44,15 +45,7 @@ export const controllerHealthSchema = z.object({
   /** The controller's system clock minus the server's. */
   clockDriftMs: z.number(),
   storageFault: z.enum(['diskFull', 'bufferFull']).nullable(),
-  driverFaults: z
-    .array(
-      z.object({
-        driver: createTextSchema(40),
-        channel: channelSchema.nullable(),
-        message: createTextSchema(500),
-      }),
-    )
-    .max(200),
+  driverFaults: z.array(driverFaultSchema).max(200),
 });
 export type ControllerHealth = z.infer<typeof controllerHealthSchema>;
 

@@ -5,7 +5,7 @@ import type { Output } from '@watthall/core/devices/control';
 import { Backoff } from '../../lib/backoff';
 import { Sleeper } from '../../lib/sleeper';
 import { getErrorMessage } from '../../lib/text';
-import type { DriverFault, DriverListener, DriverUnit, UnitValues } from '../driver';
+import type { DriverFault, DriverListener, DriverUnit, Fault, UnitValues } from '../driver';
 import { resolveProfile, type Profile, type ReadBlock } from './profiles';
 import { decodeRegister, encodeOutput, getWordCount } from './registers';
 import { ModbusTcpClient, NoResponseError } from './tcpClient';
@@ -29,8 +29,8 @@ interface Channel {
   /** Until then, a meter's polls read its power only. */
   nextFullPollAt?: number;
   writtenLevel: number | null;
-  readFault?: string;
-  writeFault?: string;
+  readFault?: Fault;
+  writeFault?: Fault;
 }
 
 interface QueuedWrite {
@@ -96,8 +96,8 @@ export class Gateway {
 
   getFaults(): DriverFault[] {
     return [...this.channels.values()].flatMap(({ unit, readFault, writeFault }) => {
-      const message = readFault ?? writeFault;
-      return message ? [{ channel: unit.channel, message }] : [];
+      const fault = readFault ?? writeFault;
+      return fault ? { channel: unit.channel, ...fault } : [];
     });
   }
 
@@ -137,7 +137,7 @@ export class Gateway {
       }
     } catch (error) {
       if (error instanceof NoResponseError) this.handleNoResponse(unitId, error);
-      else channel.writeFault = getErrorMessage(error);
+      else channel.writeFault = { code: 'writeRejected', message: getErrorMessage(error) };
       throw error;
     }
     channel.writeFault = undefined;
@@ -162,7 +162,7 @@ export class Gateway {
       if (error instanceof NoResponseError) {
         this.handleNoResponse(unit.connection.unitId, error);
       } else {
-        channel.readFault = getErrorMessage(error);
+        channel.readFault = { code: 'readRejected', message: getErrorMessage(error) };
         this.listener.onUnreachable(unit.channel);
       }
     }
@@ -206,7 +206,7 @@ export class Gateway {
     if (failure.count < FAILURES_UNTIL_UNREACHABLE) return;
 
     for (const channel of unitChannels) {
-      channel.readFault = error.message;
+      channel.readFault = { code: 'noResponse', message: error.message };
       this.listener.onUnreachable(channel.unit.channel);
     }
     for (const write of this.writes) if (isOnUnit(write.channel)) write.reject(error);

@@ -1,8 +1,7 @@
 import { discoveredUnitSchema, type DiscoveredUnit } from '@watthall/core/controllers/schemas';
-import { supportsLevel, type DeviceType } from '@watthall/core/devices/types';
+import type { DeviceType } from '@watthall/core/devices/types';
 
 import { sanitizeText } from '../../lib/text';
-import type { DriverUnit } from '../driver';
 import type { BridgeDevice, Feature } from './bridgeDevices';
 import { isEmptyMapping, isInputFeature, mapUnit } from './mapping';
 
@@ -54,20 +53,4 @@ export function discoverUnits(device: BridgeDevice): DiscoveredUnit[] {
       return discoveredUnitSchema.safeParse(unit).data ?? [];
     }),
   );
-}
-
-/** Describes how `unit` differs from its entry in `bridge/devices`, or returns null. */
-export function findMismatch(
-  unit: DriverUnit<'zigbee2mqtt'>,
-  device?: BridgeDevice,
-): string | null {
-  const { name, endpoint } = unit.connection;
-  if (!device) return `Zigbee2MQTT has no device named "${name}"`;
-  if (device.features.length === 0) return null;
-  const mapping = mapUnit(unit, device.features, endpoint);
-  if (isEmptyMapping(mapping)) {
-    return `"${name}" (endpoint: ${endpoint ?? 'none'}) exposes no ${unit.type ?? unit.kind}`;
-  }
-  const lacksLevel = unit.type && supportsLevel(unit.type) && !mapping.level;
-  return lacksLevel ? `"${name}" exposes no level; change its type to light or relay` : null;
 }

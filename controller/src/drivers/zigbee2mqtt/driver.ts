@@ -6,10 +6,11 @@ import { MINUTE_MS, SECOND_MS } from '@watthall/core/time/durations';
 
 import { parseJson } from '../../lib/text';
 import { selectUnits } from '../driver';
-import type { Driver, DriverFault, DriverListener, DriverUnit } from '../driver';
+import type { Driver, DriverFault, DriverListener, DriverUnit, Fault } from '../driver';
 import { parseBridgeDevices, type BridgeDevice } from './bridgeDevices';
 import { BrokerConnection } from './brokerConnection';
-import { discoverUnits, findMismatch } from './discovery';
+import { discoverUnits } from './discovery';
+import { findMismatch } from './findMismatch';
 import {
   decodePayload,
   encodeSetPayload,
@@ -36,7 +37,7 @@ const DEFAULT_TIMING = {
 
 interface MappedUnit extends DriverUnit<'zigbee2mqtt'> {
   mapping: UnitMapping;
-  fault: string | null;
+  fault: Fault | null;
   writtenLevel: number | null;
 }
 
@@ -111,10 +112,15 @@ export class ZigbeeDriver implements Driver {
 
   getFaults(): DriverFault[] {
     const failure = this.broker.getFailure();
-    if (failure) return [{ channel: null, message: `MQTT broker unavailable: ${failure.message}` }];
-    if (this.isBridgeOffline) return [{ channel: null, message: 'Zigbee2MQTT is offline' }];
+    if (failure) {
+      const message = `MQTT broker unavailable: ${failure.message}`;
+      return [{ channel: null, code: 'brokerUnavailable', message }];
+    }
+    if (this.isBridgeOffline) {
+      return [{ channel: null, code: 'bridgeOffline', message: 'Zigbee2MQTT is offline' }];
+    }
     return [...this.units.values()].flatMap(({ channel, fault }) =>
-      fault ? { channel, message: fault } : [],
+      fault ? { channel, ...fault } : [],
     );
   }
 

@@ -7,6 +7,11 @@ import { Card } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
 import { PagedRows } from '@/shared/components/PagedRows';
+import { Text } from '@/shared/components/Text';
+import {
+  DRIVER_FAULT_CODES,
+  type ReportedDriverFault,
+} from '@watthall/core/controllers/driverFaults';
 import type { ControllerDetail } from '@watthall/core/controllers/schemas';
 import { METRICS } from '@watthall/core/readings/metrics';
 import { REJECTION_REASONS } from '@watthall/core/readings/validation';
@@ -27,6 +32,28 @@ function useChannelFormatter({ units }: ControllerDetail) {
   };
 }
 
+function DriverFaultRow({ controller, fault }: FaultCardProps & { fault: ReportedDriverFault }) {
+  const { t } = useTranslation(['controllers', 'units']);
+  const formatChannel = useChannelFormatter(controller);
+  const code = DRIVER_FAULT_CODES.find((candidate) => candidate === fault.code) ?? 'other';
+  const driver = t(`units:drivers.${fault.driver}`, { defaultValue: fault.driver });
+  return (
+    <ListRow
+      icon="warning"
+      tone="danger"
+      title={fault.channel === null ? t('faults.driver', { driver }) : formatChannel(fault.channel)}
+      details={
+        <>
+          <Text>{t(`faults.codes.${code}`)}</Text>
+          <Text variant="caption" selectable>
+            {t('faults.detail', { message: fault.message })}
+          </Text>
+        </>
+      }
+    />
+  );
+}
+
 export function FaultsCard({ controller }: FaultCardProps) {
   const { t } = useTranslation('controllers');
   const { formatNearbyTime } = useFormatters();
@@ -42,21 +69,15 @@ export function FaultsCard({ controller }: FaultCardProps) {
   return (
     <Card title={t('faults.title')} subtitle={subtitle}>
       {configError ? (
-        <Notice tone="danger">{t('faults.configError', { reason: configError })}</Notice>
+        <Notice tone="danger">{`${t('faults.configError')}\n${t('faults.detail', { message: configError })}`}</Notice>
       ) : null}
       {health?.storageFault && <Notice tone="danger">{t(`faults.${health.storageFault}`)}</Notice>}
       {driverFaults.length > 0 && (
         <PagedRows
           items={driverFaults}
           pageSize={PAGE_SIZE}
-          renderRow={({ driver, channel, message }, index) => (
-            <ListRow
-              key={index}
-              icon="warning"
-              tone="danger"
-              title={channel === null ? t('faults.driver', { driver }) : formatChannel(channel)}
-              subtitle={message}
-            />
+          renderRow={(fault, index) => (
+            <DriverFaultRow key={index} controller={controller} fault={fault} />
           )}
         />
       )}

@@ -114,7 +114,7 @@ export const controllersDe: Translation<typeof controllersEn> = {
   faults: {
     title: 'Störungen',
     configError:
-      'Er hat die letzten Änderungen abgelehnt und nutzt weiter die vorherigen Einstellungen. Aktualisieren Sie seine Software und gleichen Sie dann alles ab. Seine Begründung: {{reason}}',
+      'Er hat die letzten Änderungen abgelehnt und nutzt weiter die vorherigen Einstellungen. Aktualisieren Sie seine Software und gleichen Sie dann alles ab.',
     diskFull:
       'Sein Speicher ist voll. Die Steuerung läuft weiter, aber Messwerte können verloren gehen. Schaffen Sie Platz auf dem Rechner.',
     bufferFull:
@@ -122,6 +122,23 @@ export const controllersDe: Translation<typeof controllersEn> = {
     driver: 'Alle Komponenten an {{driver}}',
     channel: 'Kanal {{channel}}',
     namedChannel: '{{name}} (Kanal {{channel}})',
+    detail: 'Technisches Detail: {{message}}',
+    codes: {
+      brokerUnavailable:
+        'Der Controller erreicht seinen MQTT-Broker nicht. Prüfen Sie, ob der Broker läuft und ob Adresse und Passwort stimmen.',
+      bridgeOffline: 'Zigbee2MQTT läuft nicht. Prüfen Sie den Dienst und seinen Zigbee-Adapter.',
+      unknownDevice:
+        'Zigbee2MQTT kennt kein Gerät mit diesem Namen. Korrigieren Sie den Namen oder lernen Sie das Gerät neu an.',
+      typeMismatch:
+        'Die Hardware passt nicht zu diesem Typ. Prüfen Sie den Typ und bei Mehrfachaktoren den Schaltkreis.',
+      levelUnsupported: 'Die Hardware hat keine Stufen. Ändern Sie den Typ in Leuchte oder Relais.',
+      noResponse: 'Das Gerät antwortet nicht. Prüfen Sie Stromversorgung, Verkabelung und Adresse.',
+      readRejected:
+        'Das Gerät lässt sich nicht auslesen. Vergleichen Sie die Registerbelegung mit dem Handbuch.',
+      writeRejected:
+        'Das Gerät lässt sich nicht schalten. Vergleichen Sie die Registerbelegung mit dem Handbuch.',
+      other: 'Der Controller meldet eine Störung.',
+    },
   },
   rejections: {
     title: 'Abgelehnte Messwerte',

@@ -103,7 +103,7 @@ export const controllersEn = {
   faults: {
     title: 'Faults',
     configError:
-      'It refused the latest changes and still runs the previous settings. Update its software, then run a full sync. Its reason: {{reason}}',
+      'It refused the latest changes and still runs the previous settings. Update its software, then run a full sync.',
     diskFull:
       'Its disk is full. Control goes on, but readings can be lost. Free some space on the box.',
     bufferFull:
@@ -111,6 +111,21 @@ export const controllersEn = {
     driver: 'All units on {{driver}}',
     channel: 'Channel {{channel}}',
     namedChannel: '{{name}} (channel {{channel}})',
+    detail: 'Technical detail: {{message}}',
+    codes: {
+      brokerUnavailable:
+        'The controller cannot reach its MQTT broker. Check that the broker is running, and its address and password.',
+      bridgeOffline: 'Zigbee2MQTT is not running. Check the service and its Zigbee adapter.',
+      unknownDevice:
+        'Zigbee2MQTT knows no device of this name. Correct the name, or pair the device again.',
+      typeMismatch:
+        'The hardware does not fit this type. Check the type and, on a multi-gang unit, the gang.',
+      levelUnsupported: 'The hardware has no levels. Change its type to light or relay.',
+      noResponse: 'It does not respond. Check its power, wiring and address.',
+      readRejected: 'It refuses to be read. Check the register map against its manual.',
+      writeRejected: 'It cannot be switched. Check the register map against its manual.',
+      other: 'The controller reports a fault.',
+    },
   },
   rejections: {
     title: 'Rejected readings',
