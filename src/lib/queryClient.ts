@@ -13,7 +13,7 @@ declare module '@tanstack/react-query' {
       persist?: boolean;
     };
     mutationMeta: {
-      /** Queries that are refetched before the mutation resolves. */
+      /** Queries that are refetched before the mutation resolves, or rejects with a conflict. */
       invalidates?: readonly QueryKey[];
       /** `true` suppresses the error toast, for a caller that shows the error itself. */
       inlineError?: boolean;
@@ -22,6 +22,10 @@ declare module '@tanstack/react-query' {
 }
 
 export const CACHE_MAX_AGE_MS = 7 * DAY_MS;
+
+function invalidateKeys(queryKeys: readonly QueryKey[] = []) {
+  return Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
 
 export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
@@ -37,12 +41,10 @@ export const queryClient: QueryClient = new QueryClient({
   },
   mutationCache: new MutationCache({
     onSuccess: (_data, _variables, _context, mutation) =>
-      Promise.all(
-        (mutation.meta?.invalidates ?? []).map((queryKey) =>
-          queryClient.invalidateQueries({ queryKey }),
-        ),
-      ),
-    onError: (error, _variables, _context, mutation) => {
+      invalidateKeys(mutation.meta?.invalidates),
+    onError: async (error, _variables, _context, mutation) => {
+      // A conflict such as `staleVersion` means that the cache lacks someone else's edit.
+      if (getErrorKind(error) === 'conflict') await invalidateKeys(mutation.meta?.invalidates);
       const isReportedByClient = ['unauthorized', 'forbidden'].includes(getErrorKind(error));
       if (!isReportedByClient && !mutation.meta?.inlineError) {
         showToast(translateError(error), 'danger');

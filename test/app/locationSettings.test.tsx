@@ -9,6 +9,7 @@ import { api } from '@watthall/core/endpoints';
 import { pickDate } from '../support/app/pickers';
 import { buildAccount, buildLocation, LOCATION_ID } from '../support/app/records';
 import { advanceTime, setUpApp } from '../support/app/setUpApp';
+import { ResponseError } from '../support/app/StandInServer';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -19,6 +20,7 @@ const MIX = {
   locationId: LOCATION_ID,
   validFrom: '2026-01-01',
   sources: [{ kind: 'grid', sharePct: 100, kgCO2PerKWh: 0.38 }],
+  version: 3,
 };
 const BILL = {
   id: crypto.randomUUID(),
@@ -27,11 +29,12 @@ const BILL = {
   to: '2026-01-31',
   kwh: 310,
   reference: null,
+  version: 3,
 };
 const SOCIAL_RECORDS = [
   { category: 'diversity', indicator: 'employees', value: 40 },
   { category: 'inclusion', indicator: 'entitledToFamilyLeave', value: 35 },
-].map((entry) => ({ ...entry, locationId: LOCATION_ID, year: 2027 }));
+].map((entry) => ({ ...entry, locationId: LOCATION_ID, year: 2027, version: 3 }));
 const EASTER = { name: 'Easter', from: '2027-03-26', to: '2027-03-29' };
 
 beforeEach(() => {
@@ -50,6 +53,10 @@ async function pressButton(label) {
   fireEvent.press(screen.getByLabelText(label));
   await advanceTime(1);
   await advanceTime(1);
+}
+
+function refuseStaleVersion(): never {
+  throw new ResponseError(409, 'staleVersion');
 }
 
 function listBodies(endpoint) {
@@ -86,6 +93,46 @@ test('adding a closed day keeps one that another user added meanwhile', async ()
   ]);
 });
 
+describe.each([
+  {
+    section: 'general',
+    endpoint: api.locations.update,
+    editForm: () => fireEvent.changeText(screen.getByLabelText('Floor area'), '900'),
+    otherEdit: { floorAreaM2: 500 },
+    expectedRequest: { body: { version: 1 } },
+  },
+  {
+    section: 'hours',
+    endpoint: api.locations.setHours,
+    editForm: () => fireEvent.press(screen.getByLabelText('Monday open 24 h')),
+    otherEdit: { hours: [] },
+    expectedRequest: { query: { version: 1 } },
+  },
+])(
+  'when someone else saves the $section section first',
+  ({ section, endpoint, editForm, otherEdit, expectedRequest }) => {
+    beforeEach(async () => {
+      app.server.setHandler(endpoint, refuseStaleVersion);
+      await openSection(section);
+      editForm();
+      app.server.locations = [buildLocation({ ...otherEdit, version: 2 })];
+      await advanceTime(4000);
+    });
+
+    test('the form warns before saving', () => {
+      expect(
+        screen.getByText(/Someone else changed this while you were editing/),
+      ).toBeOnTheScreen();
+    });
+
+    test('saving sends the version that was edited, and shows the refusal', async () => {
+      await pressButton('Save');
+      expect(app.server.getRequests(endpoint)).toMatchObject([expectedRequest]);
+      expect(screen.getByText(/Not saved: someone else changed this first/)).toBeOnTheScreen();
+    });
+  },
+);
+
 test('the delete dialog links to the partner pack', async () => {
   await app.launchSignedIn(`/locations/${LOCATION_ID}/settings`);
   await pressButton('Delete location');
@@ -109,13 +156,13 @@ describe('changing the energy mix', () => {
   });
 
   test.each([
-    ['Correct this mix', '2026-01-01'],
-    ['Start a new mix', '2027-01-07'],
-  ])('"%s" saves it from %s', async (choice, validFrom) => {
+    ['Correct this mix', '2026-01-01', 3],
+    ['Start a new mix', '2027-01-07', 0],
+  ])('"%s" saves it from %s, based on version %i', async (choice, validFrom, version) => {
     fireEvent.press(screen.getByText(choice));
     await pressButton('Save');
-    expect(listBodies(api.energyMix.save)).toMatchObject([
-      { validFrom, sources: [{ kgCO2PerKWh: 0.363 }] },
+    expect(app.server.getRequests(api.energyMix.save)).toMatchObject([
+      { query: { version }, body: { validFrom, sources: [{ kgCO2PerKWh: 0.363 }] } },
     ]);
   });
 
@@ -139,6 +186,18 @@ describe('editing social data', () => {
     expect(
       screen.getByText('Entitled to family leave: Cannot be more than “Employees” (30).'),
     ).toBeOnTheScreen();
+  });
+
+  test('a repeated save keeps the version at opening after a refusal has refetched the records', async () => {
+    app.server.setHandler(api.social.save, refuseStaleVersion);
+    app.server.setHandler(api.social.list, () => [{ ...SOCIAL_RECORDS[0], value: 77, version: 4 }]);
+    fireEvent.changeText(screen.getByLabelText('Women'), '20');
+    await pressButton('Save');
+    expect(screen.getByText('77', { includeHiddenElements: true })).toBeTruthy();
+    await pressButton('Save');
+    expect(app.server.getRequests(api.social.save).map(({ query }) => query.version)).toEqual([
+      3, 3,
+    ]);
   });
 
   test('saves a 0 and a custom indicator, and leaves out blanks', async () => {
@@ -179,6 +238,14 @@ describe('bills', () => {
     expect(
       screen.getByText('This overlaps the saved bill from 1 Jan 2026 to 31 Jan 2026.'),
     ).toBeOnTheScreen();
+  });
+
+  test('an edit sends the version of the bill', async () => {
+    app.server.setHandler(api.bills.update, () => BILL);
+    fireEvent.press(screen.getByText('310 kWh'));
+    fireEvent.changeText(screen.getByLabelText('Electricity used'), '320');
+    await pressButton('Save');
+    expect(listBodies(api.bills.update)).toMatchObject([{ kwh: 320, version: 3 }]);
   });
 
   test('a bill is deleted after confirmation', async () => {

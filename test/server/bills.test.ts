@@ -20,7 +20,7 @@ async function createLocationWithBill() {
 test('a created bill is listed', async () => {
   const { admin, params, bill } = await createLocationWithBill();
   expect(await admin.call(api.bills.list, { params })).toEqual([
-    { ...JANUARY, id: bill.id, locationId: params.id },
+    { ...JANUARY, id: bill.id, locationId: params.id, version: 1 },
   ]);
 });
 
@@ -58,6 +58,7 @@ test('an edit keeps the fields that it leaves out', async () => {
   expect(await admin.call(api.bills.update, { params: billParams, body: { kwh: 1 } })).toEqual({
     ...bill,
     kwh: 1,
+    version: 2,
   });
 });
 

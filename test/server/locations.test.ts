@@ -25,7 +25,7 @@ describe('settings', () => {
   test('an update changes only the given fields', async () => {
     const body = { floorAreaM2: 850 };
     const location = await site.admin.call(api.locations.update, { params: site.params, body });
-    expect(location).toEqual({ ...site.location, ...body });
+    expect(location).toEqual({ ...site.location, ...body, version: 2 });
   });
 
   const hours = [{ weekday: 5, open: '18:00', close: '02:00', closed: false }];

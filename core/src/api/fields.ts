@@ -53,6 +53,11 @@ export const weekdaySchema = z.int().min(0).max(6);
 /** Sent back with an update; the server answers 409 `staleVersion` if the record has changed since. */
 export const versionSchema = z.int32().min(1);
 
+/** The same check for a `PUT`. Version 0 expects that the record does not exist yet. */
+export const versionQuerySchema = z.object({
+  version: z.coerce.number<number>().int().min(0).optional(),
+});
+
 export const pageQuerySchema = z.object({
   cursor: createTextSchema(200).optional(),
   limit: z.coerce.number<number>().int().min(1).max(500).default(50),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createTextSchema, dateRangeSchema, idSchema } from '../api/fields';
+import { createTextSchema, dateRangeSchema, idSchema, versionSchema } from '../api/fields';
 
 export const MAX_BILL_KWH = 1_000_000_000;
 export const MAX_IMPORT_MEGABYTES = 1;
@@ -17,13 +17,14 @@ const billFieldsSchema = z.object({
 export const billInputSchema = dateRangeSchema.safeExtend(billFieldsSchema.shape);
 export type BillInput = z.infer<typeof billInputSchema>;
 
-export const billUpdateSchema = billFieldsSchema.partial();
+export const billUpdateSchema = billFieldsSchema.extend({ version: versionSchema }).partial();
 export type BillUpdate = z.infer<typeof billUpdateSchema>;
 
 export const billSchema = billFieldsSchema.extend({
   id: idSchema,
   locationId: idSchema,
   reference: z.string().nullable(),
+  version: versionSchema,
 });
 export type Bill = z.infer<typeof billSchema>;
 
@@ -62,7 +63,7 @@ export const importProblemSchema = z.object({
 });
 export type ImportProblem = z.infer<typeof importProblemSchema>;
 
-export const importedBillSchema = billSchema.omit({ id: true }).extend({
+export const importedBillSchema = billSchema.omit({ id: true, version: true }).extend({
   row: z.int(),
   locationName: z.string(),
   /** A `duplicate` is already stored, or repeats an earlier row, and is skipped. */

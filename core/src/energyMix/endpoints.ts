@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { EndpointTable } from '../api/endpoint';
+import { versionQuerySchema } from '../api/fields';
 import { energyMixInputSchema, energyMixSchema } from './schemas';
 
 const path = '/api/locations/:id/energy-mix';
@@ -12,6 +13,7 @@ export const energyMixEndpoints = {
     method: 'put',
     path,
     access: 'operator',
+    query: versionQuerySchema,
     body: energyMixInputSchema,
     response: energyMixSchema,
   },

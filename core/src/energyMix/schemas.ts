@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createTextSchema, idSchema, localDateSchema } from '../api/fields';
+import { createTextSchema, idSchema, localDateSchema, versionSchema } from '../api/fields';
 import { describeProblem } from '../api/problems';
 import { isCompleteShareTotal, sumShares } from './mixes';
 import { ENERGY_SOURCE_KINDS } from './sources';
@@ -42,5 +42,8 @@ export const energyMixInputSchema = z.object({
 });
 export type EnergyMixInput = z.infer<typeof energyMixInputSchema>;
 
-export const energyMixSchema = energyMixInputSchema.extend({ locationId: idSchema });
+export const energyMixSchema = energyMixInputSchema.extend({
+  locationId: idSchema,
+  version: versionSchema,
+});
 export type EnergyMix = z.infer<typeof energyMixSchema>;

@@ -1,8 +1,14 @@
 import { z } from 'zod';
 
 import type { EndpointTable } from '../api/endpoint';
-import { nameSchema } from '../api/fields';
-import { closedDaysSchema, locationInputSchema, locationSchema, weekHoursSchema } from './schemas';
+import { nameSchema, versionQuerySchema } from '../api/fields';
+import {
+  closedDaysSchema,
+  locationInputSchema,
+  locationSchema,
+  locationUpdateSchema,
+  weekHoursSchema,
+} from './schemas';
 
 export const locationEndpoints = {
   list: {
@@ -24,7 +30,7 @@ export const locationEndpoints = {
     method: 'patch',
     path: '/api/locations/:id',
     access: 'operator',
-    body: locationInputSchema.partial(),
+    body: locationUpdateSchema,
     response: locationSchema,
   },
   delete: {
@@ -37,6 +43,7 @@ export const locationEndpoints = {
     method: 'put',
     path: '/api/locations/:id/hours',
     access: 'operator',
+    query: versionQuerySchema,
     body: weekHoursSchema,
     response: weekHoursSchema,
   },
@@ -44,6 +51,7 @@ export const locationEndpoints = {
     method: 'put',
     path: '/api/locations/:id/closed-days',
     access: 'operator',
+    query: versionQuerySchema,
     body: closedDaysSchema,
     response: closedDaysSchema,
   },

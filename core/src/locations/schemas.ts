@@ -6,6 +6,7 @@ import {
   dateRangeSchema,
   idSchema,
   nameSchema,
+  versionSchema,
   weekdaySchema,
 } from '../api/fields';
 import { describeProblem } from '../api/problems';
@@ -77,6 +78,11 @@ export const locationInputSchema = locationFormSchema.extend({
 });
 export type LocationInput = z.infer<typeof locationInputSchema>;
 
+export const locationUpdateSchema = locationInputSchema
+  .extend({ version: versionSchema })
+  .partial();
+export type LocationUpdate = z.infer<typeof locationUpdateSchema>;
+
 export const locationSchema = locationInputSchema.extend({
   id: idSchema,
   orgId: idSchema,
@@ -85,6 +91,7 @@ export const locationSchema = locationInputSchema.extend({
   buildingKey: z.string(),
   hours: weekHoursSchema,
   closedDays: closedDaysSchema,
+  version: versionSchema,
 });
 export type Location = z.infer<typeof locationSchema>;
 

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { createTextSchema, idSchema, localDateSchema, nameSchema } from '../api/fields';
+import {
+  createTextSchema,
+  idSchema,
+  localDateSchema,
+  nameSchema,
+  versionSchema,
+} from '../api/fields';
 import { describeProblem } from '../api/problems';
 import { isSocialField, SOCIAL_CATEGORIES, SOCIAL_FIELDS } from './catalogue';
 import { findSocialInconsistencies } from './consistency';
@@ -65,5 +71,7 @@ export type SocialYearInput = z.infer<typeof socialYearInputSchema>;
 export const socialRecordSchema = socialEntryFieldsSchema.extend({
   locationId: idSchema,
   year: socialYearSchema,
+  /** Shared by the records of one year and category. */
+  version: versionSchema,
 });
 export type SocialRecord = z.infer<typeof socialRecordSchema>;

@@ -64,6 +64,13 @@ export const commonDe: Translation<typeof commonEn> = {
     ascending: '{{label}}, aufsteigend',
     descending: '{{label}}, absteigend',
   },
+  conflict: {
+    outdated:
+      'Jemand anderes hat dies inzwischen geändert. Laden Sie neu, um die Änderung zu sehen.',
+    saveRefused:
+      'Nicht gespeichert: Jemand anderes hat dies zuerst geändert. Laden Sie neu, um die Änderung zu sehen.',
+    reload: 'Neu laden',
+  },
   unsaved: {
     title: 'Änderungen verwerfen?',
     message: 'Ihre Änderungen wurden nicht gespeichert.',

@@ -59,6 +59,11 @@ export const commonEn = {
     ascending: '{{label}}, ascending',
     descending: '{{label}}, descending',
   },
+  conflict: {
+    outdated: 'Someone else changed this while you were editing. Reload to see their version.',
+    saveRefused: 'Not saved: someone else changed this first. Reload to see their version.',
+    reload: 'Reload',
+  },
   unsaved: {
     title: 'Discard your changes?',
     message: 'What you changed has not been saved.',

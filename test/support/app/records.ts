@@ -46,6 +46,7 @@ export function buildLocation(overrides: Partial<Location> = {}) {
     buildingKey: '53.54000,9.99000',
     hours: DEFAULT_HOURS,
     closedDays: [],
+    version: 1,
     ...overrides,
   });
 }

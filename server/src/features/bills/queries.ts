@@ -4,7 +4,7 @@ import { queryRows, type Database } from '../../lib/database';
 import { createNotFoundError } from '../../lib/errors';
 
 const BILL_COLUMNS =
-  'id, location_id as "locationId", from_date as "from", to_date as "to", kwh, reference';
+  'id, location_id as "locationId", from_date as "from", to_date as "to", kwh, reference, version';
 
 /**
  * All bills of the locations, each location's ascending by `from`. There is no date filter,
@@ -47,7 +47,8 @@ export async function updateBill(
   input: BillInput,
 ): Promise<void> {
   await database.query(
-    `update bills set from_date = $2, to_date = $3, kwh = $4, reference = nullif($5, '')
+    `update bills set from_date = $2, to_date = $3, kwh = $4, reference = nullif($5, ''),
+       version = version + 1
      where id = $1`,
     [billId, input.from, input.to, input.kwh, input.reference],
   );

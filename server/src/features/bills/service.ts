@@ -15,6 +15,7 @@ import type pg from 'pg';
 import { acquireTransactionLock, runInTransaction } from '../../lib/database';
 import { ApiError, parseInput } from '../../lib/errors';
 import { resolveLocationIds } from '../../lib/scope';
+import { assertCurrentVersion } from '../../lib/versions';
 import { listLocations } from '../locations/queries';
 import { parseBillFile } from './parseFile';
 import { getBill, insertBills, listBills, updateBill } from './queries';
@@ -67,7 +68,9 @@ export function editBill(
   update: BillUpdate,
 ): Promise<Bill> {
   return runWithBillLock(pool, orgId, async (client) => {
-    const bill = { ...(await getBill(client, billId)), ...update };
+    const storedBill = await getBill(client, billId);
+    assertCurrentVersion(storedBill, update.version);
+    const bill = { ...storedBill, ...update };
     const input = parseInput(billInputSchema, bill, 'body');
     await assertNoOverlap(client, bill);
     await updateBill(client, billId, input);

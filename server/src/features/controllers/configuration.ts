@@ -1,7 +1,6 @@
 import type pg from 'pg';
 
 import { acquireTransactionLock, queryRows, runInTransaction } from '../../lib/database';
-import { ApiError } from '../../lib/errors';
 import { NOTIFICATION_CHANNEL } from '../../lib/notifications';
 import { resolveLocationIds } from '../../lib/scope';
 
@@ -57,15 +56,4 @@ export async function publishConfiguration(
     [controllerIds, NOTIFICATION_CHANNEL, INBOX_KEY_PREFIX],
   );
   return Object.fromEntries(rows.map(({ id, version }) => [id, version]));
-}
-
-/** Refuses an update whose `expectedVersion` is not the record's. Without one, the update wins. */
-export function assertCurrentVersion(record: { version: number }, expectedVersion?: number): void {
-  if (expectedVersion === undefined || expectedVersion === record.version) return;
-  throw new ApiError(
-    409,
-    'staleVersion',
-    `The update is based on version ${expectedVersion}, but the record is at version ${record.version}`,
-    { details: { currentVersion: record.version } },
-  );
 }

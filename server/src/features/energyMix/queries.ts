@@ -3,7 +3,7 @@ import type { EnergyMix, EnergyMixInput } from '@watthall/core/energyMix/schemas
 import { queryRow, queryRows, type Database } from '../../lib/database';
 import { ApiError } from '../../lib/errors';
 
-const MIX_COLUMNS = 'location_id as "locationId", valid_from as "validFrom", sources';
+const MIX_COLUMNS = 'location_id as "locationId", valid_from as "validFrom", sources, version';
 
 /** Each location's mixes ascend by `validFrom`, as `findMixOnDate` expects. */
 export function listEnergyMixes(database: Database, locationIds: string[]): Promise<EnergyMix[]> {
@@ -23,7 +23,8 @@ export function upsertEnergyMix(
   return queryRow<EnergyMix>(
     database,
     `insert into energy_mixes (location_id, valid_from, sources) values ($1, $2, $3)
-     on conflict (location_id, valid_from) do update set sources = excluded.sources
+     on conflict (location_id, valid_from)
+       do update set sources = excluded.sources, version = energy_mixes.version + 1
      returning ${MIX_COLUMNS}`,
     [locationId, input.validFrom, JSON.stringify(input.sources)],
   );

@@ -1,10 +1,10 @@
 import { api } from '@watthall/core/endpoints';
 
 import { defineRoute } from '../../lib/routes';
+import { assertCurrentVersion } from '../../lib/versions';
 import { assertSwitchableDevices } from '../automation/checks';
 import { listUsages, removeReferences } from '../automation/references';
 import { changeAutomation } from '../automation/service';
-import { assertCurrentVersion } from '../controllers/configuration';
 import { assertValidGroupChange } from './checks';
 import { deleteGroup, getGroup, insertGroup, listGroups, updateGroup } from './queries';
 

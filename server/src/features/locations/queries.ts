@@ -6,7 +6,7 @@ const DEFAULT_OUTDOOR_CO2_PPM = 400;
 
 const LOCATION_COLUMNS = `id, org_id as "orgId", name, address, lat, lng, time_zone as "timeZone",
   floor_area_m2 as "floorAreaM2", outdoor_co2_ppm as "outdoorCo2Ppm",
-  building_key as "buildingKey", hours, closed_days as "closedDays"`;
+  building_key as "buildingKey", hours, closed_days as "closedDays", version`;
 
 export function insertLocation(
   database: Database,
@@ -49,7 +49,8 @@ export function updateLocation(database: Database, location: Location): Promise<
   return queryRow<Location>(
     database,
     `update locations set name = $2, address = $3, lat = $4, lng = $5, time_zone = $6,
-       floor_area_m2 = $7, outdoor_co2_ppm = $8, hours = $9, closed_days = $10
+       floor_area_m2 = $7, outdoor_co2_ppm = $8, hours = $9, closed_days = $10,
+       version = version + 1
      where id = $1 returning ${LOCATION_COLUMNS}`,
     [
       location.id,

@@ -20,13 +20,16 @@ export const locationRoutes = [
     changeLocation(pool, scope, body),
   ),
 
-  defineRoute(api.locations.setHours, async ({ body, ...scope }, { pool }) => {
-    const location = await changeLocation(pool, scope, { hours: body });
+  defineRoute(api.locations.setHours, async ({ body, query, ...scope }, { pool }) => {
+    const location = await changeLocation(pool, scope, { hours: body, version: query.version });
     return location.hours;
   }),
 
-  defineRoute(api.locations.setClosedDays, async ({ body, ...scope }, { pool }) => {
-    const location = await changeLocation(pool, scope, { closedDays: body });
+  defineRoute(api.locations.setClosedDays, async ({ body, query, ...scope }, { pool }) => {
+    const location = await changeLocation(pool, scope, {
+      closedDays: body,
+      version: query.version,
+    });
     return location.closedDays;
   }),
 

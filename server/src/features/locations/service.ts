@@ -4,6 +4,7 @@ import type { Location } from '@watthall/core/locations/schemas';
 import type pg from 'pg';
 
 import { ApiError } from '../../lib/errors';
+import { assertCurrentVersion } from '../../lib/versions';
 import {
   changeConfiguration,
   publishConfiguration,
@@ -14,6 +15,7 @@ import { invalidateDayTotals, rebuildLocationHistory } from '../history/invalida
 import { listLocationUnits, retireUnits } from '../units/queries';
 import { getLocation, markLocationDeleted, updateLocation } from './queries';
 
+/** `changes.version` is the version on which the changes are based. */
 export function changeLocation(
   pool: pg.Pool,
   scope: ChangeScope,
@@ -21,6 +23,7 @@ export function changeLocation(
 ): Promise<Location> {
   return changeConfiguration(pool, scope, async (client) => {
     const previous = await getLocation(client, scope.location.id);
+    assertCurrentVersion(previous, changes.version);
     const location = await updateLocation(client, { ...previous, ...changes });
     const hasChanged = (...fields: (keyof Location)[]) =>
       fields.some((field) => !isDeepStrictEqual(previous[field], location[field]));

@@ -6,7 +6,7 @@ import { formatTimestamp } from '../../lib/timestamps';
 import { SYNC_STATUS_SQL } from '../automation/syncStatus';
 
 const SELECT_RULES = `
-  select rules.id, location_id as "locationId", rules.name, event, action, enabled, version,
+  select rules.id, location_id as "locationId", rules.name, event, action, enabled, rules.version,
     active_hours as "activeHours", last_fired_at as "lastFiredAt", time_zone as "timeZone",
     case when enabled and running_until > now() then running_until end as "runningUntil",
     ${SYNC_STATUS_SQL} as "syncStatus"

@@ -1,8 +1,8 @@
 import { api } from '@watthall/core/endpoints';
 
 import { defineRoute } from '../../lib/routes';
+import { assertCurrentVersion } from '../../lib/versions';
 import { changeAutomation } from '../automation/service';
-import { assertCurrentVersion } from '../controllers/configuration';
 import { assertBelowRuleLimit, assertCompleteOrder, assertValidRule } from './checks';
 import { deleteRule, getRule, insertRule, listRules, updateRule, updateRuleOrder } from './queries';
 import { runTryOut } from './tryOut';

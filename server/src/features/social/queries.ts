@@ -11,7 +11,8 @@ export function listSocialRecords(
 ): Promise<SocialRecord[]> {
   return queryRows<SocialRecord>(
     database,
-    `select location_id as "locationId", year, category, indicator, value from social_records
+    `select location_id as "locationId", year, category, indicator, value, version
+     from social_records
      where location_id = any($1) and ($2::integer[] is null or year = any($2))
      order by location_id, year, category, indicator`,
     [locationIds, years],
@@ -22,16 +23,17 @@ export async function replaceSocialRecords(
   client: pg.PoolClient,
   locationId: string,
   year: number,
-  entries: SocialEntry[],
+  entries: (SocialEntry & Pick<SocialRecord, 'version'>)[],
 ): Promise<void> {
   await client.query('delete from social_records where location_id = $1 and year = $2', [
     locationId,
     year,
   ]);
   await client.query(
-    `insert into social_records (location_id, year, category, indicator, value)
-     select $1, $2, category, indicator, value
-     from jsonb_to_recordset($3) as entry (category text, indicator text, value jsonb)`,
+    `insert into social_records (location_id, year, category, indicator, value, version)
+     select $1, $2, category, indicator, value, version
+     from jsonb_to_recordset($3)
+       as entry (category text, indicator text, value jsonb, version integer)`,
     [locationId, year, JSON.stringify(entries)],
   );
 }

@@ -9,7 +9,7 @@ export const socialRoutes = [
     listSocialRecords(pool, [location.id], query.year ? [query.year] : undefined),
   ),
 
-  defineRoute(api.social.save, ({ location, body }, { pool }) =>
-    saveSocialYear(pool, location.id, body),
+  defineRoute(api.social.save, ({ location, query, body }, { pool }) =>
+    saveSocialYear(pool, location.id, body, query.version),
   ),
 ];

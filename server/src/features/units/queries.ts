@@ -16,7 +16,7 @@ export type NewUnit = Omit<UnitRow, 'id' | 'locationId' | 'version'>;
 
 export const UNIT_COLUMNS = `units.id, units.location_id as "locationId",
   controller_id as "controllerId", channel, kind, type, units.name, connection,
-  counts_in_total as "countsInTotal", max_kw as "maxKw", version`;
+  counts_in_total as "countsInTotal", max_kw as "maxKw", units.version`;
 
 const SELECT_UNITS = `select ${UNIT_COLUMNS} from units where retired_at is null`;
 

@@ -2,10 +2,10 @@ import { DEFAULT_MAX_KW, type DeviceInput } from '@watthall/core/devices/schemas
 import type { UnitInput, UnitKind } from '@watthall/core/units/schemas';
 import type pg from 'pg';
 
+import { assertCurrentVersion } from '../../lib/versions';
 import { removeReferences } from '../automation/references';
 import { changeAutomation } from '../automation/service';
 import {
-  assertCurrentVersion,
   changeConfiguration,
   publishConfiguration,
   type ChangeScope,

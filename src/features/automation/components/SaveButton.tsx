@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import type { VersionedFormState } from '@/lib/forms/useVersionedForm';
 import { Button } from '@/shared/components/Button';
 import { useIsOffline } from '@/shared/hooks/useIsOffline';
-
-import type { VersionedFormState } from '../hooks/useVersionedForm';
 
 interface SaveButtonProps {
   form: VersionedFormState;

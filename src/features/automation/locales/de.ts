@@ -14,10 +14,6 @@ export const automationDe: Translation<typeof automationEn> = {
   syncStatus: { synced: 'Übertragen', pending: 'Ausstehend', error: 'Fehler' },
   syncFailed: 'Der Controller hat diese Version nicht angenommen und führt noch die vorige aus.',
   openControllers: 'Controller öffnen',
-  outdated: 'Jemand anderes hat dies inzwischen geändert. Laden Sie neu, um die Änderung zu sehen.',
-  saveRefused:
-    'Nicht gespeichert: Jemand anderes hat dies zuerst geändert. Laden Sie neu, um die Änderung zu sehen.',
-  reload: 'Neu laden',
   deleteTitle: '„{{name}}“ löschen?',
   deleted: '„{{name}}“ wurde gelöscht',
 };

@@ -10,9 +10,6 @@ export const automationEn = {
   syncStatus: { synced: 'Synced', pending: 'Pending', error: 'Sync failed' },
   syncFailed: 'The controller did not accept this version and still runs the previous one.',
   openControllers: 'Open controllers',
-  outdated: 'Someone else changed this while you were editing. Reload to see their version.',
-  saveRefused: 'Not saved: someone else changed this first. Reload to see their version.',
-  reload: 'Reload',
   deleteTitle: 'Delete “{{name}}”?',
   deleted: '“{{name}}” was deleted',
 } as const;

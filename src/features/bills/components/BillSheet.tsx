@@ -31,7 +31,7 @@ export function BillSheet({ bill, storedBills, onClose }: BillSheetProps) {
   const { t } = useTranslation(['bills', 'common']);
   const { formatDate, formatDateRange } = useFormatters();
   const isOffline = useIsOffline();
-  const saving = useSaveBill(useCurrentLocation().id, bill?.id);
+  const saving = useSaveBill(useCurrentLocation().id, bill);
   const deletion = useDeleteBill();
   const latestBill = storedBills.at(-1);
   const form = useForm({

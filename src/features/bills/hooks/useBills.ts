@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { queryKeys } from '@/lib/queryKeys';
-import type { BillInput } from '@watthall/core/bills/schemas';
+import type { Bill, BillInput } from '@watthall/core/bills/schemas';
 
 import { createBill, deleteBill, fetchBills, updateBill } from '../services/bills.service';
 
@@ -14,11 +14,11 @@ export function useBills(locationId: string) {
   });
 }
 
-/** Creates a bill when `billId` is undefined. */
-export function useSaveBill(locationId: string, billId: string | undefined) {
+/** Updates `bill`, or creates a bill when it is undefined. */
+export function useSaveBill(locationId: string, bill: Bill | undefined) {
   return useMutation({
     mutationFn: (input: BillInput) =>
-      billId ? updateBill(billId, input) : createBill(locationId, input),
+      bill ? updateBill(bill, input) : createBill(locationId, input),
     meta: { inlineError: true, invalidates: BILL_DEPENDENT_KEYS },
   });
 }

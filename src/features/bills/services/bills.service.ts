@@ -1,7 +1,7 @@
 import { callEndpoint, sendRequest } from '@/lib/api/client';
 import { saveFile } from '@/lib/files/saveFile';
 import { CSV_FILE_TYPE } from '@/lib/files/types';
-import type { BillInput, ImportQuery } from '@watthall/core/bills/schemas';
+import type { Bill, BillInput, ImportQuery } from '@watthall/core/bills/schemas';
 import { api } from '@watthall/core/endpoints';
 
 export function fetchBills(locationId: string, signal: AbortSignal) {
@@ -12,8 +12,8 @@ export function createBill(locationId: string, body: BillInput) {
   return callEndpoint(api.bills.create, { params: { id: locationId }, body });
 }
 
-export function updateBill(id: string, body: BillInput) {
-  return callEndpoint(api.bills.update, { params: { id }, body });
+export function updateBill({ id, version }: Bill, input: BillInput) {
+  return callEndpoint(api.bills.update, { params: { id }, body: { ...input, version } });
 }
 
 export function deleteBill(id: string) {

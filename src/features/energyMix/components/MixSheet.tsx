@@ -51,7 +51,8 @@ export function MixSheet({ mix, storedMixes, today, onClose }: MixSheetProps) {
         note: source.note.trim() || (usesEstimatedFactor(source) ? t('estimateNote') : undefined),
       })),
     }),
-    onSubmit: ({ validFrom, sources }) => saving.mutateAsync({ validFrom, sources }),
+    onSubmit: ({ mode, ...input }) =>
+      saving.mutateAsync({ input, version: mix && mode === 'correct' ? mix.version : 0 }),
     onSuccess: onClose,
   });
   const { mode, sources } = form.values;

@@ -16,7 +16,8 @@ export function useEnergyMixes(locationId: string) {
 
 export function useSaveEnergyMix(locationId: string) {
   return useMutation({
-    mutationFn: (input: EnergyMixInput) => saveEnergyMix(locationId, input),
+    mutationFn: ({ input, version }: { input: EnergyMixInput; version: number }) =>
+      saveEnergyMix(locationId, input, version),
     meta: { inlineError: true, invalidates },
   });
 }

@@ -6,8 +6,8 @@ export function fetchEnergyMixes(locationId: string, signal: AbortSignal) {
   return callEndpoint(api.energyMix.list, { params: { id: locationId }, signal });
 }
 
-export function saveEnergyMix(locationId: string, body: EnergyMixInput) {
-  return callEndpoint(api.energyMix.save, { params: { id: locationId }, body });
+export function saveEnergyMix(locationId: string, body: EnergyMixInput, version: number) {
+  return callEndpoint(api.energyMix.save, { params: { id: locationId }, query: { version }, body });
 }
 
 export function deleteEnergyMix(locationId: string, validFrom: string) {

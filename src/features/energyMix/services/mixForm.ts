@@ -66,7 +66,7 @@ export function getMixValues(mix: EnergyMix | undefined, today: string): MixValu
   return { mode: null, validFrom: today, sources };
 }
 
-/** The server would treat a new mix with a stored `validFrom` as a correction, so the form refuses it. */
+/** Refuses a new mix that has the `validFrom` of one of `storedMixes`. */
 export function createMixFormSchema(storedMixes: EnergyMix[]) {
   return energyMixInputSchema
     .extend({ mode: z.enum(SAVE_MODES) })

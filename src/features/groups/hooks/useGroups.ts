@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
 import { queryKeys } from '@/lib/queryKeys';
@@ -18,12 +18,9 @@ export function useGroups() {
 /** Updates `group`, or creates a group when it is undefined. */
 export function useSaveGroup(group: Group | undefined) {
   const { id: locationId } = useCurrentLocation();
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (input: GroupInput) =>
       group ? updateGroup(group, input) : createGroup(locationId, input),
-    // After `staleVersion`, reopening the form must show the other person's edit.
-    onError: () => void queryClient.invalidateQueries({ queryKey: queryKeys.groups.all }),
     meta: {
       inlineError: true,
       invalidates: [queryKeys.groups.all, queryKeys.schedules.all, queryKeys.rules.all],

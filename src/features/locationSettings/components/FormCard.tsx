@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FormState } from '@/lib/forms/useForm';
+import type { VersionedFormState } from '@/lib/forms/useVersionedForm';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
-import { Notice } from '@/shared/components/Notice';
+import { SaveNotice } from '@/shared/components/SaveNotice';
 import { useIsOffline } from '@/shared/hooks/useIsOffline';
 import { useLayout } from '@/shared/hooks/useLayout';
 
 interface FormCardProps {
   title: string;
   subtitle?: string;
-  form: FormState;
+  form: VersionedFormState;
   children: ReactNode;
 }
 
@@ -20,7 +20,6 @@ export function FormCard({ title, subtitle, form, children }: FormCardProps) {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
   const isOffline = useIsOffline();
-  const errorNotice = form.formError ? <Notice tone="danger">{form.formError}</Notice> : null;
   const saveButton = (
     <Button
       variant="primary"
@@ -33,9 +32,9 @@ export function FormCard({ title, subtitle, form, children }: FormCardProps) {
 
   return (
     <Card title={title} subtitle={subtitle} actions={!isPhone && saveButton}>
-      {!isPhone && errorNotice}
+      {!isPhone && <SaveNotice form={form} />}
       {children}
-      {isPhone && errorNotice}
+      {isPhone && <SaveNotice form={form} />}
       {isPhone && saveButton}
     </Card>
   );

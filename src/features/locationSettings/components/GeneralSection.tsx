@@ -7,8 +7,7 @@ import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocatio
 import { getLocationFormValues } from '@/features/locations/services/locationForm';
 import { MISSING_VALUE } from '@/lib/format/numbers';
 import { useFormatters } from '@/lib/format/useFormatters';
-import { useForm } from '@/lib/forms/useForm';
-import { showToast } from '@/lib/toast';
+import { useVersionedForm } from '@/lib/forms/useVersionedForm';
 import { Card } from '@/shared/components/Card';
 import { Columns } from '@/shared/components/Columns';
 import { ListRow } from '@/shared/components/ListRow';
@@ -21,7 +20,7 @@ import { useUpdateLocation } from '../hooks/useLocationSettings';
 import { FormCard } from './FormCard';
 
 function GeneralForm() {
-  const { t } = useTranslation(['locationSettings', 'common']);
+  const { t } = useTranslation('locationSettings');
   const isOffline = useIsOffline();
   const location = useCurrentLocation();
   const update = useUpdateLocation(location.id);
@@ -29,11 +28,13 @@ function GeneralForm() {
     floorAreaM2: location.floorAreaM2,
     outdoorCo2Ppm: location.outdoorCo2Ppm,
   };
-  const form = useForm({
+  const form = useVersionedForm({
     schema: locationFormSchema,
-    initialValues: { ...getLocationFormValues(location), ...measurements },
-    onSubmit: update.mutateAsync,
-    onSuccess: () => showToast(t('common:states.saved')),
+    latest: {
+      values: { ...getLocationFormValues(location), ...measurements },
+      version: location.version,
+    },
+    saveRecord: update.mutateAsync,
   });
 
   return (

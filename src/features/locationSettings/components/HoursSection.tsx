@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { usePermissions } from '@/features/accounts/hooks/usePermissions';
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
 import { useFormatters } from '@/lib/format/useFormatters';
-import { useForm } from '@/lib/forms/useForm';
-import { showToast } from '@/lib/toast';
+import { useVersionedForm } from '@/lib/forms/useVersionedForm';
 import { Card } from '@/shared/components/Card';
 import { CopyDaySheet } from '@/shared/components/CopyDaySheet';
 import { ListRow } from '@/shared/components/ListRow';
@@ -19,17 +18,19 @@ import { DayHoursRow } from './DayHoursRow';
 import { FormCard } from './FormCard';
 
 function HoursForm() {
-  const { t } = useTranslation(['locationSettings', 'common']);
+  const { t } = useTranslation('locationSettings');
   const { orderedWeekdays } = useFormatters();
   const location = useCurrentLocation();
   const saving = useSaveHours(location.id);
   const [copiedDay, setCopiedDay] = useState<DayHours | null>(null);
-  const form = useForm({
+  const form = useVersionedForm({
     schema: weekHoursSchema,
-    initialValues: { days: listWeekHours(location.hours, orderedWeekdays) },
+    latest: {
+      values: { days: listWeekHours(location.hours, orderedWeekdays) },
+      version: location.version,
+    },
     toInput: (values) => values.days,
-    onSubmit: saving.mutateAsync,
-    onSuccess: () => showToast(t('common:states.saved')),
+    saveRecord: saving.mutateAsync,
   });
   const { days } = form.values;
 

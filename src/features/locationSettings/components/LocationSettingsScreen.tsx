@@ -1,8 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 
 import { BillsSection } from '@/features/bills/components/BillsSection';
 import { EnergyMixSection } from '@/features/energyMix/components/EnergyMixSection';
 import { LocationPage } from '@/features/locations/components/LocationPage';
+import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
+import { useLocation } from '@/features/locations/hooks/useLocations';
 import { SocialSection } from '@/features/social/components/SocialSection';
 import { SplitView } from '@/shared/components/SplitView';
 import { useLayout } from '@/shared/hooks/useLayout';
@@ -30,6 +33,8 @@ export function LocationSettingsScreen() {
   const { selectedId, selectItem } = useSelection();
   const section = SETTINGS_SECTIONS.find((name) => name === selectedId) ?? 'general';
   const Section = SECTION_COMPONENTS[section];
+  // Polling brings other people's edits into the open form.
+  useLocation(useCurrentLocation().id, { isPolling: useIsFocused() });
 
   return (
     <LocationPage scroll={false}>

@@ -20,14 +20,16 @@ const invalidates = [
 
 export function useUpdateLocation(id: string) {
   return useMutation({
-    mutationFn: (input: LocationInput) => updateLocation(id, input),
+    mutationFn: ({ input, version }: { input: LocationInput; version?: number }) =>
+      updateLocation(id, { ...input, version }),
     meta: { inlineError: true, invalidates },
   });
 }
 
 export function useSaveHours(id: string) {
   return useMutation({
-    mutationFn: (hours: DayHours[]) => saveHours(id, hours),
+    mutationFn: ({ input, version }: { input: DayHours[]; version?: number }) =>
+      saveHours(id, input, version),
     meta: { inlineError: true, invalidates },
   });
 }

@@ -2,19 +2,19 @@ import isEqual from 'fast-deep-equal';
 
 import { callEndpoint } from '@/lib/api/client';
 import { api } from '@watthall/core/endpoints';
-import type { ClosedPeriod, DayHours, LocationInput } from '@watthall/core/locations/schemas';
+import type { ClosedPeriod, DayHours, LocationUpdate } from '@watthall/core/locations/schemas';
 
 export interface ClosedDaysChange {
   removed?: ClosedPeriod;
   added?: ClosedPeriod;
 }
 
-export function updateLocation(id: string, body: LocationInput) {
+export function updateLocation(id: string, body: LocationUpdate) {
   return callEndpoint(api.locations.update, { params: { id }, body });
 }
 
-export function saveHours(id: string, body: DayHours[]) {
-  return callEndpoint(api.locations.setHours, { params: { id }, body });
+export function saveHours(id: string, body: DayHours[], version: number | undefined) {
+  return callEndpoint(api.locations.setHours, { params: { id }, query: { version }, body });
 }
 
 /**
@@ -22,12 +22,12 @@ export function saveHours(id: string, body: DayHours[]) {
  * the call saves all of it and a cached copy may lack what someone else has added.
  */
 export async function changeClosedDays(id: string, { removed, added }: ClosedDaysChange) {
-  const { closedDays } = await callEndpoint(api.locations.get, { params: { id } });
+  const { closedDays, version } = await callEndpoint(api.locations.get, { params: { id } });
   const keptPeriods = closedDays.filter(
     (period) => !isEqual(period, removed) && !isEqual(period, added),
   );
   const body = added ? [...keptPeriods, added] : keptPeriods;
-  return callEndpoint(api.locations.setClosedDays, { params: { id }, body });
+  return callEndpoint(api.locations.setClosedDays, { params: { id }, query: { version }, body });
 }
 
 export function deleteLocation(id: string, confirmName: string) {

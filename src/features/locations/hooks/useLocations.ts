@@ -4,6 +4,8 @@ import { queryKeys } from '@/lib/queryKeys';
 
 import { createLocation, fetchLocation, fetchLocations } from '../services/locations.service';
 
+const POLL_INTERVAL_MS = 3000;
+
 export function useLocations() {
   return useQuery({
     queryKey: queryKeys.locations.list(),
@@ -11,10 +13,11 @@ export function useLocations() {
   });
 }
 
-export function useLocation(id: string) {
+export function useLocation(id: string, { isPolling = false } = {}) {
   return useQuery({
     queryKey: queryKeys.locations.detail(id),
     queryFn: ({ signal }) => fetchLocation(id, signal),
+    refetchInterval: isPolling ? POLL_INTERVAL_MS : false,
   });
 }
 

@@ -4,20 +4,21 @@ import { StyleSheet } from 'react-native';
 
 import { EditorHeader } from '@/features/automation/components/EditorHeader';
 import { SaveButton } from '@/features/automation/components/SaveButton';
-import { SaveNotice } from '@/features/automation/components/SaveNotice';
 import { SyncErrorNotice } from '@/features/automation/components/SyncStatus';
 import { useConfirmedDeletion } from '@/features/automation/hooks/useConfirmedDeletion';
-import { useVersionedForm } from '@/features/automation/hooks/useVersionedForm';
 import { guardNavigation } from '@/lib/forms/unsavedChanges';
+import { useVersionedForm } from '@/lib/forms/useVersionedForm';
 import { queryKeys } from '@/lib/queryKeys';
 import { Badge } from '@/shared/components/Badge';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { Notice } from '@/shared/components/Notice';
+import { SaveNotice } from '@/shared/components/SaveNotice';
 import { Text } from '@/shared/components/Text';
 import { TextField } from '@/shared/components/TextField';
 import { Touchable } from '@/shared/components/Touchable';
 import { useIsOffline } from '@/shared/hooks/useIsOffline';
+import { useSelection } from '@/shared/hooks/useSelection';
 import {
   createRuleDraft,
   createRuleInput,
@@ -48,6 +49,7 @@ interface RuleBuilderProps {
 
 export function RuleBuilder({ rule, initialDraft = EMPTY_RULE_DRAFT, onCancel }: RuleBuilderProps) {
   const { t } = useTranslation(['rules', 'automation', 'common']);
+  const { replaceSelection } = useSelection();
   const { mutateAsync: saveRecord } = useSaveRule(rule?.id);
   const { confirmDeletion, isDeleting } = useConfirmedDeletion({
     message: t('deleteMessage'),
@@ -59,6 +61,7 @@ export function RuleBuilder({ rule, initialDraft = EMPTY_RULE_DRAFT, onCancel }:
     latest: { values: rule ? createRuleDraft(rule) : initialDraft, version: rule?.version },
     toInput: createRuleInput,
     saveRecord,
+    onSuccess: ({ id }) => replaceSelection(id),
   });
   const targetProblem = useTargetProblem(form.values);
   const [showsOptions, setShowsOptions] = useState(false);

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { LIST_POLL_INTERVAL_MS } from '@/features/automation/polling';
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
@@ -20,12 +20,9 @@ export function useRules({ isPolling = false } = {}) {
 /** Updates the rule `ruleId`, or creates one when it is undefined. */
 export function useSaveRule(ruleId: string | undefined) {
   const { id: locationId } = useCurrentLocation();
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({ input, version }: { input: Omit<RuleInput, 'enabled'>; version?: number }) =>
       ruleId ? updateRule(ruleId, { ...input, version }) : createRule(locationId, input),
-    // After `staleVersion`, the builder needs the conflicting edit.
-    onError: () => void queryClient.invalidateQueries({ queryKey: queryKeys.rules.all }),
     meta: { inlineError: true, invalidates: [queryKeys.rules.all, queryKeys.usages.all] },
   });
 }

@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { EditorHeader } from '@/features/automation/components/EditorHeader';
 import { SaveButton } from '@/features/automation/components/SaveButton';
-import { SaveNotice } from '@/features/automation/components/SaveNotice';
 import { SyncErrorNotice } from '@/features/automation/components/SyncStatus';
 import { useConfirmedDeletion } from '@/features/automation/hooks/useConfirmedDeletion';
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
@@ -16,6 +15,7 @@ import { CopyDaySheet } from '@/shared/components/CopyDaySheet';
 import { IconButton } from '@/shared/components/IconButton';
 import { Notice } from '@/shared/components/Notice';
 import { Row } from '@/shared/components/Row';
+import { SaveNotice } from '@/shared/components/SaveNotice';
 import { useIsOffline } from '@/shared/hooks/useIsOffline';
 import { useLayout } from '@/shared/hooks/useLayout';
 import { useSelection } from '@/shared/hooks/useSelection';

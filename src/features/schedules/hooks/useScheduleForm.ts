@@ -1,6 +1,7 @@
-import { useVersionedForm } from '@/features/automation/hooks/useVersionedForm';
 import { useGroups } from '@/features/groups/hooks/useGroups';
 import { useTargets } from '@/features/groups/hooks/useTargets';
+import { useVersionedForm } from '@/lib/forms/useVersionedForm';
+import { useSelection } from '@/shared/hooks/useSelection';
 import { supportsLevel } from '@watthall/core/devices/types';
 import {
   createScheduleDraft,
@@ -21,6 +22,7 @@ export function useScheduleForm(
   const schedules = useSchedules().data ?? [];
   const groups = useGroups().data ?? [];
   const { listTargetDevices } = useTargets();
+  const { replaceSelection } = useSelection();
   const { mutateAsync: saveRecord } = useSaveSchedule(schedule?.id);
 
   const listTargetTypes = ({ targetIds }: ScheduleDraft) =>
@@ -34,6 +36,7 @@ export function useScheduleForm(
     toInput: (draft) => createScheduleInput(draft, listTargetTypes(draft)),
     isSheetOpen,
     saveRecord,
+    onSuccess: ({ id }) => replaceSelection(id),
   });
   const targetTypes = listTargetTypes(form.values);
 

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { LIST_POLL_INTERVAL_MS } from '@/features/automation/polling';
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
@@ -20,14 +20,11 @@ export function useSchedules({ isPolling = false } = {}) {
 /** Updates the schedule `scheduleId`, or creates one when it is undefined. */
 export function useSaveSchedule(scheduleId: string | undefined) {
   const { id: locationId } = useCurrentLocation();
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({ input, version }: { input: ScheduleInput; version?: number }) =>
       scheduleId
         ? updateSchedule(scheduleId, { ...input, version })
         : createSchedule(locationId, input),
-    // After `staleVersion` or `overlap`, the editor needs the conflicting edit.
-    onError: () => void queryClient.invalidateQueries({ queryKey: queryKeys.schedules.all }),
     meta: { inlineError: true, invalidates: [queryKeys.schedules.all, queryKeys.usages.all] },
   });
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
@@ -7,7 +8,12 @@ import { Columns } from '@/shared/components/Columns';
 import { FormSheet } from '@/shared/components/FormSheet';
 import { Row } from '@/shared/components/Row';
 import { isSocialField, type SocialCategory } from '@watthall/core/social/catalogue';
-import { socialYearInputSchema, type SocialEntry } from '@watthall/core/social/schemas';
+import {
+  socialYearInputSchema,
+  type SocialEntry,
+  type SocialRecord,
+} from '@watthall/core/social/schemas';
+import { getCategoryVersion } from '@watthall/core/social/versions';
 
 import { useSaveSocialYear } from '../hooks/useSocialRecords';
 import { getEntryValues, hasValue, type EntryValues } from '../services/categoryForm';
@@ -18,8 +24,8 @@ export interface CategoryData {
   category: SocialCategory;
   year: number;
   /** The entries of all categories, for `year` and for the year before. */
-  entries: SocialEntry[];
-  previousEntries: SocialEntry[];
+  entries: SocialRecord[];
+  previousEntries: SocialRecord[];
 }
 
 export function CategorySheet({
@@ -31,11 +37,13 @@ export function CategorySheet({
 }: CategoryData & { onClose: () => void }) {
   const { t } = useTranslation('social');
   const saving = useSaveSocialYear(useCurrentLocation().id);
+  // Saving sends the version at opening, so that a refetch cannot hide someone else's edit.
+  const [openedEntries] = useState(entries);
   // The whole year is validated, since the number of employees limits counts in other categories.
   const otherEntries = entries.filter((entry) => entry.category !== category);
   const form = useForm({
     schema: socialYearInputSchema,
-    initialValues: { rows: getEntryValues(category, entries, previousEntries) },
+    initialValues: { rows: getEntryValues(category, openedEntries, previousEntries) },
     toInput: (values) => ({
       year,
       records: [
@@ -44,7 +52,10 @@ export function CategorySheet({
       ],
     }),
     onSubmit: ({ records }) =>
-      saving.mutateAsync({ year, category, records: records.slice(otherEntries.length) }),
+      saving.mutateAsync({
+        input: { year, category, records: records.slice(otherEntries.length) },
+        version: getCategoryVersion(openedEntries, category),
+      }),
     onSuccess: onClose,
   });
   const { rows } = form.values;

@@ -14,7 +14,8 @@ export function useSocialRecords(locationId: string) {
 
 export function useSaveSocialYear(locationId: string) {
   return useMutation({
-    mutationFn: (input: SocialYearInput) => saveSocialYear(locationId, input),
+    mutationFn: ({ input, version }: { input: SocialYearInput; version: number }) =>
+      saveSocialYear(locationId, input, version),
     meta: { inlineError: true, invalidates: [queryKeys.social.all, queryKeys.reports.all] },
   });
 }

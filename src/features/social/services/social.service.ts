@@ -6,6 +6,6 @@ export function fetchSocialRecords(locationId: string, signal: AbortSignal) {
   return callEndpoint(api.social.list, { params: { id: locationId }, signal });
 }
 
-export function saveSocialYear(locationId: string, body: SocialYearInput) {
-  return callEndpoint(api.social.save, { params: { id: locationId }, body });
+export function saveSocialYear(locationId: string, body: SocialYearInput, version: number) {
+  return callEndpoint(api.social.save, { params: { id: locationId }, query: { version }, body });
 }

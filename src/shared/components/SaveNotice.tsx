@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { confirmDiscard } from '@/lib/forms/unsavedChanges';
-import { Notice } from '@/shared/components/Notice';
+import type { VersionedFormState } from '@/lib/forms/useVersionedForm';
 
-import type { VersionedFormState } from '../hooks/useVersionedForm';
+import { Notice } from './Notice';
 
 /** Shows a version conflict with a reload action, or else why the last save failed. */
 export function SaveNotice({ form }: { form: VersionedFormState }) {
-  const { t } = useTranslation('automation');
+  const { t } = useTranslation();
 
   async function reloadRecord() {
     if (await confirmDiscard()) form.reset();
@@ -17,9 +17,9 @@ export function SaveNotice({ form }: { form: VersionedFormState }) {
     return (
       <Notice
         tone={form.formError ? 'danger' : 'warning'}
-        action={{ label: t('reload'), onPress: reloadRecord }}
+        action={{ label: t('conflict.reload'), onPress: reloadRecord }}
       >
-        {t(form.formError ? 'saveRefused' : 'outdated')}
+        {t(form.formError ? 'conflict.saveRefused' : 'conflict.outdated')}
       </Notice>
     );
   return form.formError ? <Notice tone="danger">{form.formError}</Notice> : null;

@@ -3,22 +3,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { useForm, type Form, type FormState } from '@/lib/forms/useForm';
 import { showToast } from '@/lib/toast';
-import { useSelection } from '@/shared/hooks/useSelection';
 
-interface VersionedFormOptions<Values, Schema extends z.ZodType> {
+import { useForm, type Form, type FormState } from './useForm';
+
+interface VersionedFormOptions<Values, Schema extends z.ZodType, Result> {
   schema: Schema;
   /** The latest server data. `version` is undefined for a record that is not saved yet. */
   latest: { values: Values; version: number | undefined };
-  toInput: (values: Values) => unknown;
+  toInput?: (values: Values) => unknown;
   /** Keeps the base version while a sheet edits a part of the values. */
   isSheetOpen?: boolean;
   /** `version` is the one on which the edits are based. */
-  saveRecord: (change: {
-    input: z.output<Schema>;
-    version: number | undefined;
-  }) => Promise<{ id: string }>;
+  saveRecord: (change: { input: z.output<Schema>; version: number | undefined }) => Promise<Result>;
+  onSuccess?: (result: Result) => void;
 }
 
 export interface VersionedFormState extends FormState {
@@ -28,24 +26,24 @@ export interface VersionedFormState extends FormState {
 }
 
 /** A form that follows a polled record while clean, and keeps its base version while dirty. */
-export function useVersionedForm<Values extends object, Schema extends z.ZodType>({
+export function useVersionedForm<Values extends object, Schema extends z.ZodType, Result>({
   schema,
   latest,
   toInput,
   isSheetOpen,
   saveRecord,
-}: VersionedFormOptions<Values, Schema>): Form<Values> & VersionedFormState {
+  onSuccess,
+}: VersionedFormOptions<Values, Schema, Result>): Form<Values> & VersionedFormState {
   const { t } = useTranslation();
-  const { replaceSelection } = useSelection();
   const [base, setBase] = useState(latest);
   const form = useForm({
     schema,
     initialValues: base.values,
     toInput,
     onSubmit: (input) => saveRecord({ input, version: base.version }),
-    onSuccess: ({ id }) => {
+    onSuccess: (result) => {
       showToast(t('states.saved'));
-      replaceSelection(id);
+      onSuccess?.(result);
     },
   });
 
