@@ -15,7 +15,7 @@ const FUNCTION_CODES = {
   writeRegister: 6,
   writeRegisters: 16,
 } as const;
-const EXCEPTIONS = { illegalFunction: 1, illegalAddress: 2 } as const;
+const EXCEPTIONS = { illegalFunction: 1, illegalAddress: 2, targetFailedToRespond: 11 } as const;
 
 export interface ModbusRequest {
   unitId: number;
@@ -75,6 +75,7 @@ function executeRequest(unit: SimulatedModbusUnit, request: Buffer): Buffer {
       return encodeException(request, EXCEPTIONS.illegalAddress);
     }
     if (!unit.ignoresWrites) table.splice(address, values.length, ...values);
+    if (unit.losesWriteResponses) return encodeException(request, EXCEPTIONS.targetFailedToRespond);
     return request.subarray(0, 5);
   }
 

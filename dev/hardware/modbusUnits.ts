@@ -8,6 +8,8 @@ export class SimulatedModbusUnit {
   responsive = true;
   /** While true, writes are answered but not applied, like a drive in local mode. */
   ignoresWrites = false;
+  /** While true, writes are applied, but the gateway reports that the unit did not respond. */
+  losesWriteResponses = false;
 
   acceptsRead(_address: number, _count: number): boolean {
     return true;

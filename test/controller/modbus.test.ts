@@ -153,6 +153,13 @@ describe('writing', () => {
     expect(listener.getLastReport(0)).toEqual({ state: 0 });
   });
 
+  test('a write whose response is lost is read back before it fails', async () => {
+    const board = Object.assign(new SimulatedRelayBoard(), { losesWriteResponses: true });
+    const { driver, listener } = await startDriver([board], listRelays(1));
+    await expect(driver.write(0, ON, EXPIRES_IN_MS)).rejects.toThrow('No response');
+    expect(listener.getLastReport(0)).toEqual({ state: 1 });
+  });
+
   test.each([0.02, 100 / 16384, 1, 10])('every level reads back as set at scale %d', (scale) => {
     const register = modbusRegisterSchema.parse({
       metric: 'level',

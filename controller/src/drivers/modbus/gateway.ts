@@ -138,6 +138,8 @@ export class Gateway {
     } catch (error) {
       if (error instanceof NoResponseError) this.handleNoResponse(unitId, error);
       else channel.writeFault = { code: 'writeRejected', message: getErrorMessage(error) };
+      // The unit may have applied the write. Read later, that would count as a change at the device.
+      if (this.isReachable(unitId)) await this.pollChannel(channel);
       throw error;
     }
     channel.writeFault = undefined;
@@ -191,6 +193,10 @@ export class Gateway {
     return type === 'meter' ? this.timing.powerPollMs : this.timing.outputPollMs;
   }
 
+  private isReachable(unitId: number): boolean {
+    return (this.failures.get(unitId)?.count ?? 0) < FAILURES_UNTIL_UNREACHABLE;
+  }
+
   private handleNoResponse(unitId: number, error: NoResponseError): void {
     const failure = this.failures.get(unitId) ?? {
       count: 0,
@@ -203,7 +209,7 @@ export class Gateway {
     const unitChannels = [...this.channels.values()].filter(isOnUnit);
     const retryAt = performance.now() + failure.backoff.getNextDelayMs();
     for (const channel of unitChannels) channel.nextPollAt = retryAt;
-    if (failure.count < FAILURES_UNTIL_UNREACHABLE) return;
+    if (this.isReachable(unitId)) return;
 
     for (const channel of unitChannels) {
       channel.readFault = { code: 'noResponse', message: error.message };
