@@ -101,6 +101,13 @@ describe('the backlog', () => {
   });
 });
 
+test('an empty data directory clears a write failure that the server still shows', async () => {
+  const { server } = await startTestSite();
+  await expect
+    .poll(() => server.getEvents('writeStatus'))
+    .toMatchObject([{ channel: DIMMER.channel, failing: false }]);
+});
+
 describe('a data directory that is kept', () => {
   const NEW_CREDENTIALS = { serial: 'WH-2', key: 'new-key' };
 
@@ -117,7 +124,9 @@ describe('a data directory that is kept', () => {
     await site.stop();
     site.credentials.key = NEW_CREDENTIALS.key;
     await site.start();
-    await expect.poll(() => site.server.getEvents('writeStatus')).toHaveLength(1);
+    const countReports = () =>
+      new Set(site.server.getEvents('writeStatus').map(({ id }) => id)).size;
+    await expect.poll(countReports).toBe(2);
   });
 
   test('keeps what was recorded with a mistyped serial', async () => {

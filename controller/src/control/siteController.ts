@@ -154,6 +154,7 @@ export class SiteController implements InboxHandler {
   private applyConfig(receivedConfig: { version: number }): void {
     const { journal, link, logger } = this.context;
     const { version } = receivedConfig;
+    const isFirstConfig = this.config.version === 0;
     try {
       const config = controllerConfigSchema.parse(receivedConfig);
       // On another controller, the channels of unsent messages would name other units.
@@ -176,6 +177,8 @@ export class SiteController implements InboxHandler {
     this.connectUnits();
     // Replacing a controller clears its statuses on the server.
     if (this.hasNewKey) this.runFullSync();
+    // The server may still show the runs and write failures of a data directory that was lost.
+    else if (isFirstConfig) this.engine.handleInput({ kind: 'sync' });
     this.hasNewKey = false;
     logger.info({ version }, 'Applied the configuration');
   }
