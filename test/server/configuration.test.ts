@@ -83,6 +83,27 @@ describe('syncStatus', () => {
     expect([rule.syncStatus, await getSyncStatus(rule, api.rules)]).toEqual(['pending', 'synced']);
   });
 
+  test('a new order leaves the rules that moved pending', async () => {
+    const sensor = await site.addSensor();
+    const addRule = () => site.addRule(sensor, [lamp]);
+    const [first, second, third] = [await addRule(), await addRule(), await addRule()];
+    await site.syncConfig();
+    const body = { ruleIds: [second.id, first.id, third.id] };
+    const rules = await site.admin.call(api.rules.setOrder, { params: site.params, body });
+    expect(rules.map((rule) => rule.syncStatus)).toEqual(['pending', 'pending', 'synced']);
+  });
+
+  test('deleting a rule leaves the rules below it synced', async () => {
+    const sensor = await site.addSensor();
+    const [first, second] = [
+      await site.addRule(sensor, [lamp]),
+      await site.addRule(sensor, [lamp]),
+    ];
+    await site.syncConfig();
+    await site.admin.call(api.rules.delete, { params: first });
+    expect(await getSyncStatus(second, api.rules)).toBe('synced');
+  });
+
   test('an unrelated change leaves a schedule synced', async () => {
     await site.syncConfig();
     await site.addSchedule([await site.addDevice()]);

@@ -29,6 +29,15 @@ function listChangedIds(previousEntries: ConfigEntry[], currentEntries: ConfigEn
   return [...ids].filter((id) => !isDeepStrictEqual(previousById.get(id), currentById.get(id)));
 }
 
+/** Adding or removing an entry does not count as moving the others. */
+function listMovedIds(previousEntries: ConfigEntry[], currentEntries: ConfigEntry[]): string[] {
+  const previousIds = new Set(previousEntries.map((entry) => entry.id));
+  const currentIds = new Set(currentEntries.map((entry) => entry.id));
+  const previousOrder = [...previousIds].filter((id) => currentIds.has(id));
+  const currentOrder = [...currentIds].filter((id) => previousIds.has(id));
+  return currentOrder.filter((id, index) => id !== previousOrder[index]);
+}
+
 async function publishChanges(
   client: pg.PoolClient,
   controllerId: string,
@@ -44,6 +53,9 @@ async function publishChanges(
     const changedIds = listChangedIds(previous[table], current[table]);
     await storeConfigVersions(client, table, changedIds, configVersions);
   }
+  // The order of the rules is their priority.
+  const movedRuleIds = listMovedIds(previous.rules, current.rules);
+  await storeConfigVersions(client, 'rules', movedRuleIds, configVersions);
 }
 
 /**
