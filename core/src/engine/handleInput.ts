@@ -45,7 +45,7 @@ function applyUnitInput(transaction: Transaction, input: EngineInput): void {
     }
     case 'writeFailed': {
       const device = devicesByChannel.get(input.write.channel);
-      if (device) handleWriteFailure(transaction.editDevice(device), input.write.output);
+      if (device) handleWriteFailure(transaction.editDevice(device), input.write);
       break;
     }
   }

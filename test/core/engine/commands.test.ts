@@ -109,9 +109,17 @@ describe('an unconfirmed command', () => {
   it('fails when the driver cannot send the write', () => {
     const site = createUnresponsiveSite();
     const commandId = site.sendCommand(40);
-    const write = { channel: DIMMER.channel, output: { state: 'on', level: 40 } };
-    site.sendInput({ kind: 'writeFailed', write });
+    site.failWrite();
     expect(site.acknowledgements).toEqual([{ commandId, status: 'failed' }]);
+  });
+
+  it('does not fail with the expired write of an earlier command for the same level', () => {
+    const site = createUnresponsiveSite();
+    site.sendCommand(40);
+    const commandId = site.advanceTo('Mon 00:00:05').sendCommand(40);
+    site.advanceTo('Mon 00:00:11').failWrite(site.writes[0]);
+    site.reportLevel(40);
+    expect(site.acknowledgements).toMatchObject([{ commandId, status: 'confirmed' }]);
   });
 
   it('fails for a channel that is not a switchable device', () => {

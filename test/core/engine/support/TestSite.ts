@@ -50,9 +50,9 @@ export class TestSite {
     this.memory.applyChanges(result.changes);
     this.events.push(...result.events);
     this.acknowledgements.push(...result.acknowledgements);
-    for (const { channel, output } of result.writes) {
+    for (const { channel, output, deadline } of result.writes) {
       const level = getOutputLevel(output);
-      this.writes.push({ channel, at: this.now, level });
+      this.writes.push({ channel, output, deadline, at: this.now, level });
       const device = DEVICES.find((unit) => unit.channel === channel);
       if (this.areDevicesResponding) this.reportLevel(level, device);
     }
@@ -110,6 +110,11 @@ export class TestSite {
 
   sendReadings(source, values: number[], metric?) {
     for (const value of values) this.sendReading(source, value, metric);
+  }
+
+  /** Reports that the driver could not send an entry of `writes`. */
+  failWrite({ channel, output, deadline } = this.writes.at(-1)) {
+    this.sendInput({ kind: 'writeFailed', write: { channel, output, deadline } });
   }
 
   markUnreachable({ channel }) {
