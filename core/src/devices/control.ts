@@ -53,6 +53,8 @@ export const causeSchema = z.object({
   reading: z.object({ metric: z.enum(METRICS), value: z.number() }).optional(),
   /** True when a "limit to" rule caps the level. */
   limited: z.boolean().optional(),
+  /** True once the schedule or rule has been disabled or deleted, or has lost the device as a target. */
+  withdrawn: z.boolean().optional(),
 });
 export type Cause = z.infer<typeof causeSchema>;
 

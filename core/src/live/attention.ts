@@ -37,10 +37,10 @@ export function getConnectionProblem(
 
 function isOnWithoutAutomation({ type, state, control }: Device): boolean {
   if (!isSwitchable(type) || state !== 'on') return false;
-  // A level changed by hand during a run has a manual cause, but keeps the run's `until`.
-  return (
-    !control || (control.until === null && !AUTOMATED_CAUSE_KINDS.includes(control.cause.kind))
-  );
+  if (!control) return true;
+  // A manual change of level during a run has a manual cause, but keeps the run's `until`.
+  if (control.until !== null) return false;
+  return control.cause.withdrawn || !AUTOMATED_CAUSE_KINDS.includes(control.cause.kind);
 }
 
 function createItem(

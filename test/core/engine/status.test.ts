@@ -33,6 +33,23 @@ describe('the control status', () => {
     });
   });
 
+  it.each([
+    ['stays disabled', []],
+    ['is enabled again outside its slots', schedules],
+  ])('marks the cause as withdrawn for a schedule that %s', (_description, laterSchedules) => {
+    const site = new TestSite({ schedules });
+    site.advanceTo('Mon 12:00').saveConfig({});
+    site.advanceTo('Mon 22:00').saveConfig({ schedules: laterSchedules });
+    expect(site.getStatus().cause).toEqual({ ...SCHEDULE_CAUSE, withdrawn: true });
+  });
+
+  it('marks the cause as withdrawn for a deleted rule without a duration', () => {
+    const site = new TestSite({ rules: [createRule(HIGH_CO2)] });
+    site.sendReading(SENSOR, 1200);
+    site.saveConfig({});
+    expect(site.getStatus().cause).toEqual({ ...RULE_CAUSE, withdrawn: true });
+  });
+
   it("has times with the location's offset", () => {
     const site = new TestSite({ schedules, location: { timeZone: 'Asia/Kolkata' } });
     expect(site.getStatus().next.at).toBe('2025-01-06T08:00:00+05:30');

@@ -83,6 +83,12 @@ describe('listAttentionItems', () => {
       },
     );
 
+    it('lists a device that a disabled schedule left on', () => {
+      const cause = { kind: 'schedule', withdrawn: true } as const;
+      const devices = [buildDevice({ name: 'Lobby', control: { cause, until: null, next: null } })];
+      expect(listReasons({ isOpen: false, devices })).toEqual(['Lobby: onWhileClosed']);
+    });
+
     it.each([
       ['on by a schedule', buildLight('schedule')],
       ['on by a rule', buildLight('rule')],

@@ -62,7 +62,7 @@ export type PendingWrite = Readonly<{
 export type RecentWrite = Readonly<{ level: number; sentAt: number; confirmedAt: number | null }>;
 
 export interface DeviceState extends Layers, MemoryRecord {
-  /** An edit of the device's type that changes this resets the state. */
+  /** An edit of the device's type that changes this resets the stored levels. */
   hasLevels: boolean;
   decision: Decision | null;
   /** The cause to log when the device confirms a write of the decided level. */
