@@ -4,6 +4,7 @@ import { idSchema } from '@watthall/core/api/fields';
 import type { Request } from 'express';
 
 import type { ServerContext } from './context';
+import { verifyControllerKey, type ControllerCaller } from './controllerKeys';
 import { prepareStatement, queryRows } from './database';
 import { ApiError, createNotFoundError } from './errors';
 import { getCollection, OWNER_QUERIES } from './scope';
@@ -21,14 +22,6 @@ export interface MemberCaller extends UserCaller {
   role: Role;
 }
 
-export interface ControllerCaller {
-  controllerId: string;
-  orgId: string;
-  serial: string;
-  /** Changes whenever the controller's units or automation change. */
-  configVersion: number;
-}
-
 /** The location of the record that the path's `:id` names. */
 export interface LocationScope {
   id: string;
@@ -40,33 +33,18 @@ interface Authentication {
   location?: LocationScope;
 }
 
-type Authenticator = (request: Request, context: ServerContext) => Promise<Authentication>;
+export type Authenticator = (request: Request, context: ServerContext) => Promise<Authentication>;
 
-function getBearerToken(request: Request): string {
+export function getBearerToken(request: Request): string {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token)
     throw new ApiError(401, 'unauthenticated', 'The Authorization: Bearer header is missing');
   return token;
 }
 
-// last_seen is written at most every 2 s, so that a burst of calls commits nothing extra.
-const AUTHENTICATE_CONTROLLER = prepareStatement(`
-  with touched as (
-    update controllers set last_seen = now()
-    where id = (
-      select id from controllers
-      where key_hash = $1 and (last_seen is null or last_seen < now() - interval '2 seconds')
-      for no key update skip locked))
-  select id as "controllerId", org_id as "orgId", serial, config_version as "configVersion"
-  from controllers where key_hash = $1 and retired_at is null`);
-
-const authenticateController: Authenticator = async (request, { pool }) => {
-  const keyHash = hashSecret(getBearerToken(request));
-  const [caller] = await queryRows<ControllerCaller>(pool, AUTHENTICATE_CONTROLLER, [keyHash]);
-  if (!caller)
-    throw new ApiError(401, 'unauthenticated', 'The controller key is unknown or revoked');
-  return { caller };
-};
+const authenticateController: Authenticator = async (request, { pool }) => ({
+  caller: await verifyControllerKey(pool, hashSecret(getBearerToken(request))),
+});
 
 const NO_OWNER_QUERY = 'select $2::uuid as org_id, null::uuid as location_id, null as time_zone';
 

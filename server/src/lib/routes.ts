@@ -6,12 +6,13 @@ import express, { type Request, type RequestHandler, type Response, type Router 
 
 import {
   createAuthenticator,
-  type ControllerCaller,
+  type Authenticator,
   type LocationScope,
   type MemberCaller,
   type UserCaller,
 } from './authentication';
 import type { ServerContext } from './context';
+import type { ControllerCaller } from './controllerKeys';
 import { parseInput } from './errors';
 
 const MAX_BODY_BYTES = 1024 * 1024;
@@ -45,19 +46,21 @@ export interface Route<E extends Endpoint = Endpoint> {
   handle(request: RouteRequest<E>, context: ServerContext): Promise<unknown>;
   /** Replaces the JSON parser. */
   bodyParser?: RequestHandler;
+  /** Replaces the authenticator that `endpoint.access` selects. */
+  authenticator?: Authenticator;
 }
 
 export function defineRoute<E extends Endpoint>(
   endpoint: E,
   handle: (request: RouteRequest<E>, context: ServerContext) => Promise<RouteResult<E>>,
-  options: Pick<Route, 'bodyParser'> = {},
+  options: Pick<Route, 'bodyParser' | 'authenticator'> = {},
 ): Route {
   return { endpoint, handle: handle as Route['handle'], ...options };
 }
 
 function createRequestHandler(route: Route, context: ServerContext): RequestHandler {
   const { endpoint } = route;
-  const authenticate = createAuthenticator(endpoint);
+  const authenticate = route.authenticator ?? createAuthenticator(endpoint);
   const limit = endpoint.access === 'controller' ? MAX_BATCH_BYTES : MAX_BODY_BYTES;
   const readBody = promisify<Request, Response, void>(
     route.bodyParser ?? express.json({ limit, type: () => true }),

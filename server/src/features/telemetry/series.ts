@@ -4,7 +4,7 @@ import type { ValidReading } from '@watthall/core/readings/validation';
 import { groupBy } from '@watthall/core/reports/groupBy';
 import type pg from 'pg';
 
-import type { ControllerCaller } from '../../lib/authentication';
+import type { ControllerCaller } from '../../lib/controllerKeys';
 import { prepareStatement, queryRow, type Database } from '../../lib/database';
 import { SERIES_IDS_SQL } from '../history/rawReadings';
 
@@ -76,41 +76,43 @@ export async function prepareUnit(
   return (await lookUpUnits(database, lookup, () => readings))[0];
 }
 
+export type UnitsByChannel = Map<number, ReportingUnit>;
+
 interface CachedLookup {
   configVersion: number;
   months: string[];
-  unitsByChannel: Map<number, ReportingUnit>;
+  unitsByChannel: UnitsByChannel;
 }
 
 // Each controller's last look-up. Series ids never change, and a change of units changes
-// configVersion, which every request reads anew; so several servers need no coordination.
-const lookupsByPool = new WeakMap<pg.Pool, Map<string, CachedLookup>>();
+// configVersion, which every request checks; so several servers need no coordination.
+const cachedLookups = new Map<string, CachedLookup>();
 
-function getCachedLookups(pool: pg.Pool): Map<string, CachedLookup> {
-  const lookups = lookupsByPool.get(pool) ?? new Map<string, CachedLookup>();
-  lookupsByPool.set(pool, lookups);
-  return lookups;
-}
-
-/** Like `prepareUnit`, for all units of a controller. Returns them by channel. */
-export async function prepareControllerUnits(
-  pool: pg.Pool,
-  { controllerId, configVersion }: Pick<ControllerCaller, 'controllerId' | 'configVersion'>,
+/** The controller's units by channel, if its last look-up has all that `readings` need. */
+export function findCachedUnits(
+  { controllerId, configVersion }: ControllerCaller,
   readings: ValidReading[],
-): Promise<Map<number, ReportingUnit>> {
-  const months = listMonths(readings);
-  const cached = getCachedLookups(pool).get(controllerId);
+): UnitsByChannel | undefined {
+  const cached = cachedLookups.get(controllerId);
   const isCacheHit =
     cached !== undefined &&
     cached.configVersion === configVersion &&
-    months.every((month) => cached.months.includes(month)) &&
+    listMonths(readings).every((month) => cached.months.includes(month)) &&
     readings.every(({ sourceChannel, metric }) => {
       const unit = cached.unitsByChannel.get(sourceChannel);
       // Deleting the location of a retired unit does not change configVersion.
       return unit?.seriesIds[metric] !== undefined && !unit.isRetired;
     });
-  if (isCacheHit) return cached.unitsByChannel;
+  return isCacheHit ? cached.unitsByChannel : undefined;
+}
 
+/** Like `prepareUnit`, for all units of a controller. */
+export async function prepareControllerUnits(
+  pool: pg.Pool,
+  { controllerId, configVersion }: ControllerCaller,
+  readings: ValidReading[],
+): Promise<UnitsByChannel> {
+  const months = listMonths(readings);
   const readingsByChannel = groupBy(readings, (reading) => reading.sourceChannel);
   const units = await lookUpUnits(
     pool,
@@ -118,6 +120,6 @@ export async function prepareControllerUnits(
     (unit) => readingsByChannel.get(unit.channel) ?? [],
   );
   const unitsByChannel = new Map(units.map((unit) => [unit.channel, unit]));
-  getCachedLookups(pool).set(controllerId, { configVersion, months, unitsByChannel });
+  cachedLookups.set(controllerId, { configVersion, months, unitsByChannel });
   return unitsByChannel;
 }

@@ -1,6 +1,5 @@
 import { MAX_BATCH_LENGTH, type BatchResult } from '@watthall/core/protocol/messages';
 import { METRICS, type Metric } from '@watthall/core/readings/metrics';
-import type { Reading } from '@watthall/core/readings/reading';
 import {
   checkTimestamp,
   countReadings,
@@ -9,39 +8,28 @@ import {
   type Rejection,
   type ValidReading,
 } from '@watthall/core/readings/validation';
-import { groupBy } from '@watthall/core/reports/groupBy';
 import type pg from 'pg';
 
-import type { ControllerCaller } from '../../lib/authentication';
+import { verifyControllerKey, type ControllerCaller } from '../../lib/controllerKeys';
 import type { Database } from '../../lib/database';
 import { assertWithinLimit } from '../../lib/limits';
-import { insertReadings, type SeriesBatch } from './queries';
+import { appendReadings, upsertReadings, type SeriesReading } from './queries';
 import { recordRejections } from './rejections';
+import { cacheSender } from './senders';
 import {
+  findCachedUnits,
   prepareControllerUnits,
   prepareUnit,
   type MetricReading,
   type ReportingUnit,
+  type UnitsByChannel,
 } from './series';
 
-/** Sorts by time, and keeps the greatest of the values that share a timestamp. */
-function sortAndDeduplicate(readings: Reading[]): Reading[] {
-  if (readings.length === 1) return readings;
-  return readings
-    .sort((left, right) => left.ts - right.ts || left.value - right.value)
-    .filter((reading, index) => reading.ts !== readings[index + 1]?.ts);
-}
-
-function createBatches(
+function assignSeries(
+  { metric, ts, value }: MetricReading,
   { locationId, seriesIds }: ReportingUnit,
-  unitReadings: MetricReading[],
-): SeriesBatch[] {
-  return [...groupBy(unitReadings, ({ metric }) => metric)].map(([metric, readings]) => ({
-    seriesId: seriesIds[metric]!,
-    locationId,
-    metric,
-    readings: sortAndDeduplicate(readings),
-  }));
+): SeriesReading {
+  return { seriesId: seriesIds[metric]!, locationId, metric, ts, value };
 }
 
 /** Stores values that a unit reported outside telemetry, unless telemetry would reject their `ts`. */
@@ -57,7 +45,11 @@ export async function storeUnitReadings(
   });
   if (readings.length === 0 || checkTimestamp(ts, now)) return;
   const unit = await prepareUnit(database, unitId, readings);
-  if (unit) await insertReadings(database, createBatches(unit, readings));
+  if (!unit) return;
+  await upsertReadings(
+    database,
+    readings.map((reading) => assignSeries(reading, unit)),
+  );
 }
 
 function rejectUnknownChannel({ index, sourceChannel, metric }: ValidReading): Rejection {
@@ -65,28 +57,56 @@ function rejectUnknownChannel({ index, sourceChannel, metric }: ValidReading): R
   return { reason: 'unknownChannel', message, index, sourceChannel, metric };
 }
 
+function matchChannels(readings: ValidReading[], unitsByChannel: UnitsByChannel) {
+  const matched: SeriesReading[] = [];
+  const unmatched: ValidReading[] = [];
+  for (const reading of readings) {
+    const unit = unitsByChannel.get(reading.sourceChannel);
+    if (unit) matched.push(assignSeries(reading, unit));
+    else unmatched.push(reading);
+  }
+  return { matched, unmatched };
+}
+
+/** The fast path, for the message that a controller sends every few seconds. */
+async function tryAppend(
+  pool: pg.Pool,
+  sender: ControllerCaller,
+  readings: ValidReading[],
+): Promise<boolean> {
+  const units = findCachedUnits(sender, readings);
+  if (!units) return false;
+  return appendReadings(pool, sender, matchChannels(readings, units).matched);
+}
+
+/** `sender` may be outdated; both paths verify it before they store anything. */
 export async function ingestTelemetry(
   pool: pg.Pool,
-  controller: Omit<ControllerCaller, 'orgId'>,
+  sender: ControllerCaller,
   entries: unknown[],
   now: number,
 ): Promise<BatchResult> {
   assertWithinLimit('messages', entries.length, MAX_BATCH_LENGTH);
   assertWithinLimit('readings', countReadings(entries), MAX_BATCH_READINGS);
-  const { readings, rejections } = validateTelemetry(entries, controller.serial, now);
-
-  const unitsByChannel = await prepareControllerUnits(pool, controller, readings);
-  const readingsByUnit = groupBy(readings, (reading) => unitsByChannel.get(reading.sourceChannel));
-  const batches: SeriesBatch[] = [];
-  for (const [unit, unitReadings] of readingsByUnit) {
-    if (unit) batches.push(...createBatches(unit, unitReadings));
+  const { readings, rejections } = validateTelemetry(entries, sender.serial, now);
+  if (rejections.length === 0 && (await tryAppend(pool, sender, readings))) {
+    cacheSender(sender);
+    return { accepted: readings.length, rejected: [] };
   }
-  await insertReadings(pool, batches);
 
-  const unmatchedReadings = readingsByUnit.get(undefined) ?? [];
+  const controller = await verifyControllerKey(pool, sender.keyHash);
+  if (controller.serial !== sender.serial) return ingestTelemetry(pool, controller, entries, now);
+  cacheSender(controller);
+
+  const units =
+    findCachedUnits(controller, readings) ??
+    (await prepareControllerUnits(pool, controller, readings));
+  const { matched, unmatched } = matchChannels(readings, units);
+  await upsertReadings(pool, matched);
+
   const rejected = rejections
-    .concat(unmatchedReadings.map(rejectUnknownChannel))
+    .concat(unmatched.map(rejectUnknownChannel))
     .sort((left, right) => left.index - right.index);
   await recordRejections(pool, controller.controllerId, rejected, now);
-  return { accepted: readings.length - unmatchedReadings.length, rejected };
+  return { accepted: matched.length, rejected };
 }

@@ -1,7 +1,7 @@
 import { MAX_BATCH_LENGTH, type BatchResult } from '@watthall/core/protocol/messages';
 
-import type { ControllerCaller } from '../../../lib/authentication';
 import type { ServerContext } from '../../../lib/context';
+import type { ControllerCaller } from '../../../lib/controllerKeys';
 import { acquireTransactionLock, runInTransaction } from '../../../lib/database';
 import { assertWithinLimit } from '../../../lib/limits';
 import { insertAlerts } from '../../alerts/queries';
