@@ -4,9 +4,10 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { ListRow } from '@/shared/components/ListRow';
 
+import { buildSchedule } from '../support/app/automationScreens';
 import { LIVE_POLL_INTERVAL_MS, openDevicesScreen } from '../support/app/devicesScreen';
 import { buildTimestamp } from '../support/app/liveRecords';
-import { buildAccount, buildDevice, LOCATION_ID } from '../support/app/records';
+import { buildAccount, buildDevice } from '../support/app/records';
 import { advanceTime, setUpApp } from '../support/app/setUpApp';
 
 jest.mock('@/shared/components/ListRow', () => ({
@@ -131,18 +132,19 @@ it('summarizes an overnight schedule by the days on which it starts', async () =
     { weekday, start: '22:00', end: '24:00', action: 'on' },
     { weekday: weekday + 1, start: '00:00', end: '06:00', action: 'on' },
   ]);
-  const schedule = {
-    id: randomUUID(),
-    locationId: LOCATION_ID,
-    name: 'Night',
-    targetIds: [device.id],
-    slots,
-    enabled: true,
-    sweepMin: null,
-    runsOnClosedDays: false,
-    syncStatus: 'synced',
-    version: 1,
-  };
+  const schedule = buildSchedule({ devices: [device] }, { slots });
   await openDevicesScreen(app, [device], { schedules: [schedule] });
   expect(screen.getByText('Mon–Wed 22:00–06:00')).toBeOnTheScreen();
+});
+
+it('keeps the gap between two slots in the summary of a schedule', async () => {
+  const device = buildDevice();
+  const slots = [
+    { weekday: 1, start: '17:00', end: '19:00', action: 'on' },
+    { weekday: 1, start: '19:00', end: '21:00', action: 'setLevel', level: 25 },
+    { weekday: 1, start: '06:00', end: '09:00', action: 'on' },
+  ];
+  const schedule = buildSchedule({ devices: [device] }, { slots });
+  await openDevicesScreen(app, [device], { schedules: [schedule] });
+  expect(screen.getByText('Mon 06:00–09:00, 17:00–21:00')).toBeOnTheScreen();
 });

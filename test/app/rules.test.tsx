@@ -8,7 +8,7 @@ import { api } from '@watthall/core/endpoints';
 import { buildRule, openAutomationScreen } from '../support/app/automationScreens';
 import { pickDate } from '../support/app/pickers';
 import { pressControl } from '../support/app/pressControl';
-import { buildAccount, buildDevice } from '../support/app/records';
+import { buildAccount, buildDevice, LOCAL_TIME } from '../support/app/records';
 import { advanceTime, setUpApp } from '../support/app/setUpApp';
 
 const app = setUpApp();
@@ -35,6 +35,42 @@ it('rejects a duration above 1440 minutes at the field', async () => {
   fireEvent.changeText(screen.getByLabelText('Duration'), '1441');
   await pressControl('button', 'Save');
   expect(screen.getByText('Enter 1,440 or less.')).toBeOnTheScreen();
+});
+
+it('states the limit of a timer offset without a sign', async () => {
+  await openRules({ event: { kind: 'timer', mode: 'sunset', threshold: -15 } });
+  fireEvent.changeText(screen.getByLabelText('Shift by'), '721');
+  await pressControl('button', 'Save');
+  expect(screen.getByText('Enter a whole number up to 720.')).toBeOnTheScreen();
+});
+
+it('repeats the try-out when the open rule fires', async () => {
+  const rules = await openRules();
+  await advanceTime(LIST_POLL_INTERVAL_MS);
+  rules[0] = { ...rules[0], lastFiredAt: LOCAL_TIME };
+  await advanceTime(LIST_POLL_INTERVAL_MS);
+  await advanceTime(LIST_POLL_INTERVAL_MS);
+  expect(app.server.getRequests(api.rules.tryOut)).toHaveLength(2);
+});
+
+describe('on a phone', () => {
+  async function openRule(overrides = {}) {
+    const rules = [buildRule(app.server.live, overrides)];
+    await openAutomationScreen(app, 'rules', rules, { device: 'phone', selectedId: rules[0].id });
+    return rules;
+  }
+
+  it('shows the status of the rule in its builder', async () => {
+    await openRule({ syncStatus: 'pending', lastFiredAt: LOCAL_TIME });
+    expect(screen.getByTestId('detail-pane')).toHaveTextContent(/Sync pending · Last fired 14:20/);
+  });
+
+  it('saves from the end of the builder', async () => {
+    const rules = await openRule();
+    fireEvent.changeText(screen.getByLabelText('Duration'), '20');
+    await pressControl('button', 'Save rule');
+    expect(rules[0].action.durationMin).toBe(20);
+  });
 });
 
 it('blocks saving a source and a target on different controllers', async () => {

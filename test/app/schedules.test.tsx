@@ -31,6 +31,31 @@ it('stores an overnight slot from the native time picker as two slots', async ()
   ]);
 });
 
+it('shows the sync status in the editor on a phone', async () => {
+  const schedule = buildSchedule(app.server.live, { syncStatus: 'pending' });
+  await openAutomationScreen(app, 'schedules', [schedule], {
+    device: 'phone',
+    selectedId: schedule.id,
+  });
+  expect(screen.getByTestId('detail-pane')).toHaveTextContent(/Pending/);
+});
+
+it('reports no overlap for a slot whose start equals its end', async () => {
+  await openAutomationScreen(app, 'schedules', [buildSchedule(app.server.live)]);
+  await pressControl('button', 'Add slot');
+  await pickDate('Start', new Date(2024, 0, 10, 11, 0));
+  await pickDate('End', new Date(2024, 0, 10, 11, 0));
+  await pressControl('button', 'Apply');
+  expect(screen.getByText('Start and end must differ.')).toBeOnTheScreen();
+  expect(screen.queryByText(/overlaps/)).not.toBeOnTheScreen();
+});
+
+it('says who can add devices when there is none to schedule', async () => {
+  app.server.live.devices = [];
+  await openAutomationScreen(app, 'schedules', [], { selectedId: 'new' });
+  expect(screen.getByText(/nothing to switch here yet. An admin/)).toBeOnTheScreen();
+});
+
 it('names the other schedule when enabling a schedule causes an overlap', async () => {
   const { live } = app.server;
   await openAutomationScreen(app, 'schedules', [

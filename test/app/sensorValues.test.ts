@@ -62,6 +62,16 @@ describe('createBandGauge', () => {
     ]);
   });
 
+  it.each([
+    [27, 1],
+    [62, 3],
+  ])('highlights only the side of the comfort range on which %i lies', (value, expectedIndex) => {
+    const { segments } = createBandGauge(getLimit('default', 'rh', 400), value);
+    expect(segments.flatMap(({ isDimmed }, index) => (isDimmed ? [] : index))).toEqual([
+      expectedIndex,
+    ]);
+  });
+
   it('dims every band except that of the value', () => {
     const { segments } = createBandGauge(getLimit('default', 'co2', 400), 1000);
     expect(segments.filter(({ isDimmed }) => !isDimmed)).toMatchObject([{ color: 'moderate' }]);

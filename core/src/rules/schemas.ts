@@ -10,6 +10,7 @@ import { WEEKDAYS } from '../time/calendar';
 import { MINUTES_PER_DAY } from '../time/durations';
 
 export const MAX_RULES_PER_LOCATION = 1000;
+export const MAX_TIMER_OFFSET_MIN = 720;
 
 const limitFields = {
   sourceId: idSchema,
@@ -34,7 +35,7 @@ export type TimerMode = (typeof TIMER_MODES)[number];
 function getTimerRange(mode: TimerMode): { min: number; max: number } {
   if (mode === 'timeOfDay') return { min: 0, max: MINUTES_PER_DAY - 1 };
   if (mode === 'interval') return { min: 1, max: MINUTES_PER_DAY };
-  return { min: -720, max: 720 };
+  return { min: -MAX_TIMER_OFFSET_MIN, max: MAX_TIMER_OFFSET_MIN };
 }
 
 const timerEventSchema = z

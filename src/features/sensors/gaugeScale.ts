@@ -13,15 +13,18 @@ const GAUGE_RANGES: Record<AirMetric, { min: number; max?: number }> = {
 /** A pollutant's gauge ends at this multiple of its moderate limit. */
 const POLLUTANT_RANGE_FACTOR = 1.5;
 
-/** Returns the bands of `limit` as gauge segments, all dimmed except the band of `value`. */
+/** Returns the bands of `limit` as gauge segments, all dimmed except the one with `value`. */
 export function createBandGauge(limit: Limit, value: number): GaugeOptions {
   const { good, moderate } = limit;
   const { min, max = moderate.max * POLLUTANT_RANGE_FACTOR } = GAUGE_RANGES[limit.metric];
   const ends = [moderate.min, good.min, good.max, moderate.max, max].filter((end) => end !== null);
+  const isBelowGood = (candidate: number) => good.min !== null && candidate < good.min;
   const segments = ends.map((end, index) => {
     const start = ends[index - 1] ?? min;
-    const band = rateValue((start + end) / 2, limit);
-    return { value: end - start, color: band, isDimmed: band !== rateValue(value, limit) };
+    const middle = (start + end) / 2;
+    const band = rateValue(middle, limit);
+    const hasValue = band === rateValue(value, limit) && isBelowGood(middle) === isBelowGood(value);
+    return { value: end - start, color: band, isDimmed: !hasValue };
   });
   return { segments, total: max - min, pointer: value - min };
 }

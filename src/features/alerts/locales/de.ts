@@ -8,7 +8,7 @@ export const alertsDe: Translation<typeof alertsEn> = {
   noneUnread: 'Alles gelesen',
   localTimes: 'Zeiten in der Ortszeit des Standorts.',
   markAllRead: 'Alle als gelesen markieren',
-  filtered: 'Einige Arten von Meldungen sind ausgeschaltet.',
+  filtered: 'Einige Meldungsarten sind ausgeblendet.',
   changeFilter: 'Ändern',
   empty: 'Keine Meldungen',
   emptyHint:
@@ -16,6 +16,6 @@ export const alertsDe: Translation<typeof alertsEn> = {
   titles: {
     ruleFired: 'Regel „{{name}}“ hat ausgelöst',
     writeFailed: '„{{name}}“ hat nicht geantwortet',
-    controllerOffline: '„{{name}}“ ging offline',
+    controllerOffline: 'Verbindung zu „{{name}}“ verloren',
   },
 };

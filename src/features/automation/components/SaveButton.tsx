@@ -4,7 +4,7 @@ import type { VersionedFormState } from '@/lib/forms/useVersionedForm';
 import { Button } from '@/shared/components/Button';
 import { useIsOffline } from '@/shared/hooks/useIsOffline';
 
-interface SaveButtonProps {
+export interface SaveButtonProps {
   form: VersionedFormState;
   label?: string;
   disabled?: boolean;

@@ -2,6 +2,7 @@ export const automationEn = {
   name: 'Name',
   targets: 'Devices and groups',
   weekdays: 'Days',
+  daily: 'Daily',
   action: 'Action',
   level: 'Level',
   minutes: 'minutes',

@@ -3,12 +3,17 @@ import type { Translation } from '@/lib/i18n/translation';
 import type { commandsEn } from './en';
 
 export const commandsDe: Translation<typeof commandsEn> = {
-  outputs: { on: 'Ein', off: 'Aus', level: 'Stufe {{level}}', limited: 'Auf {{level}} begrenzt' },
+  outputs: {
+    on: 'Ein',
+    off: 'Aus',
+    level: '{{level}}\u00a0%',
+    limited: 'Auf {{level}}\u00a0% begrenzt',
+  },
   actions: {
     on: 'einschalten',
     off: 'ausschalten',
-    level: 'auf {{level}} stellen',
-    limited: 'auf {{level}} begrenzen',
+    level: 'auf {{level}}\u00a0% stellen',
+    limited: 'auf {{level}}\u00a0% begrenzen',
   },
   buttons: {
     device: { on: 'Einschalten', off: 'Ausschalten' },
@@ -17,14 +22,16 @@ export const commandsDe: Translation<typeof commandsEn> = {
   unknown: 'Unbekannt',
   levelLabel: 'Stufe von {{name}}',
   waiting: {
-    on: 'Warten auf das Gerät · war ein',
+    on: 'Warten auf das Gerät · war an',
     off: 'Warten auf das Gerät · war aus',
-    level: 'Warten auf das Gerät · war {{level}}',
+    level: 'Warten auf das Gerät · war {{level}}\u00a0%',
     unknown: 'Warten auf das Gerät',
   },
-  noResponse: 'Gerät hat nicht geantwortet',
+  noResponse_one: 'Gerät hat nicht geantwortet',
+  noResponse_other: '{{count}} Geräte haben nicht geantwortet',
   unconfirmed: 'Befehl nicht bestätigt',
-  unconfirmedHint: 'Die Verbindung brach ab. Ob {{name}} geschaltet hat, ist unbekannt.',
+  unconfirmedHint:
+    'Die Verbindung wurde unterbrochen. Ob „{{name}}“ geschaltet hat, ist unbekannt.',
   notLive: 'Nicht aktuell · Stand {{time}}',
   confirmedCount: '{{confirmedCount}} von {{total}} bestätigt',
   noResponseFrom: 'Keine Antwort: {{names}}',

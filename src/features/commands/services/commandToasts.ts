@@ -12,7 +12,7 @@ export function showFailureToast(targetName: string, statuses: CommandStatus[]):
     const confirmedCount = statuses.filter((status) => status === 'confirmed').length;
     const countText = t('confirmedCount', { confirmedCount, total: statuses.length });
     showToast(
-      t('noResponse'),
+      t('noResponse', { count: statuses.length - confirmedCount }),
       'danger',
       statuses.length > 1 ? `${targetName}: ${countText}` : targetName,
     );

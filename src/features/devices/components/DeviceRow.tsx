@@ -1,38 +1,14 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { DeviceStatus } from '@/features/commands/deviceStatus';
 import { useControlState } from '@/features/commands/hooks/useControlState';
-import { sendDeviceCommand } from '@/features/commands/services/sendCommand';
 import { useUnitStatus } from '@/features/sensors/hooks/useUnitStatus';
 import type { Tone } from '@/lib/theme';
-import { Badge } from '@/shared/components/Badge';
-import { ListRow } from '@/shared/components/ListRow';
-import { Switch } from '@/shared/components/Switch';
-import { Text } from '@/shared/components/Text';
-import { useLayout } from '@/shared/hooks/useLayout';
-import { useSelection } from '@/shared/hooks/useSelection';
 import { useMeasurementText } from '@/shared/measurements/useMeasurementText';
 import type { Device } from '@watthall/core/devices/schemas';
 import { getConnectionProblem } from '@watthall/core/live/attention';
 
-import { DEVICE_ICONS } from '../icons';
-
-/** In a narrower window, the list beside the detail is about as wide as a phone. */
-const MIN_SINGLE_LINE_WINDOW_WIDTH = 1200;
-
-const BADGE_TONES = {
-  pending: 'warning',
-  unconfirmed: 'warning',
-  noResponse: 'danger',
-  held: 'warning',
-  rule: 'info',
-  unreachable: 'neutral',
-  neverSeen: 'neutral',
-  notConnected: 'neutral',
-} as const satisfies Record<string, Tone>;
-type BadgeKind = keyof typeof BADGE_TONES;
+import { DeviceRowContent, type BadgeKind } from './DeviceRowContent';
 
 function getBadgeKind(device: Device, status: DeviceStatus): BadgeKind | null {
   const { commandStatus, confirmedOutput, causeKind } = status;
@@ -50,94 +26,7 @@ function getIconTone(device: Device, { confirmedOutput }: DeviceStatus): Tone {
   return confirmedOutput?.state === 'on' ? 'success' : 'neutral';
 }
 
-interface DeviceRowProps {
-  device: Device;
-  selected?: boolean;
-}
-
-interface RowContentProps extends DeviceRowProps {
-  modelText: string;
-  lastSeenText: string;
-  tone: Tone;
-  badgeKind: BadgeKind | null;
-  valueText: string | null;
-  isValueMuted: boolean;
-  /** Null hides the switch. */
-  switchValue: boolean | null;
-  disabled: boolean;
-}
-
-/** Every prop but `device` is a primitive, so that a poll re-renders only the rows that changed. */
-const RowContent = memo(function RowContent({
-  device,
-  selected,
-  modelText,
-  lastSeenText,
-  tone,
-  badgeKind,
-  valueText,
-  isValueMuted,
-  switchValue,
-  disabled,
-}: RowContentProps) {
-  const { t } = useTranslation('devices');
-  const { selectItem } = useSelection();
-  const { isPhone, isWide } = useLayout();
-  const { width } = useWindowDimensions();
-  const isNarrow = isPhone || (isWide && width < MIN_SINGLE_LINE_WINDOW_WIDTH);
-  const badge = badgeKind && (
-    <Badge tone={BADGE_TONES[badgeKind]} label={t(`badges.${badgeKind}`)} />
-  );
-
-  // The badge replaces a line, since a row that grew would move the next switch under the finger.
-  const narrowDetails = (
-    <>
-      <View style={styles.badgeLine}>
-        {badge ?? (
-          <Text variant="caption" numberOfLines={1}>
-            {modelText}
-          </Text>
-        )}
-      </View>
-      <Text variant="caption">{lastSeenText}</Text>
-    </>
-  );
-  return (
-    <ListRow
-      testID="device-row"
-      icon={DEVICE_ICONS[device.type]}
-      tone={tone}
-      title={device.name}
-      subtitle={isNarrow ? undefined : `${modelText} · ${lastSeenText}`}
-      details={isNarrow && narrowDetails}
-      selected={selected}
-      onPress={() => selectItem(device.id)}
-      trailing={
-        <>
-          {!isNarrow && badge}
-          {valueText !== null && (
-            <Text variant={isValueMuted ? 'caption' : 'strong'}>{valueText}</Text>
-          )}
-        </>
-      }
-      control={
-        switchValue !== null && (
-          <Switch
-            // Without a key, a recycled row would animate its switch as if the device had changed.
-            key={device.id}
-            hideLabel
-            label={device.name}
-            value={switchValue}
-            disabled={disabled}
-            onChange={(isOn) => sendDeviceCommand(device, { action: isOn ? 'on' : 'off' })}
-          />
-        )
-      }
-    />
-  );
-});
-
-export function DeviceRow({ device, selected }: DeviceRowProps) {
+export function DeviceRow({ device, selected }: { device: Device; selected?: boolean }) {
   const { t } = useTranslation(['devices', 'commands']);
   const { formatReading } = useMeasurementText();
   const { isLive, lastSeenText } = useUnitStatus(device);
@@ -155,7 +44,7 @@ export function DeviceRow({ device, selected }: DeviceRowProps) {
   }
 
   return (
-    <RowContent
+    <DeviceRowContent
       device={device}
       selected={selected}
       modelText={modelText}
@@ -169,7 +58,3 @@ export function DeviceRow({ device, selected }: DeviceRowProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  badgeLine: { minHeight: 26, flexDirection: 'row', alignItems: 'center' },
-});

@@ -5,7 +5,7 @@ import type { devicesEn } from './en';
 export const devicesDe: Translation<typeof devicesEn> = {
   types: {
     light: 'Leuchte',
-    dimmableLight: 'Dimmbare Leuchte',
+    dimmableLight: 'Dimmer',
     motor: 'Motor',
     relay: 'Relais',
     meter: 'Zähler',
@@ -16,14 +16,14 @@ export const devicesDe: Translation<typeof devicesEn> = {
     kinds: { device: 'Geräte', group: 'Gruppen' },
     search: {
       device_zero: 'Geräte suchen',
-      device_one: 'In {{count}} Gerät suchen',
-      device_other: 'In {{count}} Geräten suchen',
+      device_one: 'Geräte suchen',
+      device_other: '{{count}} Geräte durchsuchen',
       group_zero: 'Gruppen suchen',
-      group_one: 'In {{count}} Gruppe suchen',
-      group_other: 'In {{count}} Gruppen suchen',
+      group_one: 'Gruppen suchen',
+      group_other: '{{count}} Gruppen durchsuchen',
     },
     firmware: 'FW {{version}}',
-    noMatches: 'Nichts passt zu „{{searchText}}“',
+    noMatches: 'Keine Treffer für „{{searchText}}“',
   },
   empty: {
     title: 'Noch keine Geräte',
@@ -43,24 +43,29 @@ export const devicesDe: Translation<typeof devicesEn> = {
     notConnected: 'Nicht verbunden',
   },
   writeFailed:
-    'Das Gerät folgt seit {{time}} einem Zeitplan oder einer Regel nicht. Der Controller versucht es weiter.',
+    'Das Gerät reagiert seit {{time}} nicht auf Zeitpläne und Regeln. Der Controller versucht es weiter.',
   reason: {
-    states: { on: 'Ein', off: 'Aus', level: 'Auf {{level}}', limited: 'Auf {{level}} begrenzt' },
+    states: {
+      on: 'Eingeschaltet',
+      off: 'Ausgeschaltet',
+      level: 'Auf {{level}}\u00a0% gestellt',
+      limited: 'Auf {{level}}\u00a0% begrenzt',
+    },
     heldStates: {
-      on: 'Auf Ein gehalten',
-      off: 'Auf Aus gehalten',
-      level: 'Auf {{level}} gehalten',
+      on: 'Auf „Ein“ gehalten',
+      off: 'Auf „Aus“ gehalten',
+      level: 'Auf {{level}}\u00a0% gehalten',
     },
     causes: {
-      command: 'durch einen Befehl von',
+      command: 'von',
       hold: 'von',
-      holdEnd: 'seit dem Ende des Haltens',
+      holdEnd: 'seit der Freigabe',
       rule: 'durch die Regel',
       ruleEnd: 'seit dem Ende der Regel',
       schedule: 'durch den Zeitplan',
       sweep: 'durch die automatische Abschaltung des Zeitplans',
-      atDevice: 'durch Schalten am Gerät',
-      initial: 'seit der ersten Meldung',
+      atDevice: 'direkt am Gerät',
+      initial: 'seit der ersten Rückmeldung',
     },
     unknownPerson: 'einem Teammitglied',
     until: 'bis {{time}}',
@@ -68,13 +73,13 @@ export const devicesDe: Translation<typeof devicesEn> = {
     next: {
       on: 'Als Nächstes: {{time}} ein.',
       off: 'Als Nächstes: {{time}} aus.',
-      level: 'Als Nächstes: {{time}} auf {{level}}.',
+      level: 'Als Nächstes: {{time}} auf {{level}}\u00a0%.',
     },
     nothingPlanned: 'Keine Änderung geplant.',
   },
   usedBy: {
     title: 'Verwendet von',
-    none: 'Von keinem Zeitplan und keiner Regel verwendet.',
+    none: 'Kommt in keinem Zeitplan und keiner Regel vor.',
     disabled: 'Deaktiviert',
   },
   activity: {
@@ -85,13 +90,13 @@ export const devicesDe: Translation<typeof devicesEn> = {
     causes: {
       command: 'von {{name}}',
       hold: 'gehalten von {{name}}',
-      holdEnd: 'Halten beendet',
+      holdEnd: 'freigegeben',
       rule: '{{name}}',
       ruleEnd: '{{name}} beendet',
       schedule: '{{name}}',
       sweep: 'automatische Abschaltung',
       atDevice: 'am Gerät',
-      initial: 'erste Meldung',
+      initial: 'erste Rückmeldung',
     },
     releasedBy: 'freigegeben von {{name}}',
   },
@@ -100,7 +105,7 @@ export const devicesDe: Translation<typeof devicesEn> = {
     unitMessage:
       'Bisherige Messwerte bleiben in den Berichten. Das Löschen lässt sich nicht rückgängig machen.',
     groupMessage:
-      'Die Geräte bleiben, wie sie sind. Das Löschen lässt sich nicht rückgängig machen.',
+      'Die Geräte werden nicht gelöscht. Was ein Zeitplan oder eine Regel über diese Gruppe eingeschaltet hat, kann ausgehen. Das Löschen lässt sich nicht rückgängig machen.',
     unused: 'Wird nirgends verwendet.',
     used: 'Wird verwendet von:',
     effects: { updated: 'Wird angepasst', deleted: 'Wird mitgelöscht' },

@@ -85,7 +85,8 @@ export const devicesEn = {
   deletion: {
     title: 'Delete “{{name}}”?',
     unitMessage: 'Its past readings stay in the reports. This cannot be undone.',
-    groupMessage: 'Its devices stay as they are. This cannot be undone.',
+    groupMessage:
+      'Its devices are not deleted. Any that a schedule or rule keeps on through this group may switch off. This cannot be undone.',
     unused: 'Nothing else uses it.',
     used: 'These use it:',
     effects: { updated: 'Stays without it', deleted: 'Deleted too' },

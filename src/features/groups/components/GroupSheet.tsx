@@ -36,6 +36,7 @@ export function GroupSheet({ group, onClose }: { group?: Group; onClose: () => v
         label={t('members')}
         options={deviceOptions}
         placeholder={t('chooseMembers')}
+        hint={deviceOptions.length === 0 ? t('noDevices') : undefined}
         summary={describeTargets(form.values.deviceIds) || undefined}
         {...form.getFieldProps('deviceIds')}
       />

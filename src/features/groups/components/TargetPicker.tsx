@@ -19,6 +19,7 @@ export function TargetPicker(props: TargetPickerProps) {
       {...props}
       options={targetOptions}
       placeholder={t('chooseTargets')}
+      hint={targetOptions.length === 0 ? t('noDevices') : undefined}
       summary={describeTargets(props.value) || undefined}
     />
   );

@@ -45,14 +45,19 @@ export function useTargets() {
     return devices.filter(({ id }) => deviceIds.has(id));
   }
 
-  /** For example "Open office, Stairs and 3 more"; empty without targets. */
-  function describeTargets(targetIds: string[]): string {
+  /** The options of `targetIds`, groups first. */
+  function listTargetOptions(targetIds: string[]): Option<string>[] {
     const ids = new Set(targetIds);
-    const labels = targetOptions.filter(({ value }) => ids.has(value)).map(({ label }) => label);
-    const names = labels.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
-    const remainingCount = labels.length - MAX_LISTED_NAME_COUNT;
-    return remainingCount > 0 ? t('namesAndMore', { names, remainingCount }) : names;
+    return targetOptions.filter(({ value }) => ids.has(value));
   }
 
-  return { deviceOptions, targetOptions, listTargetDevices, describeTargets };
+  /** For example "Open office, Stairs and 3 more"; empty without targets. */
+  function describeTargets(targetIds: string[]): string {
+    const labels = listTargetOptions(targetIds).map(({ label }) => label);
+    const names = labels.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+    const remainingCount = labels.length - MAX_LISTED_NAME_COUNT;
+    return remainingCount > 0 ? t('namesAndMore', { names, count: remainingCount }) : names;
+  }
+
+  return { deviceOptions, targetOptions, listTargetDevices, listTargetOptions, describeTargets };
 }

@@ -5,9 +5,11 @@ import type { groupsEn } from './en';
 export const groupsDe: Translation<typeof groupsEn> = {
   groupOfDevices_one: 'Gruppe mit {{count}} Gerät',
   groupOfDevices_other: 'Gruppe mit {{count}} Geräten',
-  namesAndMore: '{{names}} und {{remainingCount}} mehr',
+  namesAndMore_one: '{{names}} und {{count}} weiteres',
+  namesAndMore_other: '{{names}} und {{count}} weitere',
   chooseTargets: 'Geräte oder Gruppen wählen',
-  onCount: '{{onCount}} von {{total}} ein',
+  noDevices: 'Hier gibt es noch nichts zu schalten. Ein Admin kann Geräte hinzufügen.',
+  onCount: '{{onCount}} von {{total}} an',
   unknownCount: '{{unknownCount}} unbekannt',
   waiting: 'Warten · {{confirmedCount}} von {{total}} bestätigt',
   holdHint: 'Gilt, sobald Sie diese Gruppe hier schalten oder dimmen.',
@@ -29,6 +31,6 @@ export const groupsDe: Translation<typeof groupsEn> = {
     overlap:
       '„{{deviceName}}“ wäre gleichzeitig in „{{scheduleName}}“ und „{{otherScheduleName}}“ ({{start}}–{{end}}). Die Zeitfenster dürfen sich nicht überschneiden.',
     multipleControllers:
-      '„{{unitName}}“ und „{{otherUnitName}}“ hängen an verschiedenen Controllern, aber die Regel „{{ruleName}}“ braucht alles an einem.',
+      '„{{unitName}}“ und „{{otherUnitName}}“ hängen an verschiedenen Controllern, aber die Regel „{{ruleName}}“ kann nur einen Controller nutzen.',
   },
 };

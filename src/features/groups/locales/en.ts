@@ -1,8 +1,10 @@
 export const groupsEn = {
   groupOfDevices_one: 'Group of {{count}} device',
   groupOfDevices_other: 'Group of {{count}} devices',
-  namesAndMore: '{{names}} and {{remainingCount}} more',
+  namesAndMore_one: '{{names}} and {{count}} more',
+  namesAndMore_other: '{{names}} and {{count}} more',
   chooseTargets: 'Choose devices or groups',
+  noDevices: 'There is nothing to switch here yet. An admin can add devices.',
   onCount: '{{onCount}} of {{total}} on',
   unknownCount: '{{unknownCount}} unknown',
   waiting: 'Waiting · {{confirmedCount}} of {{total}} confirmed',

@@ -15,7 +15,7 @@ export const historyDe: Translation<typeof historyEn> = {
     month: 'Stundenmittel',
     year: 'Tagesmittel',
   },
-  coverage: 'Gemessene Zeit',
+  coverage: 'Messabdeckung',
   coverageNote: '{{coverage}} der Zeit gemessen',
   whileOpen: 'In der Öffnungszeit',
   whileClosed: 'In der Schließzeit',
@@ -36,7 +36,7 @@ export const historyDe: Translation<typeof historyEn> = {
   },
   electrical: {
     title: 'Elektrische Werte',
-    history: 'Elektrischer Verlauf',
+    history: 'Verlauf',
     phase: 'Phase',
     voltage: 'Spannung',
     current: 'Strom',

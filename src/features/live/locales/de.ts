@@ -14,10 +14,10 @@ export const liveDe: Translation<typeof liveEn> = {
   banner: {
     stale: 'Nicht aktuell – Werte von {{time}}',
     offline:
-      '„{{name}}“ ist seit {{time}} offline. Seine Geräte lassen sich von hier nicht schalten.',
+      '„{{name}}“ ist seit {{time}} offline. Die zugehörigen Geräte lassen sich von hier nicht schalten.',
     severalOffline:
-      '{{offlineCount}} Controller sind offline. Ihre Geräte lassen sich von hier nicht schalten.',
+      '{{offlineCount}} Controller sind offline. Die zugehörigen Geräte lassen sich von hier nicht schalten.',
     neverConnected:
-      '„{{name}}“ hat sich noch nicht verbunden. Starten Sie ihn mit Seriennummer und Schlüssel.',
+      '„{{name}}“ hat sich noch nicht verbunden. Starten Sie den Controller mit Seriennummer und Schlüssel.',
   },
 };

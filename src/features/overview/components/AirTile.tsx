@@ -25,7 +25,7 @@ export function AirTile() {
       <StatTile
         {...tileProps}
         value={MISSING_VALUE}
-        caption={sensors.length === 0 ? t('tiles.addSensor') : t('tiles.noCo2Readings')}
+        caption={sensors.length === 0 ? t('tiles.noSensor') : t('tiles.noCo2Readings')}
       />
     );
   }

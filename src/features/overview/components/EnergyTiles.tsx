@@ -11,9 +11,9 @@ import type { Live } from '@watthall/core/live/schemas';
 
 import { hasCountedMeter, isPowerLive } from '../liveFigures';
 
-function getMissingValueKey(live: Live, addMeterKey: 'addMeterForPower' | 'addMeterForEnergy') {
+function getMissingValueKey(live: Live) {
   if (hasCountedMeter(live)) return 'noReadings';
-  return live.devices.some(({ type }) => type === 'meter') ? 'noCountedMeter' : addMeterKey;
+  return live.devices.some(({ type }) => type === 'meter') ? 'noCountedMeter' : 'noMeter';
 }
 
 export function PowerTile() {
@@ -29,7 +29,7 @@ export function PowerTile() {
         testID="power-tile"
         label={t('tiles.power')}
         value={MISSING_VALUE}
-        caption={t(`tiles.${getMissingValueKey(live, 'addMeterForPower')}`)}
+        caption={t(`tiles.${getMissingValueKey(live)}`)}
       />
     );
   }
@@ -63,7 +63,7 @@ export function TodayTile() {
 
   const captions: string[] = [];
   const showsUtilization = isPhone && utilizationPct !== null;
-  if (todayKwh === null) captions.push(t(`tiles.${getMissingValueKey(live, 'addMeterForEnergy')}`));
+  if (todayKwh === null) captions.push(t(`tiles.${getMissingValueKey(live)}`));
   else if (!showsUtilization)
     captions.push(t('tiles.closedEnergy', { energy: formatReading('kWh', todayClosedKwh) }));
   if (showsUtilization)

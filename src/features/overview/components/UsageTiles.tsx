@@ -27,7 +27,7 @@ export function UtilizationTile() {
   const tileProps = { testID: 'utilization-tile', label: t('tiles.utilization') };
 
   if (!devices.some(({ type }) => isSwitchable(type))) {
-    return <StatTile {...tileProps} value={MISSING_VALUE} caption={t('tiles.addDevices')} />;
+    return <StatTile {...tileProps} value={MISSING_VALUE} caption={t('tiles.noDevices')} />;
   }
 
   function getCaption(): string {

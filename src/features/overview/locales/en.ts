@@ -19,11 +19,10 @@ export const overviewEn = {
     air: 'Air',
     highest: 'Highest: {{name}}',
     bands: { good: 'good', moderate: 'moderate', poor: 'poor' },
-    addMeterForPower: 'Add a meter to see live power',
-    addMeterForEnergy: 'Add a meter to count energy',
+    noMeter: 'No meter yet',
     noCountedMeter: 'No meter counts in the total',
-    addDevices: 'Add lights or motors to see their use',
-    addSensor: 'Add a sensor to see CO₂',
+    noDevices: 'No lights or motors yet',
+    noSensor: 'No sensor yet',
     noReadings: 'No readings yet',
     noCo2Readings: 'No CO₂ readings yet',
     openSchedules: 'Open schedules',
@@ -32,7 +31,7 @@ export const overviewEn = {
   chart: {
     title: 'Last 24 hours',
     description: 'Power in the last 24 hours',
-    noMeter: 'Add a main meter to see power over the day.',
+    noMeter: 'With a main meter, the day’s power appears here.',
   },
   now: {
     title: 'Now and next',

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { EditorFooter } from '@/features/automation/components/EditorFooter';
 import { EditorHeader } from '@/features/automation/components/EditorHeader';
 import { SaveButton } from '@/features/automation/components/SaveButton';
 import { SyncErrorNotice } from '@/features/automation/components/SyncStatus';
@@ -18,6 +19,7 @@ import { Text } from '@/shared/components/Text';
 import { TextField } from '@/shared/components/TextField';
 import { Touchable } from '@/shared/components/Touchable';
 import { useIsOffline } from '@/shared/hooks/useIsOffline';
+import { useLayout } from '@/shared/hooks/useLayout';
 import { useSelection } from '@/shared/hooks/useSelection';
 import {
   createRuleDraft,
@@ -29,6 +31,7 @@ import {
 import { ruleInputSchema, type Rule } from '@watthall/core/rules/schemas';
 
 import { useSaveRule } from '../hooks/useRules';
+import { useRuleStatus } from '../hooks/useRuleStatus';
 import { useTargetProblem } from '../hooks/useTargetProblem';
 import { deleteRule } from '../services/rules.service';
 import { ActionClause } from './ActionClause';
@@ -50,6 +53,8 @@ interface RuleBuilderProps {
 export function RuleBuilder({ rule, initialDraft = EMPTY_RULE_DRAFT, onCancel }: RuleBuilderProps) {
   const { t } = useTranslation(['rules', 'automation', 'common']);
   const { replaceSelection } = useSelection();
+  const { isWide } = useLayout();
+  const { describeStatus } = useRuleStatus();
   const { mutateAsync: saveRecord } = useSaveRule(rule?.id);
   const { confirmDeletion, isDeleting } = useConfirmedDeletion({
     message: t('deleteMessage'),
@@ -64,6 +69,7 @@ export function RuleBuilder({ rule, initialDraft = EMPTY_RULE_DRAFT, onCancel }:
     onSuccess: ({ id }) => replaceSelection(id),
   });
   const targetProblem = useTargetProblem(form.values);
+  const isSaveBlocked = targetProblem !== undefined;
   const [showsOptions, setShowsOptions] = useState(false);
   const disabled = useIsOffline() || form.isSubmitting;
 
@@ -90,7 +96,7 @@ export function RuleBuilder({ rule, initialDraft = EMPTY_RULE_DRAFT, onCancel }:
       <Card>
         <EditorHeader
           title={rule?.name ?? t('add')}
-          badges={rule && !rule.enabled && <Badge label={t('automation:disabled')} />}
+          badges={isWide && rule && !rule.enabled && <Badge label={t('automation:disabled')} />}
           actions={
             <>
               {rule && (
@@ -107,10 +113,11 @@ export function RuleBuilder({ rule, initialDraft = EMPTY_RULE_DRAFT, onCancel }:
                   onPress={() => guardNavigation(onCancel)}
                 />
               )}
-              <SaveButton form={form} disabled={targetProblem !== undefined} />
+              <SaveButton form={form} disabled={isSaveBlocked} />
             </>
           }
         />
+        {rule && !isWide && <Text variant="caption">{describeStatus(rule)}</Text>}
         <SaveNotice form={form} />
         <SyncErrorNotice syncStatus={rule?.syncStatus} />
         {!rule && nameField}
@@ -125,8 +132,12 @@ export function RuleBuilder({ rule, initialDraft = EMPTY_RULE_DRAFT, onCancel }:
             <Text variant="caption">{t('controllerHint')}</Text>
           </>
         )}
+        <EditorFooter form={form} label={t('save')} disabled={isSaveBlocked} />
       </Card>
-      <TryOutCard ruleInput={createRuleInput(form.values)} />
+      <TryOutCard
+        ruleInput={createRuleInput(form.values)}
+        lastFiredAt={rule?.lastFiredAt ?? null}
+      />
     </>
   );
 }

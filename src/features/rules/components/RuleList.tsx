@@ -14,13 +14,12 @@ import { useSaveRuleOrder, useSetRuleEnabled } from '../hooks/useRules';
 import { useRuleStatus } from '../hooks/useRuleStatus';
 import { EVENT_ICONS } from '../icons';
 
-export function RuleList({
-  rules,
-  highlightedId,
-}: {
+interface RuleListProps {
   rules: Rule[];
   highlightedId: string | undefined;
-}) {
+}
+
+export function RuleList({ rules, highlightedId }: RuleListProps) {
   const { t } = useTranslation(['rules', 'common']);
   const { canOperate, isOffline } = usePermissions();
   const { selectItem } = useSelection();
@@ -93,7 +92,6 @@ export function RuleList({
           tone={rule.enabled ? EVENT_ICONS[rule.event.kind].tone : 'neutral'}
           title={rule.name}
           subtitle={describeStatus(rule)}
-
           control={
             canOperate &&
             (isReordering ? renderOrderButtons(rule, index) : renderEnabledSwitch(rule))

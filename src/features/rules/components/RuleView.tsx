@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SyncErrorNotice } from '@/features/automation/components/SyncStatus';
+import { useWeekdaysText } from '@/features/automation/hooks/useWeekdaysText';
 import { useActionText } from '@/features/commands/hooks/useActionText';
 import { useTargets } from '@/features/groups/hooks/useTargets';
-import { useScheduleSummary } from '@/features/schedules/hooks/useScheduleSummary';
 import { useFormatters } from '@/lib/format/useFormatters';
 import { Card } from '@/shared/components/Card';
 import { Row } from '@/shared/components/Row';
@@ -37,12 +37,12 @@ export function RuleView({ rule }: { rule: Rule }) {
   const { describeAction } = useActionText();
   const { describeEvent } = useRuleSummary();
   const { describeStatus } = useRuleStatus();
-  const { formatWeekdays } = useScheduleSummary();
+  const { formatWeekdays } = useWeekdaysText();
   const { findSource } = useRuleSources();
   const draft = createRuleDraft(rule);
   const rearmText = useRearmText(draft);
   const targetNames = useTargets()
-    .targetOptions.filter(({ value }) => draft.targetIds.includes(value))
+    .listTargetOptions(draft.targetIds)
     .map(({ label }) => label);
 
   function listEventParts(): string[] {
@@ -78,7 +78,7 @@ export function RuleView({ rule }: { rule: Rule }) {
         <ClauseText label={t('clauses.for')} parts={listDurationParts()} />
         {rearmText ? <Text variant="caption">{rearmText}</Text> : null}
       </Card>
-      <TryOutCard ruleInput={rule} />
+      <TryOutCard ruleInput={rule} lastFiredAt={rule.lastFiredAt} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Select } from '@/shared/components/Select';
 import { TimeField } from '@/shared/components/TimeField';
 import { OFFSET_DIRECTIONS } from '@watthall/core/rules/draft';
-import { TIMER_MODES } from '@watthall/core/rules/schemas';
+import { MAX_TIMER_OFFSET_MIN, TIMER_MODES } from '@watthall/core/rules/schemas';
 
 import type { RuleFieldsProps } from './Clause';
 import { ClauseNumberField } from './ClauseNumberField';
@@ -47,6 +47,8 @@ function TimerValueFields({ form, disabled }: RuleFieldsProps) {
           {...minuteFieldProps}
           label={t('fields.offsetMin')}
           {...form.getFieldProps('offsetMin', 'event.threshold')}
+          // The schema's message states a signed range, but here `offsetDirection` is the sign.
+          error={form.errors['event.threshold'] && t('offsetError', { max: MAX_TIMER_OFFSET_MIN })}
         />
       )}
     </>

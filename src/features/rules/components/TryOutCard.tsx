@@ -63,11 +63,16 @@ function ResultBadge({ event, tryOut: { points, firings, totalRunMin } }: TryOut
   return <Badge tone="info" label={parts.join(' · ')} />;
 }
 
+interface TryOutCardProps {
+  ruleInput: unknown;
+  lastFiredAt: string | null;
+}
+
 /** Shows when `ruleInput`, which may be invalid, would have run in the last 7 days. */
-export function TryOutCard({ ruleInput }: { ruleInput: unknown }) {
+export function TryOutCard({ ruleInput, lastFiredAt }: TryOutCardProps) {
   const { t } = useTranslation('rules');
   const isOffline = useIsOffline();
-  const { query, isValid } = useTryOut(ruleInput);
+  const { query, isValid } = useTryOut(ruleInput, lastFiredAt);
 
   function renderBadge() {
     if (!isValid || !query.data) return null;

@@ -9,8 +9,11 @@ import { fetchTryOut, type TryOutInput } from '../services/rules.service';
 
 const DEBOUNCE_DELAY_MS = 300;
 
-/** The query of the try-out of `ruleInput`. It keeps its last result while `ruleInput` is invalid. */
-export function useTryOut(ruleInput: unknown) {
+/**
+ * The query of the try-out of `ruleInput`. It keeps its last result while `ruleInput` is invalid,
+ * and refetches when `lastFiredAt` changes, so that the result includes that firing.
+ */
+export function useTryOut(ruleInput: unknown, lastFiredAt: string | null) {
   const { id: locationId } = useCurrentLocation();
   const validInput = api.rules.tryOut.body.safeParse(ruleInput).data;
 
@@ -21,7 +24,7 @@ export function useTryOut(ruleInput: unknown) {
   }
 
   const query = useQuery({
-    queryKey: queryKeys.readings.detail(locationId, 'tryOut', validInput),
+    queryKey: queryKeys.readings.detail(locationId, 'tryOut', validInput, lastFiredAt),
     queryFn: validInput ? ({ signal }) => fetchDebounced(validInput, signal) : skipToken,
     placeholderData: keepPreviousData,
     staleTime: MINUTE_MS,

@@ -4,9 +4,10 @@ import type { rulesEn } from './en';
 
 export const rulesDe: Translation<typeof rulesEn> = {
   add: 'Neue Regel',
+  save: 'Regel speichern',
   enable: '{{name}} aktivieren',
   deleteMessage:
-    'Läuft sie gerade, kehren ihre Geräte zu dem zurück, was sonst gilt. Das lässt sich nicht rückgängig machen.',
+    'Läuft die Regel gerade, endet ihre Wirkung auf die Geräte sofort. Das Löschen lässt sich nicht rückgängig machen.',
   moreOptions: 'Mehr Optionen',
   fewerOptions: 'Weniger Optionen',
   askAdmin: 'Bitten Sie einen Admin, einen hinzuzufügen.',
@@ -14,10 +15,11 @@ export const rulesDe: Translation<typeof rulesEn> = {
     'Eine Regel läuft auf dem Controller, auch wenn diese App geschlossen ist. Was sie überwacht und was sie schaltet, muss am selben Controller hängen.',
   controllerMismatch:
     '„{{name}}“ und „{{otherName}}“ hängen an verschiedenen Controllern. Was eine Regel überwacht und was sie schaltet, muss am selben Controller hängen.',
-  limitHint: 'Senkt die Stufe nur. Erhöht sie nie und schaltet nichts ein.',
+  limitHint: 'Senkt nur höhere Stufen ab und schaltet nichts ein.',
   intervalHint: 'Ab Mitternacht gezählt',
+  offsetError: 'Geben Sie eine ganze Zahl bis {{max}} ein.',
   delayHint: 'So lange muss der Grenzwert verletzt sein, bevor die Regel auslöst.',
-  noDurationHint: 'Ohne Dauer bleiben die Geräte so, bis etwas anderes sie schaltet.',
+  noDurationHint: 'Ohne Dauer gilt der Zustand bis zum nächsten Schalten.',
   rearm: {
     gt: 'Kann erneut auslösen, sobald der Wert wieder auf {{value}} gefallen ist.',
     lt: 'Kann erneut auslösen, sobald der Wert wieder auf {{value}} gestiegen ist.',
@@ -25,7 +27,7 @@ export const rulesDe: Translation<typeof rulesEn> = {
   empty: {
     title: 'Noch keine Regeln',
     message:
-      'Eine Regel reagiert auf die Luft, die Leistung, einen Eingang oder die Uhrzeit und startet zum Beispiel bei hohem CO₂ einen Lüfter.',
+      'Eine Regel reagiert auf die Luft, die Leistung, einen Eingang oder die Uhrzeit und startet zum Beispiel bei hohem CO₂-Wert einen Lüfter.',
   },
   status: {
     running: 'Läuft bis {{endTime}} · ausgelöst {{firedTime}}',
@@ -34,7 +36,7 @@ export const rulesDe: Translation<typeof rulesEn> = {
     neverFired: 'Noch nie ausgelöst',
   },
   order: {
-    hint: 'Gelten zwei, gewinnt die obere',
+    hint: 'Die obere Regel hat Vorrang',
     change: 'Reihenfolge ändern',
     finish: 'Sortieren beenden',
     moveUp: '{{name}} nach oben',
@@ -53,21 +55,21 @@ export const rulesDe: Translation<typeof rulesEn> = {
     offsetMin: 'Versatz um',
     durationMin: 'Dauer',
     activeHours: 'Gilt',
-    repeatWhileTrue: 'Weiter, solange es anhält',
+    repeatWhileTrue: 'Verlängern, solange es zutrifft',
     deadBand: 'Hysterese',
     delayMin: 'Verzögerung',
   },
   kinds: {
     sensor: {
       label: 'Sensor',
-      description: 'Ein Luftwert passiert eine Grenze',
+      description: 'Luftwert über oder unter einem Grenzwert',
       choose: 'Sensor wählen',
       missing: 'Dieser Standort hat noch keinen Luftsensor.',
       add: 'Sensor hinzufügen',
     },
     meter: {
       label: 'Zähler',
-      description: 'Die Leistung passiert eine Grenze',
+      description: 'Leistung über oder unter einem Grenzwert',
       choose: 'Zähler wählen',
       missing: 'Dieser Standort hat noch keinen Zähler.',
       add: 'Zähler hinzufügen',
@@ -80,12 +82,12 @@ export const rulesDe: Translation<typeof rulesEn> = {
         'Dieser Standort hat noch keinen Eingang, etwa einen Bewegungsmelder oder Türkontakt.',
       add: 'Eingang hinzufügen',
     },
-    timer: { label: 'Timer', description: 'Uhrzeit, Sonne oder Betriebszeiten' },
+    timer: { label: 'Timer', description: 'Uhrzeit, Sonnenstand oder Öffnungszeiten' },
   },
   comparators: { gt: 'steigt über', lt: 'fällt unter' },
   inputChanges: { on: 'geht an', off: 'geht aus' },
   timerModes: {
-    timeOfDay: 'zur Uhrzeit',
+    timeOfDay: 'zu fester Uhrzeit',
     interval: 'wiederholt alle',
     sunrise: 'bei Sonnenaufgang',
     sunset: 'bei Sonnenuntergang',
@@ -96,26 +98,29 @@ export const rulesDe: Translation<typeof rulesEn> = {
   actions: {
     on: 'einschalten',
     off: 'ausschalten',
-    setLevel: 'setzen auf',
+    setLevel: 'stellen auf',
     limit: 'begrenzen auf',
   },
   activeHours: { always: 'jederzeit', open: 'wenn geöffnet', closed: 'wenn geschlossen' },
   view: {
     delay: 'mindestens {{duration}} lang',
     noDuration: 'Bis zur nächsten Änderung',
-    repeats: 'läuft weiter, solange es anhält',
+    repeats: 'wird verlängert, solange es zutrifft',
   },
   starters: {
     hint: 'Wählen Sie eine Vorlage. Sie können alles daran ändern.',
     freshAir: {
       name: 'Frischluft',
-      description: 'Einen Lüfter laufen lassen, solange das CO₂ hoch ist',
+      description: 'Einen Lüfter laufen lassen, solange der CO₂-Wert hoch ist',
     },
     peakGuard: {
-      name: 'Spitzenwächter',
-      description: 'Licht und Motoren drosseln, solange die Leistung über einer Grenze liegt',
+      name: 'Spitzenlast begrenzen',
+      description: 'Licht und Motoren drosseln, solange die Leistung über einem Grenzwert liegt',
     },
-    motionLight: { name: 'Bewegungslicht', description: 'Licht anlassen, solange jemand da ist' },
+    motionLight: {
+      name: 'Licht bei Bewegung',
+      description: 'Licht anlassen, solange jemand da ist',
+    },
     offAtClosing: {
       name: 'Aus bei Schließung',
       description: 'Geräte ausschalten, wenn der Standort schließt',
@@ -123,16 +128,16 @@ export const rulesDe: Translation<typeof rulesEn> = {
     blank: { name: 'Ohne Vorlage', description: 'Ereignis und Aktion selbst wählen' },
   },
   tryOut: {
-    title: 'An den letzten 7 Tagen erprobt',
+    title: 'Probelauf: letzte 7 Tage',
     fired_one: 'Hätte einmal ausgelöst',
     fired_other: 'Hätte {{count}}-mal ausgelöst',
     total: 'insgesamt {{duration}}',
     notFired: 'Hätte nicht ausgelöst',
     updating: 'Wird aktualisiert …',
-    incomplete: 'Vervollständigen Sie den Satz oben',
+    incomplete: 'Vervollständigen Sie die Regel',
     incompleteHint: 'Dann sehen Sie schon vor dem Speichern, wann diese Regel gelaufen wäre.',
     offline: 'Wieder verfügbar, sobald Sie online sind',
-    noReadings: 'Aus den letzten 7 Tagen gibt es keine Messwerte zum Erproben.',
+    noReadings: 'Aus den letzten 7 Tagen gibt es keine Messwerte für einen Probelauf.',
     noTimes: 'Dieser Timer hätte nicht ausgelöst. Prüfen Sie seine Tage und Zeiten.',
   },
   problems: {

@@ -1,5 +1,6 @@
 export const rulesEn = {
   add: 'New rule',
+  save: 'Save rule',
   enable: 'Enable {{name}}',
   deleteMessage:
     'If it is running, its devices return to what they would otherwise do. This cannot be undone.',
@@ -12,6 +13,7 @@ export const rulesEn = {
     '“{{name}}” and “{{otherName}}” are on different controllers. What a rule watches and what it switches must be on one controller.',
   limitHint: 'Only lowers a level. It never raises one or switches anything on.',
   intervalHint: 'Counted from midnight',
+  offsetError: 'Enter a whole number up to {{max}}.',
   delayHint: 'The limit must stay passed this long before the rule fires.',
   noDurationHint: 'With no duration, the devices stay that way until something else switches them.',
   rearm: {

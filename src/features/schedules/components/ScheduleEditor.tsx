@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { EditorFooter } from '@/features/automation/components/EditorFooter';
 import { EditorHeader } from '@/features/automation/components/EditorHeader';
 import { SaveButton } from '@/features/automation/components/SaveButton';
-import { SyncErrorNotice } from '@/features/automation/components/SyncStatus';
+import { SyncBadge, SyncErrorNotice } from '@/features/automation/components/SyncStatus';
 import { useConfirmedDeletion } from '@/features/automation/hooks/useConfirmedDeletion';
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
 import { queryKeys } from '@/lib/queryKeys';
@@ -42,7 +43,7 @@ const INLINE_BADGES_MIN_WIDTH = 1200;
 export function ScheduleEditor({ schedule }: { schedule?: Schedule }) {
   const { t } = useTranslation(['schedules', 'automation', 'common']);
   const { hours } = useCurrentLocation();
-  const { isPhone } = useLayout();
+  const { isPhone, isWide } = useLayout();
   const { selectItem } = useSelection();
   const hasInlineBadges = useWindowDimensions().width >= INLINE_BADGES_MIN_WIDTH;
   const [editedSlot, setEditedSlot] = useState<Slot | null>(null);
@@ -108,6 +109,7 @@ export function ScheduleEditor({ schedule }: { schedule?: Schedule }) {
       {!hasInlineBadges && targetIds.length > 0 && (
         <Row>
           <TargetBadges targetIds={targetIds} />
+          {schedule && !isWide && !form.isDirty && <SyncBadge {...schedule} />}
           {overlaps.length > 0 && (
             <Badge
               tone="danger"
@@ -163,13 +165,7 @@ export function ScheduleEditor({ schedule }: { schedule?: Schedule }) {
         }}
       />
       {schedule ? <OptionsSummary schedule={input} /> : optionFields}
-      {/* At the end of a phone's list of days, the header has scrolled out of view. */}
-      {isPhone && form.isDirty && (
-        <>
-          <SaveNotice form={form} />
-          <SaveButton form={form} label={t('save')} disabled={isSaveBlocked} />
-        </>
-      )}
+      <EditorFooter form={form} label={t('save')} disabled={isSaveBlocked} />
       {editedSlot && (
         <SlotSheet
           slot={editedSlot}

@@ -20,17 +20,14 @@ import { OverlapNotice } from './OverlapNotice';
 
 const DEFAULT_LEVEL = 80;
 
-export interface SlotListProps {
+interface SlotSheetProps {
+  /** The entry of `slots` to edit, or the initial values of a slot to add. */
+  slot: Slot;
   slots: Slot[];
   /** False when no target has levels. */
   allowsLevel: boolean;
   findOverlaps: (slots: Slot[]) => DraftOverlap[];
   onChange: (slots: Slot[]) => void;
-}
-
-interface SlotSheetProps extends SlotListProps {
-  /** The entry of `slots` to edit, or the initial values of a slot to add. */
-  slot: Slot;
   onClose: () => void;
 }
 
@@ -61,7 +58,8 @@ export function SlotSheet({
     onSuccess: onClose,
   });
 
-  const editedSlots = createSlots(form.values);
+  const isEmptyRange = form.values.start === form.values.end;
+  const editedSlots = isEmptyRange ? [] : createSlots(form.values);
   const overlaps = findOverlaps([...otherSlots, ...editedSlots]).filter((overlap) =>
     editedSlots.includes(overlap.slot),
   );

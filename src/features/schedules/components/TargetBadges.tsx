@@ -10,7 +10,7 @@ const MAX_BADGE_COUNT = 4;
 export function TargetBadges({ targetIds, showsAll }: { targetIds: string[]; showsAll?: boolean }) {
   const { t } = useTranslation('schedules');
   const groups = useGroups().data ?? [];
-  const targets = useTargets().targetOptions.filter(({ value }) => targetIds.includes(value));
+  const targets = useTargets().listTargetOptions(targetIds);
   const visibleTargets = showsAll ? targets : targets.slice(0, MAX_BADGE_COUNT);
   const remainingCount = targets.length - visibleTargets.length;
   return (

@@ -8,7 +8,12 @@ import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/lib/theme';
 import { Row } from '@/shared/components/Row';
 import { Text } from '@/shared/components/Text';
 import { getOpenMinutes, type MinuteRange } from '@watthall/core/locations/weekHours';
-import { listDaySegments, listFreeRanges, type TimeRange } from '@watthall/core/schedules/editing';
+import {
+  listDaySegments,
+  listFreeRanges,
+  type SlotSegment,
+  type TimeRange,
+} from '@watthall/core/schedules/editing';
 import { parseClockTime } from '@watthall/core/time/calendar';
 import { MINUTES_PER_DAY } from '@watthall/core/time/durations';
 
@@ -34,6 +39,7 @@ const DAY_LABEL_WIDTH = 48;
 const DEFAULT_TRACK_WIDTH = 740;
 /** A narrower block has no text, and is repeated at full size below its row. */
 const MIN_LABELED_BLOCK_WIDTHS = { clock24: 58, clock12: 72 };
+const THIRD_DIGIT_WIDTH = 8;
 
 function parseTimeRange({ start, end }: TimeRange): MinuteRange {
   return { start: parseClockTime(start), end: parseClockTime(end) };
@@ -68,10 +74,11 @@ function DayRow({
   const segments = listDaySegments(slots, weekday);
   const narrowSegments = segments.filter(isNarrow);
 
-  function isNarrow(range: TimeRange): boolean {
-    const { start, end } = parseTimeRange(range);
+  function isNarrow(segment: SlotSegment): boolean {
+    const { start, end } = parseTimeRange(segment);
     const width = ((end - start) / MINUTES_PER_DAY) * trackWidth;
-    return width < MIN_LABELED_BLOCK_WIDTHS[uses24HourClock ? 'clock24' : 'clock12'];
+    const minWidth = MIN_LABELED_BLOCK_WIDTHS[uses24HourClock ? 'clock24' : 'clock12'];
+    return width < minWidth + (segment.slot.level === 100 ? THIRD_DIGIT_WIDTH : 0);
   }
 
   return (

@@ -24,7 +24,7 @@ export function useOverlapText() {
     if (!device) return t('overlap.withoutDevices', times);
     const devices =
       otherDevices.length > 0
-        ? t('groups:namesAndMore', { names: device.name, remainingCount: otherDevices.length })
+        ? t('groups:namesAndMore', { names: device.name, count: otherDevices.length })
         : device.name;
     return t('overlap.withDevices', { ...times, devices });
   }

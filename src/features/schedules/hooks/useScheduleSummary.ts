@@ -1,56 +1,42 @@
-import { useTranslation } from 'react-i18next';
-
+import { useWeekdaysText } from '@/features/automation/hooks/useWeekdaysText';
 import { useFormatters } from '@/lib/format/useFormatters';
-import { isOvernightSlot, joinOvernightSlots } from '@watthall/core/schedules/overnight';
-import type { Schedule, Slot } from '@watthall/core/schedules/schemas';
+import type { TimeRange } from '@watthall/core/schedules/editing';
+import { joinOvernightSlots } from '@watthall/core/schedules/overnight';
+import type { Schedule } from '@watthall/core/schedules/schemas';
 
-const MIN_RANGE_DAY_COUNT = 3;
+import { useSlotText } from './useSlotText';
 
-/** The earliest start and the latest end of `slots`, which must not be empty. */
-function getTimeSpan(slots: Slot[]): Pick<Slot, 'start' | 'end'> {
-  const overnightSlots = slots.filter(isOvernightSlot);
-  const starts = slots.map(({ start }) => start);
-  const ends = (overnightSlots.length > 0 ? overnightSlots : slots).map(({ end }) => end);
-  return {
-    start: starts.reduce((earliest, start) => (start < earliest ? start : earliest)),
-    end: ends.reduce((latest, end) => (end > latest ? end : latest)),
-  };
+/** `ranges` must start on the same day and must not overlap. */
+function mergeAdjacentRanges(ranges: TimeRange[]): TimeRange[] {
+  const sortedRanges = [...ranges].sort((first, second) => first.start.localeCompare(second.start));
+  const mergedRanges: TimeRange[] = [];
+  for (const { start, end } of sortedRanges) {
+    const previous = mergedRanges.at(-1);
+    if (previous?.end === start) previous.end = end;
+    else mergedRanges.push({ start, end });
+  }
+  return mergedRanges;
 }
 
 export function useScheduleSummary() {
-  const { t } = useTranslation('schedules');
-  const { formatClockTime, formatWeekday, orderedWeekdays } = useFormatters();
+  const { orderedWeekdays } = useFormatters();
+  const { formatTimeRange } = useSlotText();
+  const { formatWeekdays } = useWeekdaysText();
 
-  /** For example "Mon–Fri", "Sat, Sun" or "Daily". */
-  function formatWeekdays(weekdays: readonly number[]): string {
-    if (orderedWeekdays.every((weekday) => weekdays.includes(weekday))) return t('summary.daily');
-    const ranges: string[][] = [[]];
-    for (const weekday of orderedWeekdays) {
-      if (weekdays.includes(weekday)) ranges.at(-1)?.push(formatWeekday(weekday, 'short'));
-      else ranges.push([]);
-    }
-    return ranges
-      .flatMap((names) =>
-        names.length >= MIN_RANGE_DAY_COUNT ? `${names[0]}–${names.at(-1)}` : names,
-      )
-      .join(', ');
-  }
-
-  /** For example "Mon–Fri 07:00–21:00 · Sat 09:00–14:00". */
+  /** For example "Mon–Fri 07:00–09:00, 17:00–21:00 · Sat 09:00–14:00". */
   function summarizeSchedule({ slots }: Pick<Schedule, 'slots'>): string {
     const joinedSlots = joinOvernightSlots(slots);
-    const weekdaysBySpan = new Map<string, number[]>();
+    const weekdaysByTimes = new Map<string, number[]>();
     for (const weekday of orderedWeekdays) {
       const daySlots = joinedSlots.filter((slot) => slot.weekday === weekday);
       if (daySlots.length === 0) continue;
-      const { start, end } = getTimeSpan(daySlots);
-      const span = `${formatClockTime(start)}–${formatClockTime(end)}`;
-      weekdaysBySpan.set(span, [...(weekdaysBySpan.get(span) ?? []), weekday]);
+      const times = mergeAdjacentRanges(daySlots).map(formatTimeRange).join(', ');
+      weekdaysByTimes.set(times, [...(weekdaysByTimes.get(times) ?? []), weekday]);
     }
-    return [...weekdaysBySpan]
-      .map(([span, weekdays]) => `${formatWeekdays(weekdays)} ${span}`)
+    return [...weekdaysByTimes]
+      .map(([times, weekdays]) => `${formatWeekdays(weekdays)} ${times}`)
       .join(' · ');
   }
 
-  return { formatWeekdays, summarizeSchedule };
+  return { summarizeSchedule };
 }

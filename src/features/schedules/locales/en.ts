@@ -59,7 +59,6 @@ export const schedulesEn = {
     sweepMin: 'Off again after',
   },
   summary: {
-    daily: 'Daily',
     disabled: 'This schedule is disabled and switches nothing.',
     runsOnClosedDays: 'Also runs on closed days.',
     skipsClosedDays: 'Starts nothing on closed days.',

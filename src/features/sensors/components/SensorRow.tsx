@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/shared/components/Badge';
 import { ListRow } from '@/shared/components/ListRow';
 import { Text } from '@/shared/components/Text';
+import { useLayout } from '@/shared/hooks/useLayout';
 import { BAND_TONES } from '@/shared/measurements/metricFormats';
 import { useMeasurementText } from '@/shared/measurements/useMeasurementText';
 import { rateValue, type Limit } from '@watthall/core/health/limits';
@@ -27,6 +28,7 @@ interface SensorRowProps {
 
 export function SensorRow({ sensor, metric, limits, selected, onPress }: SensorRowProps) {
   const { t } = useTranslation('measurements');
+  const { isPhone } = useLayout();
   const { formatReading } = useMeasurementText();
   const { isLive, notLiveLabel, lastSeenText } = useUnitStatus(sensor);
   const value = getSensorValue(sensor, metric);
@@ -61,7 +63,9 @@ export function SensorRow({ sensor, metric, limits, selected, onPress }: SensorR
       icon="leaf"
       tone={tone}
       title={sensor.name}
-      subtitle={[...otherReadings, lastSeenText].join(' · ')}
+      subtitle={[otherReadings.join(' · '), lastSeenText]
+        .filter(Boolean)
+        .join(isPhone ? '\n' : ' · ')}
       trailing={sensor.lastSeen ? reading : <Badge label={notLiveLabel} />}
       selected={selected}
       onPress={onPress}

@@ -10,14 +10,14 @@ export const sensorsDe: Translation<typeof sensorsEn> = {
   channel: 'Kanal {{channel}}',
   firmware: 'Firmware {{version}}',
   firmwareUnknown: 'Firmware unbekannt',
-  seen: 'gesehen {{time}}',
-  neverSeen: 'nie gesehen',
+  seen: 'Kontakt {{time}}',
+  neverSeen: 'noch kein Kontakt',
   sort: {
     label: 'Sortieren nach',
     name: 'Name',
-    lastSeen: 'Zuletzt gesehen',
-    ascending: 'Aufsteigend. Zu absteigend wechseln',
-    descending: 'Absteigend. Zu aufsteigend wechseln',
+    lastSeen: 'Letzter Kontakt',
+    ascending: 'Aufsteigend sortiert. Reihenfolge umkehren',
+    descending: 'Absteigend sortiert. Reihenfolge umkehren',
   },
   states: { on: 'Ein', off: 'Aus', unknown: 'Unbekannt' },
   status: {
@@ -32,7 +32,7 @@ export const sensorsDe: Translation<typeof sensorsEn> = {
       'Nicht aktuell: Der Controller ist offline. Der letzte Wert ist von {{time}}.',
     neverSeen:
       'Es ist noch kein Wert eingetroffen. Prüfen Sie die Stromversorgung und ob der Controller online ist.',
-    notConnected: 'Nicht verbunden. Ein Admin kann unter „Bearbeiten“ die Hardware zuordnen.',
+    notConnected: 'Nicht verbunden. Ein Admin kann unter „Einrichtung“ die Hardware zuordnen.',
   },
   air: {
     title: 'Raumluftqualität',
