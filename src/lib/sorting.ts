@@ -18,3 +18,10 @@ export function sortRows<Row>(
     return sign * collator.compare(String(first), String(second));
   });
 }
+
+export function sortByName<Row extends { name: string }>(
+  rows: readonly Row[],
+  locale: string,
+): Row[] {
+  return sortRows(rows, ({ name }) => name, 'ascending', locale);
+}

@@ -78,7 +78,7 @@ export function resolveLogEntry(
 ): void {
   function resolveEntry(entry: LogEntry): LogEntry {
     const resultsByDeviceId = new Map<string, DeviceResult>();
-    // The server's list decides, because someone else may have changed a group's members.
+    // `statusesByDeviceId` is authoritative, since another user may have changed a group's members.
     for (const [deviceId, status] of statusesByDeviceId) {
       const result = entry.resultsByDeviceId.get(deviceId);
       const previousControl = result?.previousControl ?? null;

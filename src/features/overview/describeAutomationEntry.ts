@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { getOutputKey } from '@/features/commands/hooks/useActionText';
+import { getOutputKey } from '@/features/commands/outputKey';
 import type { Formatters } from '@/lib/format/useFormatters';
 import type { Cause } from '@watthall/core/devices/control';
 import type { Device } from '@watthall/core/devices/schemas';

@@ -1,4 +1,4 @@
-import { sortRows, type SortDirection, type SortValue } from '@/lib/sorting';
+import { sortByName, sortRows, type SortDirection, type SortValue } from '@/lib/sorting';
 import type { AirMetric } from '@watthall/core/readings/metrics';
 import type { Sensor } from '@watthall/core/sensors/schemas';
 
@@ -38,6 +38,6 @@ export function sortSensors(
   { key, direction }: SensorSort,
   locale: string,
 ): Sensor[] {
-  const sensorsByName = sortRows(sensors, ({ name }) => name, 'ascending', locale);
+  const sensorsByName = sortByName(sensors, locale);
   return sortRows(sensorsByName, (sensor) => getSortValue(sensor, key), direction, locale);
 }

@@ -6,7 +6,7 @@ import type { IconName } from '@/shared/components/Icon';
 
 import type { CommandStatus } from '../commandLog';
 import type { DeviceStatus } from '../deviceStatus';
-import { getOutputKey } from '../hooks/useActionText';
+import { getOutputKey } from '../outputKey';
 
 export const COMMAND_BADGES: Record<CommandStatus, { tone: Tone; icon: IconName }> = {
   pending: { tone: 'warning', icon: 'time-outline' },

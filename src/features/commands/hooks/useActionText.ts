@@ -2,15 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Action, Output } from '@watthall/core/devices/control';
 
+import { getOutputKey } from '../outputKey';
+
 interface ActionValues {
   action: Action;
   level?: number | null;
   onlyLower?: boolean;
-}
-
-/** Selects the translation of an output: `level` for a device with levels that is on. */
-export function getOutputKey({ state, level }: Output): 'on' | 'off' | 'level' {
-  return state === 'on' && level !== null ? 'level' : state;
 }
 
 function getActionKey({ action, level, onlyLower }: ActionValues) {

@@ -8,7 +8,7 @@ import type { CommandRequest } from '../commandLog';
 
 // A command to one device is returned as a batch of one, so that both kinds are tracked alike.
 
-/** A short wait shows a group's progress while one of its members is silent. */
+/** A short `wait` returns a group's partial result while a member's command is still pending. */
 const STATUS_OPTIONS = { query: { wait: 1 }, timeout: 4 * SECOND_MS };
 
 export async function createDeviceCommand(

@@ -30,7 +30,7 @@ import { enqueueRequest } from './requestQueue';
 
 const RETRY_DELAY_MS = SECOND_MS;
 
-/** After these errors, the server may have accepted the command all the same. */
+/** After these errors, the server may still have accepted the command. */
 const AMBIGUOUS_ERROR_KINDS: ErrorKind[] = ['unreachable', 'timeout', 'unexpected'];
 
 interface Submission {

@@ -14,7 +14,7 @@ import type { Group } from '@watthall/core/groups/schemas';
 
 import { DeviceRow } from './DeviceRow';
 
-const LIST_KINDS = ['device', 'group'] as const;
+export const LIST_KINDS = ['device', 'group'] as const;
 export type ListKind = (typeof LIST_KINDS)[number];
 export type ListItem = Device | Group;
 

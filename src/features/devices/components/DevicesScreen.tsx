@@ -9,45 +9,29 @@ import { useLive } from '@/features/live/hooks/useLive';
 import { LocationPage } from '@/features/locations/components/LocationPage';
 import { AddUnitSheet } from '@/features/units/components/AddUnitSheet';
 import { useAddUnitAction } from '@/features/units/hooks/useAddUnitAction';
-import { useFormatters } from '@/lib/format/useFormatters';
-import { sortRows } from '@/lib/sorting';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { HeaderAction } from '@/shared/components/HeaderAction';
 import { MissingItemState } from '@/shared/components/MissingItemState';
 import { QueryBoundary } from '@/shared/components/QueryBoundary';
 import { SplitView } from '@/shared/components/SplitView';
-import { useLayout } from '@/shared/hooks/useLayout';
-import { useSelection } from '@/shared/hooks/useSelection';
+import { useSegmentedList } from '@/shared/hooks/useSegmentedList';
 
 import { DEVICE_ICONS, USAGE_ICONS } from '../icons';
 import { DeviceDetail } from './DeviceDetail';
-import { DeviceList, isGroup, type ListItem, type ListKind } from './DeviceList';
+import { DeviceList, isGroup, LIST_KINDS, type ListItem, type ListKind } from './DeviceList';
 
 export function DevicesScreen() {
   const { t } = useTranslation(['devices', 'groups']);
-  const { locale } = useFormatters();
-  const { isWide } = useLayout();
   const { canAdminister, canOperate, isOffline } = usePermissions();
   const { devices } = useLive();
   const groupsQuery = useGroups();
   const addUnitAction = useAddUnitAction('device');
-  const { selectedId, selectItem } = useSelection();
-  const [chosenKind, setChosenKind] = useState<ListKind>('device');
-  const [isAddingGroup, setIsAddingGroup] = useState(false);
-
-  // A link can select an item of the segment that is not chosen.
-  const groups = groupsQuery.data ?? [];
-  const selectedItem = [...devices, ...groups].find(({ id }) => id === selectedId);
-  const selectedKind = selectedItem && (isGroup(selectedItem) ? 'group' : 'device');
-  const kind = selectedKind ?? chosenKind;
-  const items = sortRows<ListItem>(
-    kind === 'group' ? groups : devices,
-    ({ name }) => name,
-    'ascending',
-    locale,
+  const { kind, selectKind, itemsByName, detailItem } = useSegmentedList<ListKind, ListItem>(
+    LIST_KINDS,
+    { device: devices, group: groupsQuery.data ?? [] },
   );
-  const detailItem = selectedId === null && isWide ? items[0] : selectedItem;
+  const [isAddingGroup, setIsAddingGroup] = useState(false);
 
   const addGroupProps = {
     icon: 'add',
@@ -56,11 +40,6 @@ export function DevicesScreen() {
     disabled: isOffline,
     onPress: () => setIsAddingGroup(true),
   } as const;
-
-  function selectKind(newKind: ListKind) {
-    setChosenKind(newKind);
-    selectItem(null);
-  }
 
   function renderEmptyState() {
     if (kind === 'device')
@@ -100,7 +79,7 @@ export function DevicesScreen() {
     <DeviceList
       kind={kind}
       onKindChange={selectKind}
-      items={items}
+      items={itemsByName}
       highlightedId={detailItem?.id}
       emptyState={renderEmptyState()}
     />
@@ -114,7 +93,7 @@ export function DevicesScreen() {
           : canAdminister && <HeaderAction {...addUnitAction.buttonProps} />
       }
     >
-      {items.length === 0 ? (
+      {itemsByName.length === 0 ? (
         list
       ) : (
         <SplitView list={list} listWidth="42%" detail={renderDetail()} />

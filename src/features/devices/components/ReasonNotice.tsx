@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/features/accounts/hooks/useAccount';
-import { getOutputKey } from '@/features/commands/hooks/useActionText';
 import { useControlState } from '@/features/commands/hooks/useControlState';
+import { getOutputKey } from '@/features/commands/outputKey';
 import { sendDeviceCommand } from '@/features/commands/services/sendCommand';
 import { useLive } from '@/features/live/hooks/useLive';
 import { useFormatters } from '@/lib/format/useFormatters';

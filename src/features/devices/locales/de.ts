@@ -80,7 +80,6 @@ export const devicesDe: Translation<typeof devicesEn> = {
   usedBy: {
     title: 'Verwendet von',
     none: 'Kommt in keinem Zeitplan und keiner Regel vor.',
-    disabled: 'Deaktiviert',
   },
   activity: {
     title: 'Aktivität',

@@ -63,7 +63,7 @@ export const devicesEn = {
     },
     nothingPlanned: 'No change is planned.',
   },
-  usedBy: { title: 'Used by', none: 'No schedule or rule uses this.', disabled: 'Disabled' },
+  usedBy: { title: 'Used by', none: 'No schedule or rule uses this.' },
   activity: {
     title: 'Activity',
     empty: 'Each change will be listed here with its cause.',

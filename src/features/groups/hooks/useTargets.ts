@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DEVICE_ICONS, USAGE_ICONS } from '@/features/devices/icons';
 import { useLive } from '@/features/live/hooks/useLive';
 import { useFormatters } from '@/lib/format/useFormatters';
-import { sortRows } from '@/lib/sorting';
+import { sortByName } from '@/lib/sorting';
 import type { Option } from '@/shared/components/option';
 import type { Device } from '@watthall/core/devices/schemas';
 import { isSwitchable } from '@watthall/core/devices/types';
@@ -18,10 +18,8 @@ export function useTargets() {
   const { t } = useTranslation(['groups', 'devices']);
   const { locale } = useFormatters();
   const groups = useGroups().data ?? [];
-  const devices = sortRows(
+  const devices = sortByName(
     useLive().devices.filter(({ type }) => isSwitchable(type)),
-    ({ name }) => name,
-    'ascending',
     locale,
   );
 

@@ -17,7 +17,7 @@ interface HistoryCardProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** While another period loads, the previous one stays dimmed so that the page does not jump. */
+/** While another period loads, the previous one stays dimmed to avoid a layout shift. */
 export function HistoryCard<Data>({
   title,
   actions,

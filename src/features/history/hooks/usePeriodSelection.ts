@@ -10,7 +10,7 @@ import type { HistoryScope } from '../services/history.service';
 export function usePeriodSelection(source: Pick<Unit, 'id' | 'locationId'>) {
   const today = useLive().localTime.slice(0, 10);
   const [period, selectPeriod] = useState<HistoryPeriod>('day');
-  // Null follows the current date, so that a screen left open moves on at midnight.
+  // Null follows the current date, so that `range` advances at midnight.
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const range = getPeriodRange(period, selectedDate ?? today);
   const scope: HistoryScope = { sourceId: source.id, locationId: source.locationId, period, range };

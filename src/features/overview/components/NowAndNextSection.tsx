@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { USAGE_ICONS } from '@/features/devices/icons';
 import { useLive } from '@/features/live/hooks/useLive';
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
 import { openLocation } from '@/features/locations/services/locationRoutes';
@@ -14,10 +15,10 @@ function getEntrySubject({ cause, devices }: AutomationEntry) {
   switch (cause.kind) {
     case 'rule':
     case 'ruleEnd':
-      return { icon: 'git-branch', tone: 'info', tab: 'rules', id: cause.id } as const;
+      return { ...USAGE_ICONS.rule, tab: 'rules', id: cause.id } as const;
     case 'schedule':
     case 'sweep':
-      return { icon: 'calendar', tone: 'success', tab: 'schedules', id: cause.id } as const;
+      return { ...USAGE_ICONS.schedule, tab: 'schedules', id: cause.id } as const;
     default:
       return { icon: 'hand-left', tone: 'warning', tab: 'devices', id: devices[0].id } as const;
   }

@@ -12,7 +12,7 @@ import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 
-/** Leads through the hardware setup of a location that has no units. */
+/** The steps of the hardware setup, for a location that has no units. */
 export function SetupSection({ addDeviceProps }: { addDeviceProps: ButtonProps }) {
   const { t } = useTranslation('overview');
   const { id } = useCurrentLocation();

@@ -1,6 +1,6 @@
 import { useLive } from '@/features/live/hooks/useLive';
 import { useFormatters } from '@/lib/format/useFormatters';
-import { sortRows } from '@/lib/sorting';
+import { sortByName } from '@/lib/sorting';
 import type { EventKind } from '@watthall/core/rules/draft';
 import type { Unit } from '@watthall/core/units/schemas';
 
@@ -17,7 +17,7 @@ export function useRuleSources() {
       input: inputs,
       timer: [],
     };
-    return sortRows(sourcesByKind[kind], ({ name }) => name, 'ascending', locale);
+    return sortByName(sourcesByKind[kind], locale);
   }
 
   function findSource(kind: EventKind, sourceId: string): Unit | undefined {

@@ -2,7 +2,7 @@ import { OnTimeCard } from '@/features/history/components/OnTimeCard';
 import { UnitSetupCard } from '@/features/units/components/UnitSetupCard';
 import type { ExternalInput } from '@watthall/core/inputs/schemas';
 
-import { InputStateBadge } from './InputRow';
+import { InputStateBadge } from './InputStateBadge';
 import { UnitSummaryCard } from './UnitSummaryCard';
 
 export function InputDetail({ input }: { input: ExternalInput }) {

@@ -1,30 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/shared/components/Badge';
 import { ListRow } from '@/shared/components/ListRow';
 import type { ExternalInput } from '@watthall/core/inputs/schemas';
 
 import { useUnitStatus } from '../hooks/useUnitStatus';
+import { InputStateBadge } from './InputStateBadge';
 
-interface InputProps {
+interface InputRowProps {
   input: ExternalInput;
+  selected: boolean;
+  onPress: () => void;
 }
 
-export function InputStateBadge({ input }: InputProps) {
-  const { t } = useTranslation('sensors');
-  const { isLive, notLiveLabel } = useUnitStatus(input);
-  const stateLabel = t(`states.${input.state}`);
-  if (isLive) return <Badge label={stateLabel} tone={input.state === 'on' ? 'info' : 'neutral'} />;
-  return (
-    <Badge label={input.state === 'unknown' ? notLiveLabel : `${stateLabel} · ${notLiveLabel}`} />
-  );
-}
-
-export function InputRow({
-  input,
-  selected,
-  onPress,
-}: InputProps & { selected: boolean; onPress: () => void }) {
+export function InputRow({ input, selected, onPress }: InputRowProps) {
   const { t } = useTranslation('sensors');
   const { isLive, lastSeenText } = useUnitStatus(input);
   return (

@@ -9,7 +9,6 @@ import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocatio
 import { AddUnitSheet } from '@/features/units/components/AddUnitSheet';
 import { useAddUnitAction } from '@/features/units/hooks/useAddUnitAction';
 import { useFormatters } from '@/lib/format/useFormatters';
-import { sortRows } from '@/lib/sorting';
 import { Button } from '@/shared/components/Button';
 import { HeaderAction } from '@/shared/components/HeaderAction';
 import { ListCard } from '@/shared/components/ListCard';
@@ -17,7 +16,7 @@ import { MissingItemState } from '@/shared/components/MissingItemState';
 import { Row } from '@/shared/components/Row';
 import { Segments } from '@/shared/components/Segments';
 import { SplitView } from '@/shared/components/SplitView';
-import { useLayout } from '@/shared/hooks/useLayout';
+import { useSegmentedList } from '@/shared/hooks/useSegmentedList';
 import { useSelection } from '@/shared/hooks/useSelection';
 import { listLimits } from '@watthall/core/health/limits';
 import type { ExternalInput } from '@watthall/core/inputs/schemas';
@@ -43,34 +42,21 @@ function isInput(unit: ListedUnit): unit is ExternalInput {
 export function SensorsScreen() {
   const { t } = useTranslation('sensors');
   const { locale } = useFormatters();
-  const { isWide } = useLayout();
   const { outdoorCo2Ppm } = useCurrentLocation();
   const { canAdminister } = usePermissions();
   const { sensors, inputs } = useLive();
-  const { selectedId, selectItem } = useSelection();
-  const [chosenKind, setChosenKind] = useState<ListKind>('sensor');
+  const { selectItem } = useSelection();
   const [sort, setSort] = useState<SensorSort>({ key: 'name', direction: 'ascending' });
   const { standard, setStandard } = useSelectedStandard();
 
-  // A link can select a unit of the segment that is not chosen.
-  const selectedUnit = [...sensors, ...inputs].find(({ id }) => id === selectedId);
-  const selectedKind = selectedUnit && (isInput(selectedUnit) ? 'input' : 'sensor');
-  const kind = selectedKind ?? chosenKind;
+  const {
+    kind,
+    selectKind,
+    itemsByName,
+    detailItem: detailUnit,
+  } = useSegmentedList<ListKind, ListedUnit>(LIST_KINDS, { sensor: sensors, input: inputs });
   const addUnitAction = useAddUnitAction(kind);
-  const unitsByName = sortRows<ListedUnit>(
-    kind === 'input' ? inputs : sensors,
-    ({ name }) => name,
-    'ascending',
-    locale,
-  );
-  const units = kind === 'input' ? unitsByName : sortSensors(sensors, sort, locale);
-  // The default is the first by name, since an order by value changes with every poll.
-  const detailUnit = selectedId === null && isWide ? unitsByName[0] : selectedUnit;
-
-  function selectKind(newKind: ListKind) {
-    setChosenKind(newKind);
-    selectItem(null);
-  }
+  const units = kind === 'input' ? itemsByName : sortSensors(sensors, sort, locale);
 
   function renderRow(unit: ListedUnit) {
     const rowProps = { selected: unit.id === detailUnit?.id, onPress: () => selectItem(unit.id) };
