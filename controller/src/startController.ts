@@ -11,7 +11,7 @@ import type { Store } from './store/store';
 export interface RunningController {
   /** Stores what is pending, and closes every connection. */
   stop(): Promise<void>;
-  /** Resolves after `stop`, and rejects if the controller cannot go on. */
+  /** Resolves after `stop`, and rejects on a fatal error. */
   stopped: Promise<void>;
 }
 

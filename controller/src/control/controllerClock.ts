@@ -3,9 +3,9 @@ import { uptime } from 'node:os';
 import { MAX_READING_AGE_MS } from '@watthall/core/readings/metrics';
 import { MINUTE_MS, SECOND_MS } from '@watthall/core/time/durations';
 
-/** Smaller differences are left alone, so that network jitter does not move the clock. */
+/** Smaller differences are ignored, so that network jitter does not move the clock. */
 const TOLERANCE_MS = 1000;
-/** After a step back up to this size the time stands still, which keeps timestamps in order. */
+/** A backward step up to this size pauses `getTime`, which keeps timestamps monotonic. */
 const MAX_PAUSE_MS = 5000;
 /** A start with less system uptime than this follows a boot. */
 const MAX_BOOT_DURATION_MS = 5 * MINUTE_MS;
@@ -32,8 +32,8 @@ export interface ClockChange {
 }
 
 /**
- * The time that the controller goes by: the server's once it has answered, before that the
- * system's, and while the system's is earlier than `lastStoredTime`, that plus the uptime.
+ * Follows the server's time once it is known, and the system time until then. While the system
+ * time is earlier than `lastStoredTime`, it counts on from `lastStoredTime` and is not trusted.
  */
 export class ControllerClock {
   isTrusted: boolean;

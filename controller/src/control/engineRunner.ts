@@ -11,15 +11,15 @@ import type { Outbox } from '../link/outbox';
 import { STATE_KEYS, type StoredState } from './storedState';
 
 /**
- * Only decisions are worth a disk sync. A command that is not yet confirmed is none:
- * it has expired by the time the box is back from a power cut.
+ * True if the result has a write, event or acknowledgement. An unconfirmed command needs no disk
+ * sync, since it expires before the controller can restart after a power loss.
  */
 function needsSync(input: EngineInput, { writes, events, acknowledgements }: EngineResult) {
   if (acknowledgements.length > 0) return true;
   return input.kind !== 'command' && writes.length + events.length > 0;
 }
 
-/** Feeds the engine, stores what it decides, and only then lets that take effect. */
+/** Runs the engine, and persists each result before performing its writes and acknowledgements. */
 export class EngineRunner {
   private readonly memory: EngineMemory;
   private config: CompiledConfig;

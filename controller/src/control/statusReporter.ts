@@ -1,6 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { ControllerHealth, DiscoveredUnit } from '@watthall/core/controllers/schemas';
+import {
+  MAX_DISCOVERED_UNITS,
+  MAX_DRIVER_FAULTS,
+  type ControllerHealth,
+  type DiscoveredUnit,
+} from '@watthall/core/controllers/schemas';
 import { MINUTE_MS, SECOND_MS } from '@watthall/core/time/durations';
 
 import type { ControllerContext } from '../context';
@@ -9,9 +14,6 @@ import type { Outbox } from '../link/outbox';
 
 const HEALTH_INTERVAL_MS = 5 * MINUTE_MS;
 const BACKLOG_PROGRESS_INTERVAL_MS = 5 * SECOND_MS;
-/** The limits of the `health` and `discovery` events. */
-const MAX_DRIVER_FAULTS = 200;
-const MAX_DISCOVERED_UNITS = 5000;
 
 /** Returns the part of `health` whose change is reported at once. */
 function summarizeHealth({ backlogCount, storageFault, driverFaults }: ControllerHealth) {

@@ -10,7 +10,7 @@ export function encodeLevel(level: number, fullScale: number): number {
 
 /**
  * Converts the raw level of a device that is on. On hardware with fewer than 100 steps several
- * levels share a raw value, and `writtenLevel` selects the one that was asked for.
+ * levels share a raw value, and `writtenLevel` selects the one that was requested.
  */
 export function decodeLevel(raw: number, fullScale: number, writtenLevel: number | null): number {
   if (writtenLevel && encodeLevel(writtenLevel, fullScale) === raw) return writtenLevel;

@@ -1,4 +1,4 @@
-/** Describes the root cause. modbus-serial rejects with objects that are no `Error`. */
+/** Describes the root cause. modbus-serial rejects with objects that are not an `Error`. */
 export function getErrorMessage(error: unknown): string {
   const { message, code, cause } = Object(error) as Partial<NodeJS.ErrnoException>;
   return cause ? getErrorMessage(cause) : message || code || String(error);

@@ -15,7 +15,7 @@ const COMPACTION_INTERVAL_BYTES = 16 * 1024 * 1024;
 /** Well below the protocol's limits, so that a command never waits long behind one batch. */
 export const BATCH_LIMITS = { length: 500, bytes: 64 * 1024 };
 
-/** Sends the messages that are only on disk, oldest first, beside the live traffic. */
+/** Sends the messages that are only on disk, oldest first, concurrently with live messages. */
 export class BacklogSender {
   count: number;
   /** True from the loss of a message to the 30-day limit until the backlog is empty. */
@@ -48,7 +48,7 @@ export class BacklogSender {
     this.reader = new RangeReader(context.store, BATCH_LIMITS.bytes);
   }
 
-  /** Takes over the oldest live messages. */
+  /** Extends the backlog by `entries`, the oldest live messages. */
   addEntries(entries: StoreEntry[]): void {
     const lastEntry = entries.at(-1);
     if (!lastEntry) return;

@@ -11,7 +11,7 @@ const REJECTED_CONFIG_DELAY_MS = 1000;
 
 export interface InboxHandler {
   getConfigVersion(): number;
-  /** `transitMs` is the longest that `reply` can have been on the way. */
+  /** `transitMs` is an upper bound on the network latency of `reply`. */
   handleReply(reply: InboxReply, transitMs: number): Promise<void>;
   handleConnectionChange(isConnected: boolean): void;
 }

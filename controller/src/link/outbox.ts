@@ -57,7 +57,7 @@ export class Outbox {
     this.events.enqueue({ ...event, id: randomUUID(), ts } satisfies ControllerEvent);
   }
 
-  /** Retries from memory only: after the command's timeout, readings bring the true state. */
+  /** Retries from memory only: after the command's timeout, telemetry reports the actual state. */
   async sendAcknowledgement(acknowledgement: Acknowledgement): Promise<void> {
     const { link, logger, signal } = this.context;
     const backoff = new Backoff(100, 2000);

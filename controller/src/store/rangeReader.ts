@@ -1,8 +1,8 @@
 import type { KeyRange, Store, StoreEntry, StoreIterator } from './store';
 
 /**
- * Reads a long range piece by piece through one iterator. A new iterator for each piece would
- * cost some 60 MB, because LevelDB's binding frees a closed one only in a full garbage collection.
+ * Reads a long range in batches through one iterator. A new iterator for each batch would
+ * cost about 60 MB, because LevelDB's binding frees a closed one only in a full garbage collection.
  */
 export class RangeReader {
   private iterator: StoreIterator | null = null;

@@ -18,7 +18,7 @@ export interface Store {
   /** Each `nextv` exceeds `maxBytes` by at most one entry. */
   createIterator(range: KeyRange, maxBytes: number): StoreIterator;
   /**
-   * Applies `changes` atomically; null deletes a key. They survive the death of the process,
+   * Applies `changes` atomically; null deletes a key. They survive a process crash,
    * and with `sync` they and all earlier changes also survive a power cut.
    */
   write(changes: Map<string, string | null>, options: { sync: boolean }): Promise<void>;

@@ -12,6 +12,8 @@ import { channelSchema, UNIT_KINDS, unitSchema } from '../units/schemas';
 import { driverFaultSchema } from './driverFaults';
 
 export const CONTROLLER_OFFLINE_AFTER_MS = 5 * MINUTE_MS;
+export const MAX_DRIVER_FAULTS = 200;
+export const MAX_DISCOVERED_UNITS = 5000;
 
 export const serialSchema = createTextSchema(64).min(1);
 
@@ -45,7 +47,7 @@ export const controllerHealthSchema = z.object({
   /** The controller's system clock minus the server's. */
   clockDriftMs: z.number(),
   storageFault: z.enum(['diskFull', 'bufferFull']).nullable(),
-  driverFaults: z.array(driverFaultSchema).max(200),
+  driverFaults: z.array(driverFaultSchema).max(MAX_DRIVER_FAULTS),
 });
 export type ControllerHealth = z.infer<typeof controllerHealthSchema>;
 

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import { createTextSchema, idSchema, timestampSchema } from '../api/fields';
-import { controllerHealthSchema, discoveredUnitSchema } from '../controllers/schemas';
+import {
+  controllerHealthSchema,
+  discoveredUnitSchema,
+  MAX_DISCOVERED_UNITS,
+} from '../controllers/schemas';
 import { causeSchema, controlStatusSchema, outputSchema } from '../devices/control';
 import { channelSchema } from '../units/schemas';
 
@@ -31,7 +35,7 @@ export const controllerEventSchema = z.discriminatedUnion('kind', [
   }),
   defineEvent('health', controllerHealthSchema.shape),
   /** The complete list of hardware that the drivers can see. */
-  defineEvent('discovery', { units: z.array(discoveredUnitSchema).max(5000) }),
+  defineEvent('discovery', { units: z.array(discoveredUnitSchema).max(MAX_DISCOVERED_UNITS) }),
   defineEvent('configRejected', { version: z.int32(), message: createTextSchema(500) }),
   defineEvent('operationCompleted', { operationId: idSchema }),
 ]);

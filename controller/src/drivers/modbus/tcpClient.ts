@@ -10,7 +10,7 @@ import type { RegisterWrite } from './registers';
 /** "Gateway path unavailable" and "gateway target device failed to respond". */
 const GATEWAY_EXCEPTION_CODES = [0x0a, 0x0b];
 
-/** The unit or its gateway did not answer. Any other error means that the unit is alive. */
+/** The unit or its gateway did not respond. Any other error means that the unit is reachable. */
 export class NoResponseError extends Error {}
 
 /** One Modbus TCP connection, opened on demand. The caller makes one request at a time. */

@@ -7,10 +7,10 @@ import mqtt, { type MqttClient } from 'mqtt';
 import { Backoff } from '../../lib/backoff';
 import { getErrorMessage } from '../../lib/text';
 
-/** The client gives a silent broker up after 1.5 times this, which is within a command's 10 s. */
+/** The client disconnects after 1.5 times this without a packet, within the command timeout. */
 const KEEPALIVE_SECONDS = 5;
 const MAX_RECONNECT_DELAY_MS = 5000;
-/** Right after the start, a message waits this long at most for the first connection. */
+/** How long `publish` waits for the first connection. */
 const START_UP_TIMEOUT_MS = 1000;
 
 export interface BrokerHandlers {
@@ -19,7 +19,7 @@ export interface BrokerHandlers {
   onMessage(topic: string, payload: Buffer, retained: boolean): void;
 }
 
-/** An MQTT connection that delivers a message now or never: QoS 0, no queue, nothing retained. */
+/** An MQTT connection with at-most-once delivery: QoS 0, no offline queue and no retain flag. */
 export class BrokerConnection {
   private readonly client: MqttClient;
   private readonly startUp: Promise<unknown>;

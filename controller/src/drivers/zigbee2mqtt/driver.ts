@@ -11,14 +11,8 @@ import { parseBridgeDevices, type BridgeDevice } from './bridgeDevices';
 import { BrokerConnection } from './brokerConnection';
 import { discoverUnits } from './discovery';
 import { findMismatch } from './findMismatch';
-import {
-  decodePayload,
-  encodeSetPayload,
-  getPollProperties,
-  mapUnitWithDefaults,
-  type Payload,
-  type UnitMapping,
-} from './mapping';
+import { mapUnitWithDefaults, type UnitMapping } from './mapping';
+import { decodePayload, encodeSetPayload, getPollProperties, type Payload } from './payloads';
 import { ReplayFilter } from './replayFilter';
 
 const BASE_TOPIC = 'zigbee2mqtt';
@@ -148,7 +142,7 @@ export class ZigbeeDriver implements Driver {
     const payload = parseObject(text);
     const message = { name, text, retained, lastSeen: payload.last_seen };
     if (!this.replayFilter.acceptMessage(message, Date.now())) {
-      // Without `last_seen`, the answer to a poll can be mistaken for a replay: ask again.
+      // Without `last_seen`, a poll's response can be mistaken for a replay, so poll again.
       if (payload.last_seen === undefined) this.nextPollTimes.delete(name);
       return;
     }

@@ -1,13 +1,8 @@
-import type { Output } from '@watthall/core/devices/control';
 import { supportsLevel } from '@watthall/core/devices/types';
 import type { ConfigUnit } from '@watthall/core/protocol/config';
 import type { Metric } from '@watthall/core/readings/metrics';
 
-import type { UnitValues } from '../driver';
-import { decodeLevel, encodeLevel, scaleValue } from '../scaling';
-import { ACCESS, getStandardFeatures, INPUT_NAMES, type Feature } from './bridgeDevices';
-
-export type Payload = Record<string, unknown>;
+import { getStandardFeatures, INPUT_NAMES, type Feature } from './bridgeDevices';
 
 /** The factor to Watthall's unit for each unit in `exposes`; `none` applies when it names none. */
 type UnitFactors = Record<string, number>;
@@ -39,13 +34,12 @@ const AIR_MEASUREMENTS: MeasurementTable = {
   temperature: ['temp', { none: 1, '°C': 1 }],
   humidity: ['rh', { none: 1, '%': 1 }],
   pm25: ['pm25', { none: 1, 'ug/m3': 1 }],
-  // Without `none`: a unitless VOC index is no concentration.
+  // Without `none`: a unitless VOC index is not a concentration.
   voc: ['tvoc', { 'ug/m3': 1, 'mg/m3': 1000, ppb: 4.5, ppm: 4500 }],
 };
 
 const OUTPUT_TYPES = ['light', 'switch', 'fan'];
 const LEVEL_NAMES = ['brightness', 'speed'];
-const DEFAULT_FULL_SCALE = 254;
 
 /** The properties of a Zigbee device that make up one Watthall unit. */
 export interface UnitMapping {
@@ -120,61 +114,6 @@ export function mapUnitWithDefaults(
     ...(describesState ? described : standard),
     measurements: [...described.measurements, ...missingMeasurements],
   };
-}
-
-function getBinaryValues(feature: Feature): { on: unknown; off: unknown } {
-  // `contact` is true while closed, and the input is on while the door is open.
-  if (feature.name === 'contact') return { on: false, off: true };
-  const isOutput = feature.name === 'state';
-  return {
-    on: feature.value_on ?? (isOutput ? 'ON' : true),
-    off: feature.value_off ?? (isOutput ? 'OFF' : false),
-  };
-}
-
-function getFullScale(level: Feature): number {
-  return level.value_max ?? DEFAULT_FULL_SCALE;
-}
-
-export function decodePayload(
-  { states, level, measurements }: UnitMapping,
-  payload: Payload,
-  writtenLevel: number | null,
-): UnitValues {
-  const values: UnitValues = {};
-  for (const { feature, metric, factor } of measurements) {
-    const value = payload[feature.property];
-    if (typeof value === 'number') values[metric] = scaleValue(value, factor);
-  }
-  const state = states.find(({ property }) => property in payload);
-  if (!state) return values;
-  const { on, off } = getBinaryValues(state);
-  if (payload[state.property] === on) values.state = 1;
-  if (payload[state.property] === off) values.state = 0;
-
-  const rawLevel = level && payload[level.property];
-  if (level && values.state === 1 && typeof rawLevel === 'number') {
-    values.level = decodeLevel(rawLevel, getFullScale(level), writtenLevel);
-  }
-  return values;
-}
-
-/** Returns the `/set` payload, or null if the unit has nothing to switch. */
-export function encodeSetPayload({ states, level }: UnitMapping, output: Output): Payload | null {
-  const [state] = states;
-  if (!state) return null;
-  const { on, off } = getBinaryValues(state);
-  // Zigbee2MQTT turns ON with brightness 0 into brightness 1.
-  if (output.state === 'off' || output.level === 0) return { [state.property]: off };
-  if (!level || output.level === null) return { [state.property]: on };
-  return { [state.property]: on, [level.property]: encodeLevel(output.level, getFullScale(level)) };
-}
-
-/** Returns the properties to ask for in `/get`. */
-export function getPollProperties({ states, level, measurements }: UnitMapping): string[] {
-  return [...states, ...(level ? [level] : []), ...measurements.map(({ feature }) => feature)]
-    .filter(({ access }) => access & ACCESS.get)
-    .map(({ property }) => property);
 }
 
 export function isEmptyMapping({ states, measurements }: UnitMapping): boolean {

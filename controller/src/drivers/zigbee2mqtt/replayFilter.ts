@@ -24,7 +24,7 @@ function parseLastSeen(lastSeen: unknown): number | null {
   return typeof time === 'number' && Number.isFinite(time) ? time : null;
 }
 
-/** Tells a device's own reports from retained messages and from the bridge's replayed cache. */
+/** Distinguishes a device's reports from retained messages and the bridge's replayed cache. */
 export class ReplayFilter {
   private readonly previousMessages = new Map<string, { text: string; seenAt: number | null }>();
   private readonly namesSinceOnline = new Set<string>();
