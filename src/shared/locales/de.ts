@@ -122,6 +122,7 @@ export const commonDe: Translation<typeof commonEn> = {
   problems: {
     controlCharacter: 'Entfernen Sie Zeilenumbrüche und unsichtbare Zeichen.',
     countsInTotalRequired: 'Wählen Sie, ob dieser Zähler in die Summe eingeht.',
+    overloaded: 'Der Server ist ausgelastet. Versuchen Sie es gleich erneut.',
     databaseUnavailable:
       'Der Server erreicht seine Datenbank nicht. Versuchen Sie es gleich erneut.',
     dateOutOfRange: 'Wählen Sie ein Datum zwischen 2000 und 2100.',

@@ -114,6 +114,7 @@ export const commonEn = {
   problems: {
     controlCharacter: 'Remove line breaks and hidden characters.',
     countsInTotalRequired: 'Choose whether this meter counts in the total.',
+    overloaded: 'The server is busy. Try again in a moment.',
     databaseUnavailable: 'The server cannot reach its database. Try again in a moment.',
     dateOutOfRange: 'Choose a date between 2000 and 2100.',
     duplicateWeekday: 'Each weekday may appear only once.',
