@@ -7,7 +7,7 @@ import { runRollupStep } from './rollup/step';
 import { METRIC_GROUPS } from './rollup/tasks';
 
 /** Queries roll up what they need at once, so the job lets fresh readings accumulate this long. */
-const ROLLUP_DELAY_MS = 5 * MINUTE_MS;
+export const ROLLUP_DELAY_MS = 5 * MINUTE_MS;
 
 // While a backlog is still arriving, the same days would be worked out again after every batch.
 const SELECT_DUE_LOCATIONS = `
