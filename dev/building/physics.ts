@@ -31,7 +31,7 @@ function computeRamp(value: number, start: number, end: number): number {
 }
 
 /** Smooth noise between -1 and 1 that differs for each `name`. */
-export function computeNoise(name: string, instant: number, periodMs: number): number {
+function computeNoise(name: string, instant: number, periodMs: number): number {
   const seed = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   const phase = (2 * Math.PI * instant) / periodMs + seed;
   return (Math.sin(phase) + Math.sin(phase * 0.37 + seed) + Math.sin(phase * 2.31)) / 3;

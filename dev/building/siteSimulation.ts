@@ -14,7 +14,7 @@ import {
 } from './physics';
 import type { SimulatedHardware } from './simulatedHardware';
 
-/** A value fed in by hand stands this long before the simulation takes over again. */
+/** How long a value from `feedReading` overrides the simulated one. */
 const OVERRIDE_DURATION_MS = MINUTE_MS;
 const CO2_TIME_CONSTANT_MS = 5 * MINUTE_MS;
 /** Below the demo rule's limit at any time of day, so that the rule starts armed. */
@@ -56,7 +56,7 @@ export class SiteSimulation {
     }
   }
 
-  /** Makes the hardware on a channel report a value. For a device, that is a change at the wall. */
+  /** Makes the hardware on a channel report a value. For a device, that is a manual change. */
   feedReading({ sourceChannel, metric, value }: TelemetryReading): void {
     const unit = this.config.units.find(({ channel }) => channel === sourceChannel);
     if (!unit || !listFeedableMetrics(unit).includes(metric)) {

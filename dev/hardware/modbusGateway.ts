@@ -17,7 +17,7 @@ const FUNCTION_CODES = {
 } as const;
 const EXCEPTIONS = { illegalFunction: 1, illegalAddress: 2, targetFailedToRespond: 11 } as const;
 
-export interface ModbusRequest {
+interface ModbusRequest {
   unitId: number;
   functionCode: number;
   address: number;

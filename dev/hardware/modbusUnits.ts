@@ -4,7 +4,7 @@ export class SimulatedModbusUnit {
   readonly discreteInputs: boolean[] = [];
   readonly holdingRegisters: number[] = [];
   readonly inputRegisters: number[] = [];
-  /** While false, the unit is dead: the gateway sends no response for it. */
+  /** While false, the gateway sends no response for this unit. */
   responsive = true;
   /** While true, writes are answered but not applied, like a drive in local mode. */
   ignoresWrites = false;

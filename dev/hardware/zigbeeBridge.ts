@@ -13,7 +13,6 @@ export interface ZigbeeBridge {
   /** Pairs a unit: lists it in `bridge/devices`, then publishes its initial state. */
   addUnit(options: ZigbeeUnitOptions): SimulatedZigbeeUnit;
   getUnit(name: string): SimulatedZigbeeUnit | undefined;
-  removeUnit(name: string): void;
   /** Publishes `bridge/state`. Going online replays the cache, as Zigbee2MQTT's start-up does. */
   setOnline(online: boolean): void;
   /** Resolves once the broker has received everything published so far. */
@@ -90,10 +89,6 @@ export async function startZigbeeBridge(brokerUrl: string, setDelayMs = 0): Prom
       return unit;
     },
     getUnit: (name) => units.get(name),
-    removeUnit(name) {
-      units.delete(name);
-      scheduleDeviceList();
-    },
     setOnline,
     async flush() {
       await setImmediate();

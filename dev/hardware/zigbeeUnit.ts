@@ -16,8 +16,6 @@ export interface ZigbeeUnitOptions extends ZigbeeModelOptions {
   firmware?: string | null;
   /** Zigbee2MQTT's `retain` device option. */
   retain?: boolean;
-  /** Called after the unit has applied a `/set`. */
-  onSet?: (state: ZigbeeState) => void;
 }
 
 export type PublishJson = (topic: string, payload: unknown, retain: boolean) => void;
@@ -66,7 +64,6 @@ export class SimulatedZigbeeUnit {
     const values = Object.fromEntries(supportedEntries);
     if (values.state === 'ON' && values.brightness === 0) values.brightness = 1;
     this.publish(values);
-    this.options.onSet?.(this.state);
   }
 
   handleGet(): void {

@@ -31,7 +31,7 @@ const sendErrorText: ErrorRequestHandler = (error: Error, _request, response, _n
     .send(error instanceof z.ZodError ? z.prettifyError(error) : error.message);
 };
 
-/** The test logins, and the page for reading mail and steering the simulated building. */
+/** The test logins, and the page for reading mail and controlling the simulated building. */
 export function createPanelRouter(
   context: ServerContext,
   registry: SiteRegistry,

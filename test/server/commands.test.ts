@@ -126,7 +126,7 @@ describe('acknowledgements', () => {
       { state: 'off', level: 0 },
     ],
     [{ action: 'off' }, { state: 'off', level: 0 }],
-  ])('a confirmation of %j without values stands for %j', async (body, expected) => {
+  ])('a confirmation of %j without values defaults to %j', async (body, expected) => {
     await acknowledgeCommand(await issueCommand(body));
     expect(await getDimmer()).toMatchObject(expected);
   });

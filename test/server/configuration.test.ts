@@ -131,7 +131,7 @@ describe('syncStatus', () => {
   });
 });
 
-describe('a controller that never adopts its configuration', () => {
+describe('a controller that never applies its configuration', () => {
   test.each([undefined, 0])(
     'with configVersion %s gets it without a wait',
     async (configVersion) => {

@@ -6,7 +6,7 @@ import type { Role } from '../accounts/roles';
  * Who may call an endpoint: anyone, any signed-in user, a site controller,
  * or an organization member with at least the given role.
  */
-export type Access = 'public' | 'session' | 'controller' | Role;
+type Access = 'public' | 'session' | 'controller' | Role;
 
 /** One API call, shared by the server route that implements it and the clients that make it. */
 export interface Endpoint {

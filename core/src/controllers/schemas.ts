@@ -2,13 +2,12 @@ import { z } from 'zod';
 
 import { createTextSchema, idSchema, nameSchema, timestampSchema } from '../api/fields';
 import { deviceInputSchema } from '../devices/schemas';
-import { DEVICE_TYPES } from '../devices/types';
 import { newExternalInputSchema } from '../inputs/schemas';
 import { syncStatusSchema } from '../schedules/schemas';
 import { newSensorSchema } from '../sensors/schemas';
 import { MINUTE_MS } from '../time/durations';
 import { connectionSchema } from '../units/connection';
-import { channelSchema, UNIT_KINDS, unitSchema } from '../units/schemas';
+import { channelSchema, unitClassFields, unitSchema } from '../units/schemas';
 import { driverFaultSchema } from './driverFaults';
 
 export const CONTROLLER_OFFLINE_AFTER_MS = 5 * MINUTE_MS;
@@ -60,8 +59,6 @@ export const controllerOperationSchema = z.object({
   completedAt: timestampSchema.nullable(),
 });
 export type ControllerOperation = z.infer<typeof controllerOperationSchema>;
-
-const unitClassFields = { kind: z.enum(UNIT_KINDS), type: z.enum(DEVICE_TYPES).nullable() };
 
 export const controllerDetailSchema = controllerSchema.extend({
   locations: z.array(z.object({ id: idSchema, name: z.string() })),

@@ -30,7 +30,7 @@ export const outputSchema = z.object({
 });
 export type Output = z.infer<typeof outputSchema>;
 
-export const CAUSE_KINDS = [
+const CAUSE_KINDS = [
   'command',
   'hold',
   'holdEnd',

@@ -38,7 +38,7 @@ function deleteOrphanedRecords(transaction: Transaction): void {
   }
 }
 
-/** Works out the present state of the whole site from the memory, the configuration and the clock. */
+/** Recomputes the state of the whole site from the memory, the configuration and the clock. */
 export function reconcileSite(transaction: Transaction, input: SiteInput): void {
   const hasNewClock = input.kind === 'start' || input.kind === 'clockChanged';
   if (hasNewClock) transaction.setClockTrusted(input.isClockTrusted);

@@ -5,7 +5,7 @@ import type { Unit, UnitKind } from '../units/schemas';
 import type { Live } from './schemas';
 
 /** From the most to the least urgent. */
-export const ATTENTION_REASONS = [
+const ATTENTION_REASONS = [
   'controllerOffline',
   'writeFailed',
   'onWhileClosed',
@@ -72,7 +72,7 @@ function checkDevice(device: Device, isOpen: boolean): AttentionItem | null {
     : null;
 }
 
-/** Lists at most one item for each subject. An offline controller's item stands for its units. */
+/** Lists at most one item for each subject. The units of an offline controller are omitted. */
 export function listAttentionItems(
   live: Pick<Live, 'isOpen' | 'controllers' | 'devices' | 'sensors' | 'inputs'>,
 ): AttentionItem[] {

@@ -6,7 +6,7 @@ import { deviceSchema } from '../devices/schemas';
 import { externalInputSchema } from '../inputs/schemas';
 import { sensorSchema } from '../sensors/schemas';
 
-export const todayTotalsSchema = z.object({
+const todayTotalsSchema = z.object({
   todayKwh: z.number().nullable(),
   todayClosedKwh: z.number().nullable(),
   todayCoveragePct: z.number().nullable(),

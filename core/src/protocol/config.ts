@@ -1,15 +1,14 @@
 import { z } from 'zod';
 
 import { idSchema } from '../api/fields';
-import { DEVICE_TYPES } from '../devices/types';
 import { locationSchema } from '../locations/schemas';
 import { ruleSchema } from '../rules/schemas';
 import { scheduleSchema } from '../schedules/schemas';
-import { UNIT_KINDS, unitSchema } from '../units/schemas';
+import { unitClassFields, unitSchema } from '../units/schemas';
 
 const configUnitSchema = unitSchema
   .pick({ id: true, locationId: true, name: true, channel: true, connection: true })
-  .extend({ kind: z.enum(UNIT_KINDS), type: z.enum(DEVICE_TYPES).nullable() });
+  .extend(unitClassFields);
 export type ConfigUnit = z.infer<typeof configUnitSchema>;
 
 const configLocationSchema = locationSchema.pick({

@@ -22,7 +22,7 @@ export const inboxQuerySchema = z.object({
   wait: z.coerce.number<number>().min(0).max(MAX_INBOX_WAIT_SECONDS).default(0),
 });
 
-export const inboxCommandSchema = z.object({
+const inboxCommandSchema = z.object({
   commandId: idSchema,
   channel: channelSchema,
   action: z.enum(COMMAND_ACTIONS),
@@ -45,7 +45,7 @@ export const inboxSchema = z.object({
 });
 export type Inbox = z.infer<typeof inboxSchema>;
 
-/** A state as telemetry spells it. */
+/** The 0 or 1 of telemetry's `state` metric. */
 const numericStateSchema = z.literal([0, 1]).transform((value) => (value === 1 ? 'on' : 'off'));
 
 export const acknowledgementSchema = z.object({

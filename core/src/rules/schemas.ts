@@ -57,7 +57,7 @@ const timerEventSchema = z
     context.addIssue(describeProblem('outOfRange', message, ['threshold'], { min, max }));
   });
 
-export const ruleEventSchema = z.discriminatedUnion('kind', [
+const ruleEventSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('sensor'),
     metric: z.enum(AIR_METRICS).default('co2'),
@@ -70,12 +70,12 @@ export const ruleEventSchema = z.discriminatedUnion('kind', [
 ]);
 export type RuleEvent = z.infer<typeof ruleEventSchema>;
 
-export const ruleActionSchema = z
+const ruleActionSchema = z
   .object({
     targetIds: targetIdsSchema,
     ...actionFields,
     durationMin: z.int().min(1).max(MINUTES_PER_DAY).nullish(),
-    /** Counts the duration from when the cause last stood. */
+    /** Counts `durationMin` from when the event's condition was last met. */
     repeatWhileTrue: z.boolean().default(false),
     /** Caps the level instead of setting it. */
     onlyLower: z.boolean().default(false),
@@ -87,7 +87,6 @@ export const ruleActionSchema = z
       'durationMin',
     ]),
   );
-export type RuleAction = z.infer<typeof ruleActionSchema>;
 
 export const ACTIVE_HOURS = ['always', 'open', 'closed'] as const;
 

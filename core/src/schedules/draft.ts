@@ -33,7 +33,7 @@ export function createScheduleDraft(schedule: ScheduleInput): ScheduleDraft {
 }
 
 /** The sweep is preselected when every target is a light. */
-export function isSweepEnabled({ hasSweep }: ScheduleDraft, targetTypes: DeviceType[]): boolean {
+function isSweepEnabled({ hasSweep }: ScheduleDraft, targetTypes: DeviceType[]): boolean {
   if (hasSweep !== null) return hasSweep;
   return (
     targetTypes.length > 0 &&

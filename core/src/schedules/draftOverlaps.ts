@@ -1,5 +1,5 @@
 import type { Group } from '../groups/schemas';
-import { findOverlaps, type Overlap } from './overlap';
+import { findOverlaps, type Overlap, type SavedSchedule } from './overlap';
 import { joinOvernightSlots, splitOvernightSlot } from './overnight';
 import type { Schedule, Slot } from './schemas';
 
@@ -8,8 +8,6 @@ export interface DraftOverlap extends Pick<Overlap, 'otherSlot' | 'otherSchedule
   /** An entry of the draft's `slots`. */
   slot: Slot;
 }
-
-type SavedSchedule = Pick<Schedule, 'id' | 'name' | 'targetIds' | 'slots' | 'enabled'>;
 
 /** The editor slot of each stored slot, in the order of `slots.flatMap(splitOvernightSlot)`. */
 function listOwnerSlots(slots: Slot[]): Slot[] {

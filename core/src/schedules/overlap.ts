@@ -4,7 +4,7 @@ import type { Schedule, Slot } from './schemas';
 
 /** A schedule that is being edited; it has no `id` until it is saved. */
 type Candidate = Pick<Schedule, 'targetIds' | 'slots'> & { id?: string };
-type SavedSchedule = Pick<Schedule, 'id' | 'name' | 'targetIds' | 'slots' | 'enabled'>;
+export type SavedSchedule = Pick<Schedule, 'id' | 'name' | 'targetIds' | 'slots' | 'enabled'>;
 
 interface SlotPair {
   /** The index in the candidate's `slots`. */

@@ -9,7 +9,7 @@ import { MINUTES_PER_DAY } from '../time/durations';
 export const syncStatusSchema = z.enum(['pending', 'synced', 'error']);
 export type SyncStatus = z.infer<typeof syncStatusSchema>;
 
-export const slotSchema = z
+const slotSchema = z
   .object({ weekday: weekdaySchema, start: clockTimeSchema, end: clockTimeSchema, ...actionFields })
   .superRefine(checkActionLevel)
   .refine(
@@ -28,7 +28,7 @@ const scheduleFieldsSchema = z.object({
     .min(1)
     .max(7 * 24),
   enabled: z.boolean(),
-  /** A device switched on by hand outside its slots goes off again after this many minutes. */
+  /** A device switched on manually outside its slots goes off again after this many minutes. */
   sweepMin: z.int().min(1).max(MINUTES_PER_DAY).nullable(),
   runsOnClosedDays: z.boolean(),
 });

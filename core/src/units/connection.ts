@@ -4,7 +4,7 @@ import { createTextSchema } from '../api/fields';
 import { describeProblem } from '../api/problems';
 import { METRICS } from '../readings/metrics';
 
-export const zigbeeConnectionSchema = z.object({
+const zigbeeConnectionSchema = z.object({
   driver: z.literal('zigbee2mqtt'),
   /** The unit's `friendly_name`, which becomes part of MQTT topics. */
   name: createTextSchema(200)
@@ -23,14 +23,13 @@ export const zigbeeConnectionSchema = z.object({
     .regex(/^\w{1,40}$/)
     .optional(),
 });
-export type ZigbeeConnection = z.infer<typeof zigbeeConnectionSchema>;
 
 export const MODBUS_TABLES = ['coil', 'discreteInput', 'holdingRegister', 'inputRegister'] as const;
 export const MODBUS_DATA_TYPES = ['uint16', 'int16', 'uint32', 'int32', 'float32'] as const;
 
 const uint16Schema = z.int().min(0).max(0xffff);
 
-/** Where one metric lives on a Modbus unit. The metric's value is the raw value times `scale`. */
+/** Maps one metric to a Modbus address. The metric's value is the raw value times `scale`. */
 export const modbusRegisterSchema = z.object({
   metric: z.enum(METRICS),
   table: z.enum(MODBUS_TABLES),
@@ -45,7 +44,7 @@ export const modbusRegisterSchema = z.object({
 });
 export type ModbusRegister = z.infer<typeof modbusRegisterSchema>;
 
-export const modbusConnectionSchema = z.object({
+const modbusConnectionSchema = z.object({
   driver: z.literal('modbus'),
   host: z
     .string()

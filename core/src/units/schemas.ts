@@ -1,11 +1,15 @@
 import { z } from 'zod';
 
 import { idSchema, nameSchema, timestampSchema, versionSchema } from '../api/fields';
+import { DEVICE_TYPES } from '../devices/types';
 import { connectionSchema } from './connection';
 
 /** A unit is whatever occupies a controller channel. */
-export const UNIT_KINDS = ['device', 'sensor', 'input'] as const;
+const UNIT_KINDS = ['device', 'sensor', 'input'] as const;
 export type UnitKind = (typeof UNIT_KINDS)[number];
+
+/** `type` is null unless `kind` is `device`. */
+export const unitClassFields = { kind: z.enum(UNIT_KINDS), type: z.enum(DEVICE_TYPES).nullable() };
 
 export const MAX_CHANNEL = 1_000_000;
 export const channelSchema = z.int().min(0).max(MAX_CHANNEL);

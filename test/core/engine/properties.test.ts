@@ -135,13 +135,13 @@ it('never has a higher level with "limit to" rules than without them', () => {
   );
 });
 
-it('makes the change that "next" promised when nothing intervenes', () => {
+it('makes the change that "next" predicted when nothing intervenes', () => {
   checkProperty(createScenarioArbitrary(), (scenario) => {
     assertForecasts(runScenario(scenario), scenario.steps);
   });
 });
 
-it('makes the promised change after failed writes, a new configuration and downtime', () => {
+it('makes the predicted change after failed writes, a new configuration and downtime', () => {
   checkProperty(
     fc.tuple(createScenarioArbitrary(), createScenarioArbitrary()),
     ([first, second]) => {

@@ -21,7 +21,7 @@ describe('a schedule after a restart', () => {
     expect(site.listWrites()).toEqual([createWrite('Mon 12:10', 100)]);
   });
 
-  it('stays off after being switched off by hand at 12:30 and a restart at 12:40', () => {
+  it('stays off after being switched off manually at 12:30 and a restart at 12:40', () => {
     const site = new TestSite({ schedules });
     site.advanceTo('Mon 12:30').reportLevel(0);
     expect(site.restart('Mon 12:40').advanceTo('Mon 13:00').getLevel()).toBe(0);

@@ -68,7 +68,7 @@ describe('edges', () => {
     ]);
   });
 
-  it('keeps a level set by hand at 23:00 across the midnight split', () => {
+  it('keeps a level set manually at 23:00 across the midnight split', () => {
     const site = createSite(OVERNIGHT_SLOTS);
     site.advanceTo('Fri 23:00').reportLevel(20);
     expect(site.advanceTo('Sat 00:01').getLevel()).toBe(20);

@@ -93,7 +93,7 @@ describe('listAttentionItems', () => {
       ['on by a schedule', buildLight('schedule')],
       ['on by a rule', buildLight('rule')],
       ['held on', buildLight('hold')],
-      ['dimmed by hand during a run', buildLight('atDevice', buildTimestamp('14:30'))],
+      ['dimmed manually during a run', buildLight('atDevice', buildTimestamp('14:30'))],
       ['off', buildDevice({ name: 'Lobby', state: 'off', level: 0 })],
       ['a meter', buildDevice({ name: 'Main', type: 'meter' })],
     ])('ignores a device that is %s', (_description, device) => {

@@ -9,7 +9,7 @@ import type { EngineCommand, MemoryRecord } from '../types';
 export type Standing = Readonly<{ level: number; cause: Cause; at: number; sweepAt?: number }>;
 
 /** `until` is null for a hold until released. */
-export type ActiveHold = Readonly<{
+type ActiveHold = Readonly<{
   level: number;
   cause: Cause;
   at: number;
@@ -52,7 +52,7 @@ export type Decision = Readonly<{
 }>;
 
 /** A write of the decided level that the device has not confirmed yet. */
-export type PendingWrite = Readonly<{
+type PendingWrite = Readonly<{
   failureCount: number;
   /** While true, `dueAt` is the timeout for a report; otherwise it is the time of the retry. */
   isInFlight: boolean;

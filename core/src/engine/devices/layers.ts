@@ -48,7 +48,7 @@ export function commitDecision(
   layers: Layers,
   previous: Decision | null,
 ): Decision | null {
-  // A device that has never reported may still have obeyed its run, so it goes off when that ends.
+  // A device that has never reported may still have applied its run's write, so it goes off when that ends.
   if (previous && !layers.standing && !resolveLayers(device, layers)) {
     layers.standing = { level: OFF_LEVEL, cause: INITIAL_CAUSE, at: 0 };
   }

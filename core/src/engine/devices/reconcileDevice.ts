@@ -47,7 +47,7 @@ function resetLevels({ device, state }: DeviceContext): void {
   Object.assign(state, createDeviceState(device), retainedFields);
 }
 
-/** Fits the device's stored state to the present configuration and clock. */
+/** Reconciles the device's stored state with the present configuration and clock. */
 export function reconcileDevice(context: DeviceContext): void {
   const { transaction, device, state } = context;
   const { now, isTrusted } = transaction.clock;

@@ -20,7 +20,7 @@ function correctFutureTimes(rule: CompiledRule, state: RuleState, now: number): 
   }
 }
 
-/** Fits the rule's stored state to the present configuration and clock. */
+/** Reconciles the rule's stored state with the present configuration and clock. */
 export function reconcileRule(transaction: Transaction, rule: CompiledRule): void {
   const { now } = transaction.clock;
   updateRule(transaction, rule, (state) => {

@@ -7,7 +7,7 @@ import { createNotFoundError } from '../../lib/errors';
 import { storeUnitReadings } from '../telemetry/service';
 import { hasCommand, resolveCommand, type ResolvedCommand } from './queries';
 
-/** A confirmation without `state` and `level` stands for the values that the command asked for. */
+/** A confirmation without `state` and `level` defaults to the command's values. */
 function getConfirmedValues(
   acknowledgement: Acknowledgement,
   command: ResolvedCommand,

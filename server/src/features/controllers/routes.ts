@@ -1,13 +1,13 @@
 import { api } from '@watthall/core/endpoints';
 
 import { defineRoute } from '../../lib/routes';
+import { listUnregisteredUnits } from './discovery';
 import { requestOperation } from './operations';
 import { getController, listOrganizationControllers, listServingControllers } from './queries';
 import {
   addController,
   changeController,
   getControllerDetail,
-  listUnregisteredUnits,
   removeController,
   replaceController,
 } from './service';

@@ -3,7 +3,6 @@ import type {
   ControllerDetail,
   ControllerInput,
   ControllerWithKey,
-  DiscoveredUnit,
 } from '@watthall/core/controllers/schemas';
 import type pg from 'pg';
 
@@ -15,7 +14,7 @@ import { generateSecret, hashSecret } from '../../lib/secrets';
 import { formatTimestamp } from '../../lib/timestamps';
 import { listRejections } from '../telemetry/rejections';
 import { formatUnit } from '../units/format';
-import { clearControlStatuses, listControllerUnits, type UnitRow } from '../units/queries';
+import { clearControlStatuses, listControllerUnits } from '../units/queries';
 import { listControllerStatuses } from '../units/statusQueries';
 import { changeConfiguration, publishConfiguration, type ChangeScope } from './configuration';
 import { deleteOperations, findLatestOperation } from './operations';
@@ -23,7 +22,6 @@ import {
   getController,
   getControllerReports,
   insertController,
-  listDiscoveredUnits,
   listServedLocations,
   retireController,
   updateController,
@@ -131,21 +129,4 @@ export async function getControllerDetail(
     operation: await findLatestOperation(pool, controllerId, timeZone),
     rejections: await listRejections(pool, controllerId, timeZone),
   };
-}
-
-/** A metering plug is two units with one connection, and a relay may be registered as a light. */
-function getHardwareKey({ kind, type, connection }: DiscoveredUnit | UnitRow): string {
-  const address =
-    connection?.driver === 'zigbee2mqtt' ? [connection.name, connection.endpoint] : connection;
-  return JSON.stringify([kind, type === 'meter', address]);
-}
-
-export async function listUnregisteredUnits(
-  pool: pg.Pool,
-  controllerId: string,
-): Promise<DiscoveredUnit[]> {
-  const registeredUnits = await listControllerUnits(pool, controllerId);
-  const registeredKeys = new Set(registeredUnits.map(getHardwareKey));
-  const discoveredUnits = await listDiscoveredUnits(pool, controllerId);
-  return discoveredUnits.filter((unit) => !registeredKeys.has(getHardwareKey(unit)));
 }

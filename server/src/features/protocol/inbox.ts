@@ -15,7 +15,7 @@ import { loadControllerConfig } from './config';
 
 type InboxRequest = RouteRequest<typeof api.protocol.getInbox>;
 
-/** Keeps a controller that does not adopt a configuration from polling in a tight loop. */
+/** Keeps a controller that does not apply a configuration from polling in a tight loop. */
 const CONFIG_REPEAT_DELAY_MS = SECOND_MS;
 
 /** By controller id, the version that this process has sent and that is not yet reported as running. */

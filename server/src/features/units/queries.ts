@@ -77,7 +77,7 @@ export async function retireUnits(database: Database, unitIds: string[]): Promis
   await database.query('update units set retired_at = now() where id = any($1)', [unitIds]);
 }
 
-/** Clears the holds, causes and write failures that lived in the memory of a controller's hardware. */
+/** Clears the holds, causes and write failures that a controller's previous hardware reported. */
 export async function clearControlStatuses(
   database: Database,
   controllerId: string,

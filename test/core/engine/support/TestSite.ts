@@ -22,7 +22,7 @@ function deepFreeze(value) {
 
 /** Runs the engine as the controller does, with a simulated clock, disk and devices. */
 export class TestSite {
-  /** While true, each device obeys a write and reports at once. */
+  /** While true, each device applies a write and reports at once. */
   areDevicesResponding = true;
   now: number;
   writes = [];
