@@ -85,6 +85,14 @@ export function splitAtDates(range: DateRange, startDates: string[]): DateRange[
   });
 }
 
+/** The first and the last range may be partial years. */
+export function splitByYear(range: DateRange): DateRange[] {
+  return splitAtDates(
+    range,
+    listYears(range).map((year) => `${year}-01-01`),
+  );
+}
+
 /** A running period ends in the future; reports count it up to now. */
 export function getPresetRange(preset: PeriodPreset, today: string): DateRange {
   const { monthCount, periodOffset } = PRESET_DEFINITIONS[preset];

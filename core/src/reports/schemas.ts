@@ -8,9 +8,10 @@ import {
   nameSchema,
   pageQuerySchema,
 } from '../api/fields';
+import { describeProblem } from '../api/problems';
 import { STANDARDS } from '../health/standards';
 import { AIR_METRICS } from '../readings/metrics';
-import { PERIOD_PRESETS, type DateRange } from './periods';
+import { countMonths, PERIOD_PRESETS, type DateRange } from './periods';
 
 export const REPORT_KINDS = ['scorecard', 'co2', 'health', 'social', 'custom'] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];
@@ -37,7 +38,24 @@ export const REPORT_METRIC_UNITS: Record<ReportMetric, string> = {
 /** A larger report is refused with 413 `reportTooLarge`. Exports have no row limit. */
 export const MAX_REPORT_ROWS = 20_000;
 
+/** Bounds the time for which one report occupies the server's event loop. */
+const MAX_REPORT_YEARS = 20;
+const MAX_REPORT_MONTHS = MAX_REPORT_YEARS * 12;
+
 const MAX_LIST_LENGTH = 1000;
+
+export const reportRangeSchema = dateRangeSchema.refine(
+  (range) => countMonths(range) <= MAX_REPORT_MONTHS,
+  {
+    ...describeProblem(
+      'reportRangeTooLong',
+      `from and to must lie within ${MAX_REPORT_MONTHS} calendar months (${MAX_REPORT_YEARS} years)`,
+      ['to'],
+      { maxYears: MAX_REPORT_YEARS },
+    ),
+    when: ({ issues }) => issues.length === 0,
+  },
+);
 
 function createListSchema<Item extends z.ZodType<string, string>>(itemSchema: Item) {
   return z.array(itemSchema).min(1).max(MAX_LIST_LENGTH);
@@ -58,7 +76,7 @@ const reportOptionsSchema = z.object({
   standard: z.enum(STANDARDS).default('default'),
 });
 
-export const reportQuerySchema = dateRangeSchema.safeExtend(reportOptionsSchema.shape);
+export const reportQuerySchema = reportRangeSchema.safeExtend(reportOptionsSchema.shape);
 export type ReportQuery = z.output<typeof reportQuerySchema>;
 export type ReportQueryInput = z.input<typeof reportQuerySchema>;
 
@@ -83,7 +101,7 @@ export const exportQuerySchema = optionalRangeQuerySchema.extend({
   locale: localeSchema.optional(),
 });
 
-export const savedReportInputSchema = dateRangeSchema.safeExtend({
+export const savedReportInputSchema = reportRangeSchema.safeExtend({
   name: nameSchema,
   kind: z.enum(REPORT_KINDS),
   /** `null` selects all locations, including those added later. */

@@ -16,12 +16,12 @@ let site;
 let meter;
 let abortController;
 
-/** Millions of rows: this export is still running whenever a test looks. */
-const CENTURY_OF_HOURS = {
+/** Over a million rows: this export is still running whenever a test looks. */
+const TWENTY_HOURLY_YEARS = {
   from: '2000-01-01',
-  to: '2099-12-31',
+  to: '2019-12-31',
   interval: 'hour',
-  metrics: 'kWh,kW,co2,temp,rh',
+  metrics: 'kWh,kWhExport,kW,co2Kg,co2,temp,rh,pm25,tvoc',
 };
 
 async function countSnapshotConnections() {
@@ -37,7 +37,7 @@ function startCsvExport() {
   const { signal } = abortController;
   return site.admin.send(api.reports.export, {
     params: { kind: 'custom' },
-    query: CENTURY_OF_HOURS,
+    query: TWENTY_HOURLY_YEARS,
     signal,
   });
 }

@@ -153,3 +153,10 @@ test('a report that is too large to show can be exported', async () => {
   const csv = await downloadCsv(await createUtcSite(server), 'custom', THREE_HOURLY_YEARS);
   expect(csv.trimEnd().split('\r\n')).toHaveLength(1 + 26_280);
 });
+
+test('a range across a new year has the values of both years', async () => {
+  const site = await createUtcSite(server);
+  await addAirSensor(site, '2024-12-31T23:00Z', { co2: [600, 800] });
+  const query = { from: '2024-12-31', to: '2025-01-01', metrics: 'co2', interval: 'month' };
+  expect(await listValues(site, query)).toEqual([600, 800]);
+});

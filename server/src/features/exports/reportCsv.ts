@@ -2,12 +2,7 @@ import type { CsvFormat } from '@watthall/core/exports/csvFormat';
 import { listHealthRows } from '@watthall/core/exports/packRows';
 import { TABLES, type TableColumn, type TableRow } from '@watthall/core/exports/tables';
 import { buildCustomRow } from '@watthall/core/reports/custom';
-import {
-  listYears,
-  splitAtDates,
-  splitByMonth,
-  type DateRange,
-} from '@watthall/core/reports/periods';
+import { splitByMonth, splitByYear, type DateRange } from '@watthall/core/reports/periods';
 import type { ReportKind, ReportQuery } from '@watthall/core/reports/schemas';
 
 import { loadCustomCells } from '../reports/customCells';
@@ -35,11 +30,7 @@ const ROW_LOADERS: RowLoaders = {
 /** A custom report can have millions of rows, so it is loaded a month or a year at a time. */
 function listBatchRanges(kind: ReportKind, query: ReportQuery): DateRange[] {
   if (kind !== 'custom') return [query];
-  if (query.interval === 'hour') return splitByMonth(query);
-  return splitAtDates(
-    query,
-    listYears(query).map((year) => `${year}-01-01`),
-  );
+  return query.interval === 'hour' ? splitByMonth(query) : splitByYear(query);
 }
 
 export function encodeReportCsv<Kind extends ReportKind>(

@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
 import { getOpenSecondsByQuarterHour } from '@watthall/core/history/openTime';
 import { listPeriods } from '@watthall/core/history/periods';
 import { isInService } from '@watthall/core/history/servicePeriod';
@@ -16,7 +18,7 @@ import {
 import { countElapsedSeconds } from '@watthall/core/reports/elapsedTime';
 import type { LocationEnergy } from '@watthall/core/reports/energy';
 import { groupBy } from '@watthall/core/reports/groupBy';
-import { getMonth } from '@watthall/core/reports/periods';
+import { getMonth, splitByYear } from '@watthall/core/reports/periods';
 import type { ReportMetric, ReportQuery } from '@watthall/core/reports/schemas';
 import { listDates } from '@watthall/core/time/calendar';
 import { DAY_MS, SECOND_MS } from '@watthall/core/time/durations';
@@ -138,7 +140,14 @@ export async function loadCustomCells(
     const reportedSources = sources.filter(
       (source) => source.location === location && isReported(source, metric),
     );
-    return loadMeasuredParts(scope, location, reportedSources, metric, query);
+    // One query for each year, so that the event loop serves other requests in between.
+    const partsByYear: PeriodPart[][] = [];
+    for (const year of splitByYear(query)) {
+      partsByYear.push(
+        await loadMeasuredParts(scope, location, reportedSources, metric, { ...query, ...year }),
+      );
+    }
+    return partsByYear.flat();
   }
 
   const cellsByLocation: CustomCell[][] = [];
@@ -157,6 +166,7 @@ export async function loadCustomCells(
     cellsByLocation.push(
       [...groupBy(cellsByMetric.flat(), (cell) => cell.periodStart).values()].flat(),
     );
+    await yieldToEventLoop();
   }
   return cellsByLocation.flat();
 }

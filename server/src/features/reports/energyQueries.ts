@@ -8,7 +8,12 @@ import {
   type MeteredEnergy,
 } from '@watthall/core/reports/energy';
 import { groupBy } from '@watthall/core/reports/groupBy';
-import { splitAtDates, splitByMonth, type DateRange } from '@watthall/core/reports/periods';
+import {
+  getMonth,
+  splitAtDates,
+  splitByMonth,
+  type DateRange,
+} from '@watthall/core/reports/periods';
 
 import { prepareStatement, queryRows } from '../../lib/database';
 import { listBills } from '../bills/queries';
@@ -37,9 +42,9 @@ export async function loadEnergy(
 ): Promise<LocationEnergy[]> {
   const months = splitByMonth(range);
   const requests = locations.flatMap((location) => {
-    const splitDates = listSplitDates(location);
+    const splitDatesByMonth = groupBy(listSplitDates(location), getMonth);
     return months
-      .flatMap((month) => splitAtDates(month, splitDates))
+      .flatMap((month) => splitAtDates(month, splitDatesByMonth.get(getMonth(month.from)) ?? []))
       .map((period) => ({ location, period }));
   });
   const meteredRows = await queryRows<MeteredEnergy>(database, SUM_METERED_ENERGY, [

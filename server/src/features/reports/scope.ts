@@ -3,7 +3,12 @@ import type { Location } from '@watthall/core/locations/schemas';
 import type { Metric } from '@watthall/core/readings/metrics';
 import { getPresetRange, type DateRange } from '@watthall/core/reports/periods';
 import { getReportRange } from '@watthall/core/reports/requirements';
-import { MAX_REPORT_ROWS, REPORT_KINDS, type ReportKind } from '@watthall/core/reports/schemas';
+import {
+  MAX_REPORT_ROWS,
+  REPORT_KINDS,
+  reportRangeSchema,
+  type ReportKind,
+} from '@watthall/core/reports/schemas';
 import { getLocalDate } from '@watthall/core/time/zone';
 
 import { createConnectionLimit } from '../../lib/connectionLimit';
@@ -60,7 +65,7 @@ export async function resolveReportRange(
   locationIds: string[],
   { from, to }: Partial<DateRange>,
 ): Promise<DateRange> {
-  if (kind !== 'scorecard') return parseInput(dateRangeSchema, { from, to }, 'query');
+  if (kind !== 'scorecard') return parseInput(reportRangeSchema, { from, to }, 'query');
   if (from || to) {
     const range = parseInput(dateRangeSchema, { from: from ?? to, to: to ?? from }, 'query');
     return getReportRange(kind, range);

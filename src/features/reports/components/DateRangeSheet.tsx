@@ -4,7 +4,7 @@ import { useForm } from '@/lib/forms/useForm';
 import { DateField } from '@/shared/components/DateField';
 import { FormSheet } from '@/shared/components/FormSheet';
 import type { DateRange } from '@watthall/core/reports/periods';
-import { reportQuerySchema } from '@watthall/core/reports/schemas';
+import { reportRangeSchema } from '@watthall/core/reports/schemas';
 
 interface DateRangeSheetProps {
   initialRange: DateRange;
@@ -15,9 +15,9 @@ interface DateRangeSheetProps {
 export function DateRangeSheet({ initialRange, onApply, onClose }: DateRangeSheetProps) {
   const { t } = useTranslation('reports');
   const form = useForm({
-    schema: reportQuerySchema,
+    schema: reportRangeSchema,
     initialValues: initialRange,
-    onSubmit: async ({ from, to }) => onApply({ from, to }),
+    onSubmit: async (range) => onApply(range),
     onSuccess: onClose,
   });
   return (

@@ -235,10 +235,11 @@ export const reportsDe: Translation<typeof reportsEn> = {
   },
   tooLarge: {
     title: 'Zu groß für die Anzeige',
-    hint: 'Ein CSV-Export hat keine Grenze.',
+    hint: 'Der CSV-Export enthält alle Zeilen.',
     export: 'Alle Zeilen exportieren',
   },
   problems: {
+    reportRangeTooLong: 'Wählen Sie einen Zeitraum von höchstens {{maxYears}} Jahren.',
     reportTooLarge:
       'Dafür sind {{rowCount, number}} Zeilen nötig, die Grenze liegt bei {{limit, number}}. Wählen Sie weniger Standorte oder einen kürzeren Zeitraum.',
     tooManySavedReports:

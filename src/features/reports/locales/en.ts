@@ -225,10 +225,11 @@ export const reportsEn = {
   },
   tooLarge: {
     title: 'Too large to show',
-    hint: 'A CSV export has no limit.',
+    hint: 'A CSV export has no row limit.',
     export: 'Export all rows',
   },
   problems: {
+    reportRangeTooLong: 'Choose a period of at most {{maxYears}} years.',
     reportTooLarge:
       'This needs {{rowCount, number}} rows, and the limit is {{limit, number}}. Choose fewer locations or a shorter period.',
     tooManySavedReports: 'There is room for {{limit, number}} saved reports. Delete one first.',
