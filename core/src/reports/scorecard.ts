@@ -79,12 +79,17 @@ function hasIntensity({ location, thisMonth }: LocationMonths): boolean {
   return location.floorAreaM2 !== null && thisMonth.kwh !== null;
 }
 
+function compareSameDays(entries: LocationMonths[]) {
+  const sameDaysThisMonthKwh = sumFigures(entries, (entry) => entry.sameDaysThisMonthKwh);
+  const sameDaysLastMonthKwh = sumFigures(entries, (entry) => entry.sameDaysLastMonthKwh);
+  const sameDaysChangePct = calculateChangePct(sameDaysThisMonthKwh, sameDaysLastMonthKwh);
+  return { sameDaysThisMonthKwh, sameDaysLastMonthKwh, sameDaysChangePct };
+}
+
 function combineFigures(entries: LocationMonths[], month: string): ScorecardFigures {
   const thisMonth = sumEnergy(entries.map((entry) => entry.thisMonth));
   const { kwh: thisMonthKwh, ...energyFigures } = getEnergyFigures(thisMonth);
   const lastMonthKwh = sumFigures(entries, (entry) => entry.lastMonthKwh);
-  const sameDaysThisMonthKwh = sumFigures(entries, (entry) => entry.sameDaysThisMonthKwh);
-  const sameDaysLastMonthKwh = sumFigures(entries, (entry) => entry.sameDaysLastMonthKwh);
   const intensityEntries = entries.filter(hasIntensity);
   const kwhPerM2 = divideNullable(
     sumNullable(intensityEntries, (entry) => entry.thisMonth.kwh),
@@ -95,9 +100,7 @@ function combineFigures(entries: LocationMonths[], month: string): ScorecardFigu
     thisMonthKwh,
     lastMonthKwh,
     changePct: calculateChangePct(thisMonthKwh, lastMonthKwh),
-    sameDaysThisMonthKwh,
-    sameDaysLastMonthKwh,
-    sameDaysChangePct: calculateChangePct(sameDaysThisMonthKwh, sameDaysLastMonthKwh),
+    ...compareSameDays(entries),
     floorAreaM2: sumFigures(entries, (entry) => entry.location.floorAreaM2),
     kwhPerM2: roundFigure(kwhPerM2),
     closedPct: calculatePct(thisMonth.closedKwh, getMeteredKwh(thisMonth)),
@@ -126,6 +129,10 @@ export function buildScorecard(
   const comparableEntries = entries.filter(
     (entry) => entry.thisMonth.kwh !== null && entry.lastMonthKwh !== null,
   );
+  // A location whose bill for the running month has not arrived would otherwise count as a saving.
+  const sameDaysEntries = entries.filter(
+    (entry) => entry.sameDaysThisMonthKwh !== null && entry.sameDaysLastMonthKwh !== null,
+  );
   const allPeriods = locations.flatMap((energy) => energy.periods);
   return {
     rows: entries.map((entry) => ({
@@ -134,6 +141,7 @@ export function buildScorecard(
     })),
     total: {
       ...combineFigures(entries, month),
+      ...compareSameDays(sameDaysEntries),
       likeForLikeChangePct: combineFigures(comparableEntries, month).changePct,
       likeForLikeLocationCount: comparableEntries.length,
       floorAreaLocationCount: entries.filter(hasIntensity).length,

@@ -162,6 +162,18 @@ describe('a running month', () => {
     });
   });
 
+  test('leaves a location that lacks its current bill out of the same-days total', async () => {
+    const site = await createUtcSite(server);
+    await addBill(site, JUNE, 600);
+    await addBill(site, JULY, 620);
+    await addBill(await addUtcSite(site), JUNE, 300);
+    expect((await getReport(site, 'scorecard', JULY)).total).toMatchObject({
+      sameDaysThisMonthKwh: 300,
+      sameDaysLastMonthKwh: 300,
+      sameDaysChangePct: 0,
+    });
+  });
+
   test('measures coverage up to now', async () => {
     const site = await createUtcSite(server);
     await addSteadyMeter(site, '2025-07-01T00:00Z', 186, 1);

@@ -122,7 +122,7 @@ export const reportsDe: Translation<typeof reportsEn> = {
     runningHint: 'Der bisherige Monat im Vergleich zum ganzen Vormonat',
     sameDays: 'Gleiche Tage des Vormonats',
     sameDaysHint:
-      'Die abgeschlossenen Tage dieses Monats im Vergleich zu denselben Tagen des Vormonats',
+      'Die abgeschlossenen Tage dieses Monats im Vergleich zu denselben Tagen des Vormonats. Die Summe umfasst nur Standorte mit beiden Werten.',
     detailFootnote:
       'Einspeisung wird nie abgezogen. Der Anteil der Schließzeit bezieht sich auf die gezählte Energie. Die Spitze ist die höchste Viertelstunde eines einzelnen Standorts.',
   },

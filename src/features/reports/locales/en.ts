@@ -115,7 +115,8 @@ export const reportsEn = {
     series: { openKwh: 'Open', closedKwh: 'Closed', billedKwh: 'Billed' },
     runningHint: 'This month so far, against the whole of last month',
     sameDays: 'Same days of last month',
-    sameDaysHint: 'This month’s completed days, against the same days of last month',
+    sameDaysHint:
+      'This month’s completed days, against the same days of last month. The total counts only locations with both figures.',
     detailFootnote:
       'Exported energy is never subtracted. The share while closed is of metered energy. The peak is the highest quarter-hour of any one location.',
   },
