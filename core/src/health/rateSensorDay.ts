@@ -18,19 +18,19 @@ export interface SensorDay {
 }
 
 /** For each quarter-hour, its measured open time and its index in BANDS. */
-interface RatedQuarters {
+interface RatedQuarterHours {
   seconds: number[];
   bandIndexes: number[];
 }
 
-function rateQuarters(
-  quarters: QuarterHourMeans,
+function rateQuarterHours(
+  quarterHours: QuarterHourMeans,
   openSeconds: number[],
   limit: Limit,
   windowStartIndexes: number[],
-): RatedQuarters {
+): RatedQuarterHours {
   const seconds = openSeconds.map(
-    (open, index) => (quarters.coveredSeconds[index]! * open) / QUARTER_HOUR_SECONDS,
+    (open, index) => (quarterHours.coveredSeconds[index]! * open) / QUARTER_HOUR_SECONDS,
   );
   const bandIndexes = seconds.map(() => 0);
   for (const [windowIndex, start] of windowStartIndexes.entries()) {
@@ -40,7 +40,7 @@ function rateQuarters(
     for (let index = start; index < end; index += 1) {
       if (seconds[index] === 0) continue;
       windowSeconds += seconds[index]!;
-      weightedSum += seconds[index]! * quarters.values[index]!;
+      weightedSum += seconds[index]! * quarterHours.values[index]!;
     }
     if (windowSeconds === 0) continue;
     // Without rounding, a constant value that equals a bound could be rated above it.
@@ -51,7 +51,7 @@ function rateQuarters(
 }
 
 /** Each quarter-hour gets the worst band and the longest time of the metrics measured in it. */
-function rateOverall(metrics: RatedQuarters[]): RatedQuarters | null {
+function rateOverall(metrics: RatedQuarterHours[]): RatedQuarterHours | null {
   const seconds = metrics[0]?.seconds.map(() => 0);
   if (!seconds) return null;
   const bandIndexes = seconds.map(() => 0);
@@ -65,7 +65,7 @@ function rateOverall(metrics: RatedQuarters[]): RatedQuarters | null {
   return { seconds, bandIndexes };
 }
 
-function sumSecondsByBand(rated: RatedQuarters | null): HealthDurations {
+function sumSecondsByBand(rated: RatedQuarterHours | null): HealthDurations {
   if (!rated) return BANDS.map(() => null);
   const sums = BANDS.map(() => 0);
   for (let index = 0; index < rated.seconds.length; index += 1) {
@@ -88,10 +88,10 @@ export function rateSensorDay({
   };
   return STANDARDS.flatMap((standard) => {
     const ratedMetrics = AIR_METRICS.map((metric) => {
-      const quarters = metrics[metric];
+      const quarterHours = metrics[metric];
       const limit = getLimit(standard, metric, outdoorCo2Ppm);
-      return quarters && limit
-        ? rateQuarters(quarters, openSeconds, limit, startIndexesByWindow[limit.window])
+      return quarterHours && limit
+        ? rateQuarterHours(quarterHours, openSeconds, limit, startIndexesByWindow[limit.window])
         : null;
     });
     const overall = rateOverall(ratedMetrics.filter((rated) => rated !== null));

@@ -5,7 +5,7 @@ import { calculateCoveragePct, roundFigure, sumBy, sumNullable } from './arithme
 import { countElapsedSeconds, getRangeInterval } from './elapsedTime';
 import type { DateRange } from './periods';
 
-/** What a location's counted meters gave in a range of at most 31 days. */
+/** The totals of a location's counted meters over a range of at most 31 days. */
 export interface MeteredEnergy {
   /** Includes `estimatedKwh`. */
   kwh: number | null;
@@ -47,7 +47,7 @@ export interface BillingContext {
   now: number;
 }
 
-/** A bill stands in on each day that has begun and for which the meters give no energy. */
+/** A bill supplies the energy of each day that has begun and has no metered energy. */
 function listBilledDays(range: DateRange, meteredDayMask: number, context: BillingContext) {
   if (context.billedKwhByDate.size === 0) return [];
   return listDates(range.from, range.to).flatMap((date, dayIndex) => {

@@ -12,7 +12,7 @@ function listReadingMetricsOf(metric: ReportMetric): Metric[] {
   return metric === 'kWhExport' ? ['kWhExport', 'kW'] : [metric];
 }
 
-/** The metrics whose readings lie behind a report. */
+/** The metrics whose readings a report is calculated from. */
 export function listReadingMetrics(
   kind: ReportKind,
   query: Pick<ReportQuery, 'metrics'>,
@@ -38,7 +38,7 @@ export function getReportRange(kind: ReportKind, query: DateRange): DateRange {
   return kind === 'scorecard' ? getMonthRange(getMonth(query.to)) : query;
 }
 
-/** The rows that a report works out for each location. CO2 and health are worked out by month. */
+/** The rows that a report calculates for each location. CO2 and health are calculated by month. */
 export function countRowsPerLocation(kind: ReportKind, query: ReportQuery): number {
   if (kind === 'scorecard') return 1;
   if (kind === 'social') return listYears(query).length * Object.keys(SOCIAL_INDICATORS).length;

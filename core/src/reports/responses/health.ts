@@ -26,7 +26,6 @@ const metricSharesSchema = healthSharesSchema.extend({
 export type MetricShares = z.infer<typeof metricSharesSchema>;
 
 const healthRowSchema = locationRefSchema.extend(metricSharesSchema.shape);
-export type HealthRow = z.infer<typeof healthRowSchema>;
 
 const sensorHealthSchema = sourceRefSchema.extend({
   ...healthSharesSchema.shape,

@@ -42,7 +42,6 @@ const scorecardFiguresSchema = z.object({
 export type ScorecardFigures = z.infer<typeof scorecardFiguresSchema>;
 
 const scorecardRowSchema = locationRefSchema.extend(scorecardFiguresSchema.shape);
-export type ScorecardRow = z.infer<typeof scorecardRowSchema>;
 
 export const scorecardReportSchema = z.object({
   rows: z.array(scorecardRowSchema),

@@ -70,7 +70,7 @@ export async function parseBillFile(
   const lines = (await decodeText(bytes)).split(/\r\n|\r|\n/);
   // Each stage takes long for a large file, so other requests are served in between.
   await yieldToEventLoop();
-  // Whatever stands above the header, such as a title or Excel's `sep=` line, is not data.
+  // Lines above the header, such as a title or Excel's `sep=` line, are skipped.
   const headerIndex = lines
     .slice(0, MAX_ROWS_ABOVE_HEADER + 1)
     .findIndex((line) => isHeaderRow(line.split(DELIMITER, MAX_COLUMNS)));

@@ -4,9 +4,11 @@ import { PARTNER_PACK_METRICS } from '@watthall/core/reports/requirements';
 
 import { defineRoute } from '../../lib/routes';
 import { resolveLocationIds } from '../../lib/scope';
-import { assertRowLimit, runInReportScope } from '../reports/scope';
+import { runInReportScope } from '../reports/scope';
+import { assertRowLimit } from '../reports/validation';
 import { getProgressPct } from './progress';
-import { loadReadinessIssues, sendPartnerPack, sendReportCsv } from './service';
+import { loadReadinessIssues } from './readiness';
+import { sendPartnerPack, sendReportCsv } from './service';
 
 export const exportRoutes = [
   defineRoute(api.reports.export, sendReportCsv),

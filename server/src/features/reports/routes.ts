@@ -15,13 +15,7 @@ import {
   listSavedReports,
   replaceSavedReport,
 } from './savedReports';
-import {
-  assertRowLimit,
-  parseReportKind,
-  resolveReportRange,
-  runInReportScope,
-  type ReportScope,
-} from './scope';
+import { runInReportScope, type ReportScope } from './scope';
 import {
   loadCo2Report,
   loadCustomReport,
@@ -29,6 +23,7 @@ import {
   loadScorecard,
   loadSocialReport,
 } from './service';
+import { assertRowLimit, parseReportKind, resolveReportRange } from './validation';
 
 type ReportLoader<Report> = (
   scope: ReportScope,

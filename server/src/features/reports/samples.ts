@@ -35,9 +35,9 @@ function createCursorError(cursor: string | undefined): ApiError {
 }
 
 function parseCursor(cursor = '0'): Cursor {
-  const [, first, second] = /^(\d{1,10})(?::(\d{1,13}))?$/.exec(cursor) ?? [];
-  if (!first) throw createCursorError(cursor);
-  return second ? { seriesId: Number(first), ts: Number(second) } : { recordIndex: Number(first) };
+  const [, indexOrId, ts] = /^(\d{1,10})(?::(\d{1,13}))?$/.exec(cursor) ?? [];
+  if (!indexOrId) throw createCursorError(cursor);
+  return ts ? { seriesId: Number(indexOrId), ts: Number(ts) } : { recordIndex: Number(indexOrId) };
 }
 
 /** The bills that have a day in `range`, by location and date. */

@@ -15,7 +15,7 @@ interface FormCardProps {
   children: ReactNode;
 }
 
-/** Save stands in the header, or on a phone after the fields, where scrolling ends. */
+/** The Save button is in the header, or below the fields on a phone. */
 export function FormCard({ title, subtitle, form, children }: FormCardProps) {
   const { t } = useTranslation();
   const { isPhone } = useLayout();

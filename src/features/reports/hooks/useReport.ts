@@ -1,10 +1,10 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { queryKeys } from '@/lib/queryKeys';
 import type { ReportKind, ReportQueryInput } from '@watthall/core/reports/schemas';
 import { MINUTE_MS } from '@watthall/core/time/durations';
 
-import { fetchReport, fetchSamples, type SampleQueryInput } from '../services/reports.service';
+import { fetchReport } from '../services/reports.service';
 
 /** A custom report can have 20,000 rows, which is too large to retain or to store offline. */
 const LARGE_RESULT_OPTIONS = { gcTime: 5 * MINUTE_MS, meta: { persist: false } };
@@ -20,17 +20,5 @@ export function useReport<Kind extends ReportKind>(
     queryFn: ({ signal }) => fetchReport(kind, query, signal),
     enabled: isVisible,
     ...(kind === 'custom' && LARGE_RESULT_OPTIONS),
-  });
-}
-
-export function useSamples(kind: ReportKind, query: SampleQueryInput) {
-  return useInfiniteQuery({
-    queryKey: queryKeys.reports.list('samples', kind, query),
-    queryFn: ({ pageParam, signal }) => fetchSamples(kind, { ...query, cursor: pageParam }, signal),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    gcTime: 0,
-    meta: { persist: false },
   });
 }

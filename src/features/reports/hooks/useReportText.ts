@@ -4,7 +4,6 @@ import { useFormatters } from '@/lib/format/useFormatters';
 import { getAdaptiveFractionDigits } from '@/shared/measurements/metricFormats';
 import type { Location } from '@watthall/core/locations/schemas';
 import { getMonth, getPresetRange, getYear, type DateRange } from '@watthall/core/reports/periods';
-import type { LocationRef } from '@watthall/core/reports/responses/common';
 import type { ReportMetric } from '@watthall/core/reports/schemas';
 
 import { isSameRange, type ReportSettings } from '../services/reportSettings';
@@ -35,10 +34,6 @@ export function useReportText() {
     if (isSameRange(range, getPresetRange('thisMonth', from)))
       return formatDate(getMonth(from), 'monthYear');
     return formatDateRange(from, to);
-  }
-
-  function formatLocationNames(locations: LocationRef[]): string {
-    return locations.map(({ locationName }) => locationName).join(', ');
   }
 
   /** The name of a single location, and otherwise the count. */
@@ -73,7 +68,6 @@ export function useReportText() {
     formatAmount,
     formatShare,
     formatPeriod,
-    formatLocationNames,
     summarizeLocations,
     describeReport,
     getMetricLabel,

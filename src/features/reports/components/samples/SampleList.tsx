@@ -6,7 +6,7 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { QueryBoundary } from '@/shared/components/QueryBoundary';
 import type { ReportKind } from '@watthall/core/reports/schemas';
 
-import { useSamples } from '../../hooks/useReport';
+import { useSamples } from '../../hooks/useSamples';
 import type { SampleQueryInput } from '../../services/reports.service';
 import { SampleRow } from './SampleRow';
 

@@ -15,7 +15,7 @@ interface SourceSelectProps {
   onChange: (sourceId: string) => void;
 }
 
-/** Chooses among the location's counted meters and sensors that lie behind a report of `kind`. */
+/** Chooses among the location's counted meters and sensors that a report of `kind` uses. */
 export function SourceSelect({ kind, locationId, value, onChange }: SourceSelectProps) {
   const { t } = useTranslation('reports');
   const { data: sources = [] } = useQuery({

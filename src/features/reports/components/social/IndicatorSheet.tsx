@@ -6,6 +6,7 @@ import { Sheet } from '@/shared/components/Sheet';
 import { Text } from '@/shared/components/Text';
 import type { LocationRef } from '@watthall/core/reports/responses/common';
 import type { SocialRow, SocialTotal } from '@watthall/core/reports/responses/social';
+import { getIndicatorKey } from '@watthall/core/social/figures';
 
 import { useSocialText } from '../../hooks/useSocialText';
 import { LocationTable } from '../LocationTable';
@@ -22,12 +23,7 @@ export function IndicatorSheet({ total, rows, onClose }: IndicatorSheetProps) {
   const { t } = useTranslation('reports');
   const { formatNumber } = useFormatters();
   const { getIndicatorLabel, formatSocialValue } = useSocialText();
-  // Custom indicators are combined in any letter case.
-  const indicatorRows = rows.filter(
-    (row) =>
-      row.category === total.category &&
-      row.indicator.toLowerCase() === total.indicator.toLowerCase(),
-  );
+  const indicatorRows = rows.filter((row) => getIndicatorKey(row) === getIndicatorKey(total));
 
   const columns: Column<Omit<SocialRow, keyof LocationRef>>[] = [
     {
