@@ -53,6 +53,18 @@ export function aggregateMeans(readings: Reading[], range: Interval): QuarterHou
   return quarterHours;
 }
 
+/** The share of time that a device is on. The newer of its state and level counts; on a tie, off. */
+export function aggregateOnTime(
+  { state, level }: Record<'state' | 'level', Reading[]>,
+  range: Interval,
+): QuarterHours {
+  const readings = state
+    .concat(level)
+    .map(({ ts, value }) => ({ ts, value: Math.sign(value) }))
+    .sort((left, right) => left.ts - right.ts || right.value - left.value);
+  return aggregateMeans(readings, range);
+}
+
 interface EnergySources {
   register: KeptReading[];
   /** Signed kW; below 0 is export. */

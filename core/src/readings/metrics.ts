@@ -34,6 +34,13 @@ export function isEnergyMetric(metric: Metric): boolean {
   return metric === 'kW' || isRegisterMetric(metric);
 }
 
+/** The metrics from which a device's on-time is calculated. */
+export const OUTPUT_METRICS = ['state', 'level'] as const;
+
+export function isOutputMetric(metric: Metric): boolean {
+  return metric === 'state' || metric === 'level';
+}
+
 /** A register is a running total; every other metric is a momentary value. */
 export function isRegisterMetric(metric: Metric): boolean {
   return metric === 'kWh' || metric === 'kWhExport';

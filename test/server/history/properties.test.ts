@@ -42,6 +42,8 @@ const readingsArbitrary = fc
     kWhExport: fc.oneof(fc.constant([]), createRegisterArbitrary(START)),
     kW: createMomentaryArbitrary(-20, 50),
     co2: createMomentaryArbitrary(400, 1500),
+    state: createMomentaryArbitrary(0, 1),
+    level: createMomentaryArbitrary(0, 2),
   })
   .map((series) =>
     Object.entries(series).flatMap(([metric, readings]) =>
@@ -60,7 +62,10 @@ function createBatchesArbitrary(readings) {
       const runs = starts.map((start, index) => readings.slice(start, starts[index + 1]));
       const lowerValues = runs
         .at(-1)
-        .map((reading) => ({ ...reading, value: Math.min(reading.value, reading.value / 2) }));
+        .map((reading) => ({
+          ...reading,
+          value: Math.min(reading.value, Math.trunc(reading.value / 2)),
+        }));
       const batches = [...runs, runs[0].toReversed(), lowerValues];
       return fc.shuffledSubarray(batches, { minLength: batches.length });
     });
@@ -87,6 +92,8 @@ async function createSite(timeZone) {
   const site = await createMeteredSite(server, { timeZone });
   const meter = await site.addMeter();
   const sensor = await site.addSensor();
+  const dimmer = await site.addDevice();
+  const unitsByMetric = { co2: sensor, state: dimmer, level: dimmer };
   const locationId = site.location.id;
   const refresh = () => refreshHistory(server.pool, [locationId]);
 
@@ -109,7 +116,7 @@ async function createSite(timeZone) {
       await site.sendEntries(
         readings.map((reading) => ({
           ...reading,
-          unit: reading.metric === 'co2' ? sensor : meter,
+          unit: unitsByMetric[reading.metric] ?? meter,
         })),
       );
       await refresh();

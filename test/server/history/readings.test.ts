@@ -48,6 +48,27 @@ describe('GET /api/readings', () => {
     ]);
   });
 
+  test.each([
+    ['only its level', { level: [40, 40, 0, 0] }, 2],
+    ['its state and level in turn', { state: [1, null, 0, null], level: [null, 40, null, 0] }, 2],
+    ['its last level while it is off', { state: [1, 0, 0], level: [40, 40, 40] }, 1],
+    ['level 0 while its state is on', { state: [1, 1, 1], level: [40, 0, 0] }, 1],
+  ])('gives the on-time of a dimmer that reports %s', async (_name, valuesByMetric, onHours) => {
+    const dimmer = await site.addDevice();
+    for (const [metric, values] of Object.entries(valuesByMetric)) {
+      await site.sendSeries(dimmer, metric, `${YESTERDAY}T08:00Z`, values);
+    }
+    expect(await site.listPoints(dimmer, 'state', YESTERDAY)).toMatchObject([{ onHours }]);
+  });
+
+  test('continues a state that is already rolled up with a later level', async () => {
+    const dimmer = await site.addDevice();
+    await site.sendSeries(dimmer, 'state', `${YESTERDAY}T08:00Z`, [1]);
+    await site.listPoints(dimmer, 'state', YESTERDAY);
+    await site.sendSeries(dimmer, 'level', `${YESTERDAY}T09:00Z`, [0]);
+    expect(await site.listPoints(dimmer, 'state', YESTERDAY)).toMatchObject([{ onHours: 1 }]);
+  });
+
   test('gives no utilization for a closed day', async () => {
     const light = await site.addDevice();
     await site.sendSeries(light, 'state', '2025-01-05T10:00Z', [1, 0]);

@@ -1,6 +1,7 @@
 import {
   aggregateEnergy,
   aggregateMeans,
+  aggregateOnTime,
   listGaps,
   type KeptReading,
 } from '@watthall/core/history/aggregate';
@@ -93,6 +94,9 @@ function getLoadedRange(sources: [Source, ...Source[]]): Interval {
 function aggregateMetric(metric: Metric, sources: Source[], range: Interval): QuarterHours {
   const getReadings = (sourceMetric: Metric) =>
     sources.find((source) => source.metric === sourceMetric)?.readings ?? [];
+  if (metric === 'state') {
+    return aggregateOnTime({ state: getReadings('state'), level: getReadings('level') }, range);
+  }
   if (!isRegisterMetric(metric)) return aggregateMeans(getReadings(metric), range);
   const direction = metric === 'kWh' ? 'import' : 'export';
   return aggregateEnergy(

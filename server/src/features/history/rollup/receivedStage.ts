@@ -30,13 +30,20 @@ function getSeriesId({ unit, metric }: RollupTask): number {
 
 const SELECT_NEIGHBOR_TIMESTAMPS = prepareStatement(`
   select
-    (select coalesce(max(ts), start_ts) from readings where series_id = request.series_id
-       and ts < start_ts and ts >= start_ts - interval '${MAX_READING_AGE_MS} ms') as start,
-    (select coalesce(min(ts), end_ts) from readings where series_id = request.series_id
-       and ts >= end_ts and ts <= end_ts + interval '${MAX_READING_AGE_MS} ms') as end
-  from ${SERIES_RANGES_SQL} order by position`);
+    (select coalesce(max(ts), min_ts) from readings
+     where series_id = request.series_id and ts < start_ts and ts >= min_ts) as start,
+    (select coalesce(min(ts), max_ts) from readings
+     where series_id = request.series_id and ts >= end_ts and ts <= max_ts) as end
+  from ${SERIES_RANGES_SQL}
+  cross join lateral (
+    select start_ts - interval '${MAX_READING_AGE_MS} ms' as min_ts,
+      end_ts + interval '${MAX_READING_AGE_MS} ms' as max_ts) bounds
+  order by position`);
 
-/** A momentary reading affects the time from the previous reading to the next, gaps aside. */
+/**
+ * A momentary reading affects the time from the previous reading to the next. Without such a
+ * neighbor, the range extends as far as a reading holds, since `state` and `level` continue each other.
+ */
 async function extendToNeighbors(
   client: pg.PoolClient,
   tasks: RollupTask[],

@@ -4,6 +4,8 @@ import {
   ENERGY_METRICS,
   isAirMetric,
   isEnergyMetric,
+  isOutputMetric,
+  OUTPUT_METRICS,
   type Metric,
 } from '@watthall/core/readings/metrics';
 import { groupBy } from '@watthall/core/reports/groupBy';
@@ -15,7 +17,7 @@ export const METRIC_GROUPS = ['usage', 'air', 'detail'] as const;
 export type MetricGroup = (typeof METRIC_GROUPS)[number];
 
 export function getMetricGroup(metric: Metric): MetricGroup {
-  if (isEnergyMetric(metric) || metric === 'state') return 'usage';
+  if (isEnergyMetric(metric) || isOutputMetric(metric)) return 'usage';
   return isAirMetric(metric) ? 'air' : 'detail';
 }
 
@@ -69,13 +71,15 @@ export function getMaxSpanMs(tasks: RollupTask[]): number {
   return Math.min(MAX_DAYS_PER_TASK, Math.ceil(MAX_DAYS_PER_STAGE / tasks.length)) * DAY_MS;
 }
 
-/** After cleaning, a unit's energy series are processed together, as one task. */
+/** After cleaning, the series that one figure combines are processed together, as one task. */
 export function listTaskMetrics({ metric }: RollupTask): readonly Metric[] {
-  return isEnergyMetric(metric) ? ENERGY_METRICS : [metric];
+  if (isEnergyMetric(metric)) return ENERGY_METRICS;
+  return isOutputMetric(metric) ? OUTPUT_METRICS : [metric];
 }
 
-function getTaskKey({ unit, metric, stage }: RollupTask): string {
-  return `${unit.id} ${stage} ${stage !== 'received' && isEnergyMetric(metric) ? 'energy' : metric}`;
+function getTaskKey(task: RollupTask): string {
+  const metrics = task.stage === 'received' ? [task.metric] : listTaskMetrics(task);
+  return [task.unit.id, task.stage, ...metrics].join(' ');
 }
 
 function mergeNearbyRanges(tasks: RollupTask[]): RollupTask[] {
