@@ -53,7 +53,7 @@ test('German applies to every tab and to invitation mails', async ({ page, serve
   await page.getByLabel('E-Mail-Adresse').fill(email);
   await page.getByRole('button', { name: 'Einladung senden' }).click();
   await expect(page.getByText('Eingeladen')).toBeVisible();
-  expect(listMails(server, email)[0].subject).toBe('Einladung zu Harbour Estates auf Watthall');
+  expect(listMails(server, email)[0].subject).toBe('Harbour Estates lädt Sie zu Watthall ein');
 
   await page.getByRole('tab', { name: 'Standorte' }).click();
   await page.getByRole('button', { name: 'Harbour Office' }).click();

@@ -54,7 +54,7 @@ test.describe('on a German device', () => {
     await page.getByRole('button', { name: 'Anmelden' }).click();
     await page.getByLabel('E-Mail-Adresse').fill(email);
     await page.getByRole('button', { name: 'Code senden' }).click();
-    await expect(page.getByText('Sehen Sie in Ihr Postfach')).toBeVisible();
+    await expect(page.getByText('Prüfen Sie Ihr Postfach')).toBeVisible();
     expect(listMails(server, email)).toMatchObject([{ subject: 'Ihr Anmeldecode für Watthall' }]);
   });
 });

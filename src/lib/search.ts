@@ -2,13 +2,24 @@ function normalizeText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replaceAll('ß', 'ss');
 }
 
-/** Whether `text` contains every word of `searchText`, ignoring case and accents. */
+/** Spells "ä", "ö" and "ü" as German does without those keys: "ae", "oe" and "ue". */
+function expandUmlauts(text: string): string {
+  return text.replace(/[äöü]/gi, '$&e');
+}
+
+/** Whether `text` contains every word of `searchText`, ignoring case, accents and umlaut spelling. */
 export function matchesSearch(text: string, searchText: string): boolean {
   const normalizedText = normalizeText(text);
-  return normalizeText(searchText)
+  const expandedText = normalizeText(expandUmlauts(text));
+  return searchText
     .split(/\s+/)
-    .every((word) => normalizedText.includes(word));
+    .every(
+      (word) =>
+        normalizedText.includes(normalizeText(word)) ||
+        expandedText.includes(normalizeText(expandUmlauts(word))),
+    );
 }

@@ -72,6 +72,8 @@ test('sorts missing values last in descending order', () => {
 test.each([
   ['Kaistrasse 1, 20457 Hamburg, Germany', 'Hamburg'],
   ['1 Main Street, Springfield, IL 62701', 'Springfield'],
+  ['Sendlinger Str. 12a 80331 München', 'München'],
+  ['1600 Main Street', '1600 Main Street'],
   ['Hamburg', 'Hamburg'],
 ])('the locality of "%s" is "%s"', (address, expected) => {
   expect(getLocality(address)).toBe(expected);

@@ -86,6 +86,22 @@ describe('the form that adds a location', () => {
     });
   });
 
+  test('fills both coordinates from a pasted pair', async () => {
+    fireEvent.changeText(screen.getByLabelText('Latitude'), '48.137, 11.575');
+    await pressButton('Save');
+    expect(app.server.getRequests(api.locations.create)[0].body).toMatchObject({
+      lat: 48.137,
+      lng: 11.575,
+    });
+  });
+
+  test('keeps the example visible beside an error', async () => {
+    fireEvent.changeText(screen.getByLabelText('Latitude'), 'north');
+    await pressButton('Save');
+    expect(screen.getByText('Enter a number.')).toBeOnTheScreen();
+    expect(screen.getByText('Such as 48.137° N')).toBeOnTheScreen();
+  });
+
   test('shows a translated error for an invalid value', async () => {
     fireEvent.changeText(screen.getByLabelText('Latitude'), '91');
     await pressButton('Save');

@@ -73,7 +73,7 @@ describe('invitations', () => {
       .map((mail) => mail.subject);
     expect(subjects).toEqual([
       'Join Harbour Estates on Watthall',
-      'Einladung zu Harbour Estates auf Watthall',
+      'Harbour Estates lädt Sie zu Watthall ein',
     ]);
   });
 

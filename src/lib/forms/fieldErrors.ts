@@ -8,6 +8,8 @@ import { translateProblem } from '@/lib/i18n/translateError';
 /** A translated message for each invalid field, keyed by its dotted path. */
 export type FieldErrors = Partial<Record<string, string>>;
 
+const ACCENTED_LETTER = /[À-ž]/;
+
 function translateTooSmall(issue: z.core.$ZodIssueTooSmall, limit: string): string {
   if (issue.origin === 'array') return i18n.t('validation.tooFew', { limit });
   if (issue.origin === 'string') {
@@ -30,7 +32,11 @@ function translateInvalidType(issue: z.core.$ZodIssueInvalidType): string {
   return i18n.t(issue.expected === 'number' ? 'validation.number' : 'validation.invalid');
 }
 
-function translateInvalidFormat(format: string): string {
+function translateInvalidFormat({
+  format,
+  input = '',
+}: z.core.$ZodIssueInvalidStringFormat): string {
+  if (format === 'email' && ACCENTED_LETTER.test(input)) return i18n.t('validation.emailLetters');
   if (format === 'email' || format === 'date') return i18n.t(`validation.${format}`);
   return i18n.t(format === 'uuid' ? 'validation.choose' : 'validation.invalid');
 }
@@ -45,7 +51,7 @@ function translateIssue(issue: z.core.$ZodIssue, { formatNumber }: Formatters): 
     case 'invalid_type':
       return translateInvalidType(issue);
     case 'invalid_format':
-      return translateInvalidFormat(issue.format);
+      return translateInvalidFormat(issue);
     case 'invalid_value':
       return i18n.t('validation.choose');
     case 'custom':

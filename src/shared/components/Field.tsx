@@ -14,7 +14,7 @@ export interface CommonFieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Places a label above a control, and its error or hint below. */
+/** Places a label above a control, and its error and hint below. */
 export function Field({
   label,
   hideLabel,
@@ -32,7 +32,7 @@ export function Field({
           {error}
         </Text>
       ) : null}
-      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
+      {hint ? <Text variant="caption">{hint}</Text> : null}
     </View>
   );
 }

@@ -15,6 +15,9 @@ interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | '
   signed?: boolean;
   /** `false` reads both "." and "," as the decimal mark, for values that are always below 1,000. */
   grouping?: boolean;
+  /** Replaces the decimal parser, for a value with its own notation. */
+  parseText?: (text: string) => number | null;
+  onTextChange?: (text: string) => void;
 }
 
 function getKeyboardType(integer?: boolean, signed?: boolean) {
@@ -34,12 +37,14 @@ export function NumberField({
   integer,
   signed,
   grouping = true,
+  parseText: parseCustomText,
+  onTextChange,
   onBlur,
   ...props
 }: NumberFieldProps) {
   const { formatDecimalInput, parseDecimal } = useFormatters();
   const [typedText, setTypedText] = useState<string | null>(null);
-  const parseText = grouping ? parseDecimal : parseUngroupedDecimal;
+  const parseText = parseCustomText ?? (grouping ? parseDecimal : parseUngroupedDecimal);
   const showsTypedText = typedText !== null && Object.is(parseText(typedText), value);
 
   return (
@@ -51,6 +56,7 @@ export function NumberField({
       onChange={(text) => {
         setTypedText(text);
         onChange(parseText(text));
+        onTextChange?.(text);
       }}
       onBlur={(event) => {
         // Showing the parsed value reveals how an ambiguous "1.200" was read.

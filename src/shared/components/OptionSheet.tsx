@@ -16,6 +16,7 @@ interface OptionSheetProps<Value extends OptionValue> {
   options: readonly Option<Value>[];
   selectedValues: readonly Value[];
   multiple?: boolean;
+  searchLabel?: string;
   onPressOption: (value: Value) => void;
   onClose: () => void;
   renderFooter?: (matchingValues: Value[]) => ReactNode;
@@ -27,6 +28,7 @@ export function OptionSheet<Value extends OptionValue>({
   options,
   selectedValues,
   multiple,
+  searchLabel,
   onPressOption,
   onClose,
   renderFooter,
@@ -43,7 +45,11 @@ export function OptionSheet<Value extends OptionValue>({
       onClose={onClose}
       footer={renderFooter?.(matches.map((option) => option.value))}
     >
-      <SearchField label={t('actions.search')} value={searchText} onChange={setSearchText} />
+      <SearchField
+        label={searchLabel ?? t('actions.search')}
+        value={searchText}
+        onChange={setSearchText}
+      />
       {matches.length === 0 ? (
         <Text muted>{t(options.length === 0 ? 'select.noOptions' : 'select.noMatches')}</Text>
       ) : (
@@ -55,7 +61,6 @@ export function OptionSheet<Value extends OptionValue>({
             data={matches}
             extraData={selectedValues}
             keyboardShouldPersistTaps="handled"
-
             keyExtractor={(option) => String(option.value)}
             renderItem={({ item }) => (
               <OptionRow

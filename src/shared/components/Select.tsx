@@ -18,6 +18,7 @@ interface SelectProps<Value extends OptionValue> extends CommonFieldProps {
   value: Value | null | undefined;
   onChange: (value: Value) => void;
   placeholder?: string;
+  searchLabel?: string;
 }
 
 /** Opens a menu, or a searchable sheet for more than `MAX_MENU_OPTION_COUNT` options. */
@@ -26,6 +27,7 @@ export function Select<Value extends OptionValue>({
   value,
   onChange,
   placeholder,
+  searchLabel,
   ...fieldProps
 }: SelectProps<Value>) {
   const { t } = useTranslation();
@@ -74,6 +76,7 @@ export function Select<Value extends OptionValue>({
         {isOpen && !usesMenu && (
           <OptionSheet
             title={fieldProps.label}
+            searchLabel={searchLabel}
             options={options}
             selectedValues={value == null ? [] : [value]}
             onPressOption={selectValue}

@@ -1,5 +1,4 @@
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
@@ -9,20 +8,16 @@ import { radii, spacing, useTheme } from '@/lib/theme';
 import { useLayout } from '@/shared/hooks/useLayout';
 
 import { ConfirmationHost, type ConfirmationHandle } from './ConfirmationHost';
-import { IconButton } from './IconButton';
 import { PrivacyCover } from './PrivacyCover';
 import { Row } from './Row';
 import { ScrollArea } from './ScrollArea';
-import { SectionHeader } from './SectionHeader';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { SheetLayer } from './SheetLayer';
 import { ToastHost } from './ToastHost';
 
 const MAX_WIDTHS = { small: 400, medium: 560, large: 960 } as const;
 
-export interface SheetProps {
-  title: string;
-  subtitle?: string;
-  onClose: () => void;
+export interface SheetProps extends SheetHeaderProps {
   /** On phones, every size but `small` fills the screen. */
   size?: keyof typeof MAX_WIDTHS;
   /** `false` gives the sheet its full height, for content with its own list. */
@@ -44,7 +39,6 @@ export function Sheet({
   notice,
   children,
 }: SheetProps) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const { isPhone, pagePadding } = useLayout();
   const insets = useSafeAreaInsets();
@@ -88,18 +82,14 @@ export function Sheet({
               ]}
             >
               <View style={[padding, styles.header]}>
-                <SectionHeader
-                  title={title}
-                  subtitle={subtitle}
-                  actions={<IconButton icon="close" label={t('actions.close')} onPress={onClose} />}
-                />
+                <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
               </View>
               {scroll ? (
                 <ScrollArea contentStyle={[padding, styles.content]}>{children}</ScrollArea>
               ) : (
                 <View style={[padding, styles.content, styles.fill]}>{children}</View>
               )}
-              {notice ? <View style={padding}>{notice}</View> : null}
+              {notice ? <View style={[padding, styles.notice]}>{notice}</View> : null}
               {footer ? (
                 <Row style={[padding, styles.footer, { borderTopColor: colors.divider }]}>
                   {footer}
@@ -123,5 +113,6 @@ const styles = StyleSheet.create({
   sheet: { width: '100%', flexShrink: 1, borderRadius: radii.card, overflow: 'hidden' },
   header: { paddingTop: spacing.lg },
   content: { rowGap: spacing.lg },
+  notice: { paddingTop: spacing.sm },
   footer: { justifyContent: 'flex-end', paddingTop: spacing.lg, borderTopWidth: 1 },
 });

@@ -101,6 +101,7 @@ export const commonEn = {
     number: 'Enter a number.',
     integer: 'Enter a whole number.',
     email: 'Enter an e-mail address such as name@example.com.',
+    emailLetters: 'Enter the address without accented letters such as ü or é.',
     date: 'Enter a date.',
     atLeast: 'Enter {{limit}} or more.',
     above: 'Enter more than {{limit}}.',

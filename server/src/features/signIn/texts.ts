@@ -26,12 +26,12 @@ const en = {
 const de: typeof en = {
   mailSubject: 'Ihr Anmeldecode für Watthall',
   formatMailText: (code) =>
-    `Ihr Anmeldecode für Watthall lautet ${code}\n\nEr gilt einmal und 10 Minuten lang. Wenn Sie ihn nicht angefordert haben, können Sie diese E-Mail ignorieren.\n`,
+    `Ihr Anmeldecode für Watthall lautet ${code}\n\nEr ist 10 Minuten gültig und lässt sich nur einmal verwenden. Wenn Sie ihn nicht angefordert haben, können Sie diese E-Mail ignorieren.\n`,
   title: 'Bei Watthall anmelden',
   emailIntro: 'Geben Sie Ihre geschäftliche E-Mail-Adresse ein. Wir senden Ihnen einen Code.',
   emailLabel: 'E-Mail-Adresse',
   sendCode: 'Code senden',
-  codeTitle: 'Sehen Sie in Ihr Postfach',
+  codeTitle: 'Prüfen Sie Ihr Postfach',
   formatCodeIntro: (email) =>
     `Wir haben einen 8-stelligen Code an ${email} gesendet. Er gilt 10 Minuten.`,
   codeLabel: 'Code',
@@ -42,9 +42,9 @@ const de: typeof en = {
       'Dieser Anmeldelink ist ungültig. Öffnen Sie Watthall und melden Sie sich dort an.',
     invalidEmail: 'Geben Sie eine E-Mail-Adresse ein, etwa name@example.com.',
     wrongCode:
-      'Der Code ist falsch oder abgelaufen. Prüfen Sie die neueste E-Mail oder fordern Sie einen neuen an.',
+      'Der Code ist falsch oder abgelaufen. Prüfen Sie die neueste E-Mail oder fordern Sie einen neuen Code an.',
     tooManyCodes:
-      'An diese Adresse gingen in der letzten Stunde fünf Codes. Versuchen Sie es später erneut.',
+      'An diese Adresse wurden in der letzten Stunde schon fünf Codes gesendet. Versuchen Sie es später erneut.',
     mailUnavailable:
       'Die E-Mail konnte nicht gesendet werden. Versuchen Sie es in einigen Minuten erneut.',
   },

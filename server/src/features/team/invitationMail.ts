@@ -12,7 +12,7 @@ interface InvitationMailInput {
 
 const ROLE_NAMES: Record<Language, Record<Role, string>> = {
   en: { admin: 'an administrator', operator: 'an operator', viewer: 'a viewer' },
-  de: { admin: 'Administrator', operator: 'Bediener', viewer: 'Betrachter' },
+  de: { admin: 'Admin', operator: 'Bediener', viewer: 'Betrachter' },
 };
 
 export function composeInvitationMail(
@@ -26,8 +26,8 @@ export function composeInvitationMail(
       text: `You are invited to join ${organizationName} on Watthall as ${roleName}.\n\nTo accept, sign in with this e-mail address in the Watthall app or at ${publicUrl}\n`,
     },
     de: {
-      subject: `Einladung zu ${organizationName} auf Watthall`,
-      text: `Sie sind eingeladen, ${organizationName} auf Watthall als ${roleName} beizutreten.\n\nMelden Sie sich dazu mit dieser E-Mail-Adresse in der Watthall-App an oder unter ${publicUrl}\n`,
+      subject: `${organizationName} lädt Sie zu Watthall ein`,
+      text: `Sie sind eingeladen, dem Team von ${organizationName} in Watthall als ${roleName} beizutreten.\n\nMelden Sie sich dazu mit dieser E-Mail-Adresse in der Watthall-App oder hier an: ${publicUrl}\n`,
     },
   };
   return { to: email, ...contentByLanguage[language] };

@@ -4,13 +4,14 @@ import type { accountsEn } from './en';
 
 export const accountsDe: Translation<typeof accountsEn> = {
   signIn: {
-    tagline: 'Steuern Sie Licht und Motoren Ihrer Gebäude und berichten Sie über Energie und Luft.',
+    tagline:
+      'Steuern Sie Licht und Motoren Ihrer Gebäude und erstellen Sie Berichte zu Energie und Raumluft.',
     explanation:
       'Sie melden sich mit einem Code an, den wir an Ihre E-Mail-Adresse senden. Wenn Sie neu sind, wird dabei Ihr Konto angelegt.',
     action: 'Anmelden',
     timedOut: 'Aus Sicherheitsgründen abgemeldet',
     inProgress: 'Anmeldung läuft',
-    failed: 'Nicht angemeldet',
+    failed: 'Anmeldung fehlgeschlagen',
     invalidLink: 'Diese Anmeldung ist abgelaufen oder wurde woanders begonnen.',
     startAgain: 'Neu beginnen',
   },

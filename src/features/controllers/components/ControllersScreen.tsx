@@ -49,6 +49,7 @@ export function ControllersScreen() {
   const { selectedId, replaceSelection } = useSelection();
   // Keys live only in this state: the server stores a hash, and the offline cache must not hold them.
   const [issuedKeys, setIssuedKeys] = useState<Partial<Record<string, ControllerWithKey>>>({});
+  const [issuedKeyCount, setIssuedKeyCount] = useState(0);
 
   const isAdding = selectedId === NEW_CONTROLLER_ID;
   const detailId = selectedId === null || isAdding ? controllers[0]?.id : selectedId;
@@ -62,6 +63,7 @@ export function ControllersScreen() {
 
   function showKey(controller: ControllerWithKey) {
     setIssuedKeys({ ...issuedKeys, [controller.id]: controller });
+    setIssuedKeyCount(issuedKeyCount + 1);
     replaceSelection(controller.id);
   }
 
@@ -105,7 +107,17 @@ export function ControllersScreen() {
       onBack={() => openLocation(location.id)}
       actions={canAdminister && controllers.length > 0 && <HeaderAction {...addButtonProps} />}
     >
-      {detailId ? <SplitView list={list} listWidth="34%" detail={renderDetail(detailId)} /> : list}
+      {detailId ? (
+        <SplitView
+          // Remounting scrolls a newly issued key into view.
+          key={issuedKeyCount}
+          list={list}
+          listWidth="34%"
+          detail={renderDetail(detailId)}
+        />
+      ) : (
+        list
+      )}
       {isAdding && canAdminister && (
         <AddControllerSheet onKeyIssued={showKey} onClose={() => replaceSelection(null)} />
       )}

@@ -7,14 +7,14 @@ export const controllersDe: Translation<typeof controllersEn> = {
   add: 'Controller hinzufügen',
   rename: 'Controller umbenennen',
   delete: 'Controller löschen',
-  deleteMessage: 'Sein Schlüssel wird sofort ungültig. Das lässt sich nicht rückgängig machen.',
-  servedLocations: 'Versorgte Standorte',
+  deleteMessage:
+    'Der Schlüssel des Controllers wird sofort ungültig. Das lässt sich nicht rückgängig machen.',
+  servedLocations: 'Angebundene Standorte',
   empty: {
     title: 'Hier gibt es noch keinen Controller',
     message:
-      'Ein Controller ist ein kleiner Linux-Rechner, der mit der Hardware im Gebäude spricht und Zeitpläne und Regeln ausführt. Standorte in einem Gebäude können sich einen teilen: Wählen Sie ihn beim Hinzufügen eines Geräts.',
-    askAdmin:
-      'Ein Admin kann den kleinen Rechner hinzufügen, der mit der Hardware im Gebäude spricht.',
+      'Ein Controller ist ein kleiner Linux-Rechner, der die Hardware im Gebäude steuert und Zeitpläne und Regeln ausführt. Standorte in einem Gebäude können sich einen teilen: Wählen Sie ihn beim Hinzufügen eines Geräts.',
+    askAdmin: 'Ein Admin kann den kleinen Rechner hinzufügen, der die Hardware im Gebäude steuert.',
   },
   status: {
     online: 'Online',
@@ -24,12 +24,12 @@ export const controllersDe: Translation<typeof controllersEn> = {
   },
   syncStatus: {
     synced: 'Einstellungen aktuell',
-    pending: 'Änderungen noch nicht erhalten',
+    pending: 'Änderungen noch nicht übertragen',
     error: 'Änderungen abgelehnt',
   },
   hints: {
     neverConnected:
-      'Er erscheint wenige Sekunden nach dem Start mit Seriennummer und Schlüssel als online. Bei verlorenem Schlüssel erzeugt „Controller ersetzen“ einen neuen.',
+      'Der Controller erscheint wenige Sekunden nach dem Start mit Seriennummer und Schlüssel als online. Bei verlorenem Schlüssel erzeugt „Controller ersetzen“ einen neuen.',
     offline:
       'Prüfen Sie Strom und Netzwerk. Solange er Strom hat, laufen Zeitpläne und Regeln weiter, und Messwerte bleiben gespeichert.',
   },
@@ -62,7 +62,7 @@ export const controllersDe: Translation<typeof controllersEn> = {
     message:
       'Der neue Rechner erhält einen neuen Schlüssel und übernimmt alle Komponenten, Zeitpläne und Regeln. Der Verlauf bleibt erhalten.',
     warning:
-      'Der alte Schlüssel wird sofort ungültig; gehaltene Zustände und nicht gesendete Messwerte des alten Rechners gehen verloren. Schalten Sie ihn aus, sonst führt er seine Zeitpläne und Regeln weiter aus.',
+      'Der alte Schlüssel wird sofort ungültig; gehaltene Zustände und nicht gesendete Messwerte des alten Rechners gehen verloren. Schalten Sie den alten Rechner aus, sonst führt er seine Zeitpläne und Regeln weiter aus.',
     serial: 'Seriennummer des neuen Rechners',
     serialHint: 'Für einen neuen Schlüssel auf demselben Rechner geben Sie {{serial}} ein.',
     submit: 'Ersetzen',
@@ -70,10 +70,10 @@ export const controllersDe: Translation<typeof controllersEn> = {
   operations: {
     restartTitle: '„{{name}}“ neu starten?',
     restartMessage:
-      'Befehle warten einige Sekunden. Die Geräte bleiben, wie sie sind; gehaltene Zustände und laufende Regeln gelten weiter.',
+      'Befehle verzögern sich um einige Sekunden. Die Geräte bleiben, wie sie sind; gehaltene Zustände und laufende Regeln gelten weiter.',
     restart: {
       action: 'Neu starten',
-      pending: 'Neustart läuft. Warten auf den Controller …',
+      pending: 'Der Controller startet neu …',
       completed: 'Neustart abgeschlossen · {{time}}',
       timedOut:
         'Der Controller hat den Neustart nicht bestätigt ({{time}}). Prüfen Sie Strom und Netzwerk.',
@@ -93,20 +93,20 @@ export const controllersDe: Translation<typeof controllersEn> = {
     loadFailed: 'Die neu gefundenen Komponenten konnten nicht geladen werden.',
   },
   health: {
-    reportedAt: 'Letzte Meldung: {{time}}',
+    reportedAt: 'Stand {{time}}',
     reachable: 'Erreichbar',
     ofTotal: 'von {{total}}',
     silent_one: '{{count}} antwortet nicht',
     silent_other: '{{count}} antworten nicht',
-    noneSilent: 'Keine Komponente fehlt',
-    backlog: 'Rückstand',
+    noneSilent: 'Keine Ausfälle',
+    backlog: 'Warteschlange',
     messages_one: 'Nachricht',
     messages_other: 'Nachrichten',
     backlogWaiting: 'Noch zu senden',
     backlogEmpty: 'Alles ist gesendet',
     clockDrift: 'Uhrabweichung',
     clock: {
-      accurate: 'Seine Uhr geht richtig',
+      accurate: 'Die Uhr geht richtig',
       ahead: 'Geht vor; es gilt die Serverzeit',
       behind: 'Geht nach; es gilt die Serverzeit',
     },
@@ -142,7 +142,7 @@ export const controllersDe: Translation<typeof controllersEn> = {
   },
   rejections: {
     title: 'Abgelehnte Messwerte',
-    hint: 'Sie erscheinen in keinem Diagramm oder Bericht.',
+    hint: 'Diese Werte erscheinen in keinem Diagramm oder Bericht.',
     lastAt: 'zuletzt {{time}}',
     reasons: {
       malformed: 'Unlesbare Nachricht',

@@ -12,9 +12,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing, useTheme } from '@/lib/theme';
 import { DialogLayer } from '@/shared/components/DialogLayer';
 import { Icon } from '@/shared/components/Icon';
-import { IconButton } from '@/shared/components/IconButton';
 import { ListRow } from '@/shared/components/ListRow';
-import { SectionHeader } from '@/shared/components/SectionHeader';
+import { SheetHeader } from '@/shared/components/SheetHeader';
 import type { Location } from '@watthall/core/locations/schemas';
 
 import { openLocation } from '../services/locationRoutes';
@@ -59,7 +58,7 @@ interface ClusterSheetProps {
 
 /** Lists the locations of one building. It is open for as long as it is mounted. */
 export function ClusterSheet({ locations, onClose }: ClusterSheetProps) {
-  const { t } = useTranslation(['locations', 'common']);
+  const { t } = useTranslation('locations');
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -89,12 +88,7 @@ export function ClusterSheet({ locations, onClose }: ClusterSheetProps) {
         >
           <BottomSheetScrollView>
             <View style={styles.content}>
-              <SectionHeader
-                title={title}
-                actions={
-                  <IconButton icon="close" label={t('common:actions.close')} onPress={onClose} />
-                }
-              />
+              <SheetHeader title={title} onClose={onClose} />
               <View>
                 {locations.map(({ id, name, address }, index) => (
                   <ListRow

@@ -5,12 +5,12 @@ import type { FieldErrors } from '@/lib/forms/fieldErrors';
 import { Button } from '@/shared/components/Button';
 import { Columns } from '@/shared/components/Columns';
 import { Notice } from '@/shared/components/Notice';
-import { NumberField } from '@/shared/components/NumberField';
 import { Row } from '@/shared/components/Row';
 import { TextField } from '@/shared/components/TextField';
 
 import type { LocationFormValues } from '../services/locationForm';
 import { getDevicePosition } from '../services/position';
+import { CoordinateField } from './CoordinateField';
 import { TimeZoneSelect } from './TimeZoneSelect';
 
 interface LocationFieldsProps {
@@ -52,18 +52,8 @@ export function LocationFields({ form, errorPathPrefix = '', disabled }: Locatio
         {...getFieldProps('address')}
       />
       <Columns>
-        <NumberField
-          signed
-          grouping={false}
-          label={t('fields.latitude')}
-          {...getFieldProps('lat')}
-        />
-        <NumberField
-          signed
-          grouping={false}
-          label={t('fields.longitude')}
-          {...getFieldProps('lng')}
-        />
+        <CoordinateField axis="lat" onPairChange={form.setValues} {...getFieldProps('lat')} />
+        <CoordinateField axis="lng" onPairChange={form.setValues} {...getFieldProps('lng')} />
       </Columns>
       {!disabled && (
         <Row>
@@ -76,11 +66,7 @@ export function LocationFields({ form, errorPathPrefix = '', disabled }: Locatio
         </Row>
       )}
       {position.isError && <Notice tone="warning">{t('fields.positionFailed')}</Notice>}
-      <TimeZoneSelect
-        label={t('fields.timeZone')}
-        hint={t('fields.timeZoneHint')}
-        {...getFieldProps('timeZone')}
-      />
+      <TimeZoneSelect {...getFieldProps('timeZone')} />
     </>
   );
 }

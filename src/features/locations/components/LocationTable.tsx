@@ -16,14 +16,14 @@ export function LocationTable({ locations }: { locations: Location[] }) {
     {
       key: 'name',
       title: t('table.name'),
-      minWidth: 130,
+      minWidth: 170,
       renderCell: ({ name }) => name,
       getSortValue: ({ name }) => name,
     },
     {
       key: 'address',
       title: t('fields.address'),
-      minWidth: 170,
+      minWidth: 160,
       renderCell: ({ address }) => address,
       getSortValue: ({ address }) => address || null,
     },

@@ -28,13 +28,16 @@ export const locationsDe: Translation<typeof locationsEn> = {
   fields: {
     name: 'Name des Standorts',
     address: 'Adresse',
-    addressPlaceholder: 'Straße, Ort',
+    addressPlaceholder: 'Straße, PLZ Ort',
     latitude: 'Breitengrad',
+    latitudeHint: 'Z. B. 48,137° N',
     longitude: 'Längengrad',
+    longitudeHint: 'Z. B. 11,575° O',
     usePosition: 'Meine Position verwenden',
     positionFailed:
       'Ihre Position ist nicht verfügbar. Erlauben Sie den Standortzugriff in den Einstellungen oder geben Sie die Koordinaten ein.',
     timeZone: 'Zeitzone',
+    timeZoneSearch: 'Stadt oder Land (auf Englisch)',
     timeZoneHint: 'Zeitpläne und Berichte richten sich nach dieser Zeitzone.',
   },
 };

@@ -21,11 +21,14 @@ export const locationsEn = {
     address: 'Address',
     addressPlaceholder: 'Street, city',
     latitude: 'Latitude',
+    latitudeHint: 'Such as 48.137° N',
     longitude: 'Longitude',
+    longitudeHint: 'Such as 11.575° E',
     usePosition: 'Use my position',
     positionFailed:
       'Your position is not available. Allow location access in your settings, or type the coordinates.',
     timeZone: 'Time zone',
+    timeZoneSearch: 'City or country',
     timeZoneHint: 'Schedules and reports follow this zone’s clock.',
   },
 } as const;

@@ -1,12 +1,20 @@
+const POSTAL_CODE_AND_NAME = /^\d[\d -]{2,}\d\s+(\D+)$/;
+const HOUSE_NUMBER_POSTAL_CODE_AND_NAME = /\d\w?\s+\d{4,5}\s+(\D+)$/;
+
 /**
- * The town of a free-text address, for headers: the first part that is a postal code followed by
- * a name, else the first part without digits after the street, else the whole address.
+ * The town of a free-text address, for headers: the name that follows a postal code, else the
+ * first part without digits after the street, else the whole address.
  */
 export function getLocality(address: string): string {
-  const parts = address.split(',').map((part) => part.trim());
-  const partsAfterStreet = parts.slice(1);
+  const partsAfterStreet = address
+    .split(',')
+    .slice(1)
+    .map((part) => part.trim());
+  if (partsAfterStreet.length === 0) {
+    return HOUSE_NUMBER_POSTAL_CODE_AND_NAME.exec(address)?.[1] ?? address;
+  }
   const nameAfterPostalCode = partsAfterStreet
-    .map((part) => /^\d[\d -]{2,}\d\s+(\D+)$/.exec(part)?.[1])
+    .map((part) => POSTAL_CODE_AND_NAME.exec(part)?.[1])
     .find(Boolean);
   return nameAfterPostalCode ?? partsAfterStreet.find((part) => /^\D+$/.test(part)) ?? address;
 }

@@ -4,12 +4,9 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
-/** Five decimals are about one meter, and match the precision of `buildingKey`. */
-function roundCoordinate(degrees: number): number {
-  return Number(degrees.toFixed(5));
-}
+import { roundCoordinate, type Coordinates } from './coordinates';
 
-export async function getDevicePosition(): Promise<{ lat: number; lng: number }> {
+export async function getDevicePosition(): Promise<Coordinates> {
   const { granted } = await requestForegroundPermissionsAsync();
   if (!granted) throw new Error('The foreground location permission was denied');
   const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.High });

@@ -11,7 +11,7 @@ export const settingsDe: Translation<typeof settingsEn> = {
     explanation: 'Die Region bestimmt das Zahlen- und Datumsformat, auch in Exporten.',
     language: 'Sprache',
     locale: 'Region',
-    followDevice: 'Wie auf diesem Gerät',
+    followDevice: 'Systemeinstellung',
     sample: 'Beispiel: {{sample}}',
   },
   timeout: {

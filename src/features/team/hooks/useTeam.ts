@@ -14,13 +14,16 @@ import {
   updateRole,
 } from '../services/team.service';
 
-/** Refetches each time the screen gains focus, since invitations are accepted elsewhere. */
+const POLL_INTERVAL_MS = 10_000;
+
+/** Polls while the screen has focus, since invitations are accepted elsewhere. */
 export function useMemberships() {
   const isFocused = useIsFocused();
   return useQuery({
     queryKey: queryKeys.memberships.list(),
     queryFn: ({ signal }) => fetchMemberships(signal),
     enabled: isFocused,
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 

@@ -24,14 +24,14 @@ export const unitsDe: Translation<typeof unitsEn> = {
     type: 'Typ',
     controller: 'Controller',
     channel: 'Kanal',
-    channelHint: 'Der nächste freie ist vorgeschlagen.',
+    channelHint: 'Vorgeschlagen ist der nächste freie Kanal.',
     fixedChannel: 'Kanal {{channel}} von {{controllerName}}. Das lässt sich nicht ändern.',
     connection: 'Anbindung',
     noConnectionHint: 'Sie können die Hardware auch später zuordnen.',
   },
   drivers: { none: 'Keine', zigbee2mqtt: 'Zigbee2MQTT', modbus: 'Modbus TCP' },
   meter: {
-    counts: 'Zählt er zur Summe des Standorts?',
+    counts: 'Zählt dieser Zähler zur Summe des Standorts?',
     countsHint: 'Wählen Sie „Nein“, wenn ein anderer Zähler diese Leistung schon misst.',
     yes: 'Ja, zählt mit',
     no: 'Nein, Unterzähler',
@@ -96,8 +96,8 @@ export const unitsDe: Translation<typeof unitsEn> = {
     metersCount: 'Zählen die {{count}} noch offenen Zähler zur Summe des Standorts?',
     metersHint:
       'Antworten Sie hier für alle oder unten einzeln. Messsteckdosen sind meist Unterzähler.',
-    onlyInvalid: 'Sie sehen nur die Komponenten, die eine Korrektur brauchen.',
-    showAll: 'Alle zeigen',
+    onlyInvalid: 'Sie sehen nur die Komponenten, die korrigiert werden müssen.',
+    showAll: 'Alle anzeigen',
     submit_one: '{{count}} hinzufügen',
     submit_other: '{{count}} hinzufügen',
     added_one: '{{count}} Komponente wurde hinzugefügt',
@@ -105,8 +105,8 @@ export const unitsDe: Translation<typeof unitsEn> = {
   },
   problems: {
     channelInUse:
-      'Kanal {{channel}} ist von „{{unitName}}“ belegt. Wählen Sie einen anderen; gelöschte Komponenten behalten ihren.',
-    duplicateChannel: 'Wie bei „{{unitName}}“.',
+      'Kanal {{channel}} ist von „{{unitName}}“ belegt. Wählen Sie einen anderen; auch Kanäle gelöschter Komponenten bleiben belegt.',
+    duplicateChannel: 'Schon für „{{unitName}}“ gewählt.',
     channelFixed:
       'Controller und Kanal lassen sich nicht ändern. Fügen Sie stattdessen eine neue Komponente hinzu.',
     meterTypeFixed:
