@@ -106,7 +106,6 @@ export function createDateFormatters(locale: string, language: string, t: TFunct
 
   return {
     uses24HourClock,
-    firstWeekday,
     orderedWeekdays: WEEKDAYS.map((index) => (index + firstWeekday) % 7),
     formatTime,
     formatDate,

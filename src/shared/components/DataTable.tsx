@@ -5,13 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatters } from '@/lib/format/useFormatters';
 import { sortRows } from '@/lib/sorting';
 
-import {
-  DataTableHeader,
-  DataTableRow,
-  DEFAULT_COLUMN_WIDTH,
-  type Column,
-  type TableSort,
-} from './DataTableRow';
+import { DataTableHeader } from './DataTableHeader';
+import { DataTableRow } from './DataTableRow';
+import { DEFAULT_COLUMN_WIDTH, type Column, type TableSort } from './tableColumn';
 import { TableScrollView } from './TableScrollView';
 
 export type { Column };
@@ -27,7 +23,6 @@ interface DataTableProps<Row> {
   /** Stays last, in bold. */
   totalRow?: Row;
   initialSort?: TableSort;
-  selectedKey?: string | null;
   onRowPress?: (row: Row) => void;
   onEndReached?: () => void;
   /** Fills a parent that does not scroll, instead of taking the height of its rows. */
@@ -41,7 +36,6 @@ export function DataTable<Row>({
   getRowKey,
   totalRow,
   initialSort,
-  selectedKey,
   onRowPress,
   onEndReached,
   fill,
@@ -65,14 +59,7 @@ export function DataTable<Row>({
   }
 
   function renderRow(row: Row) {
-    return (
-      <DataTableRow
-        columns={columns}
-        row={row}
-        selected={getRowKey(row) === selectedKey}
-        onPress={onRowPress}
-      />
-    );
+    return <DataTableRow columns={columns} row={row} onPress={onRowPress} />;
   }
 
   return (

@@ -2,7 +2,7 @@ import { Chip } from './Chip';
 import type { Option, OptionValue } from './option';
 import { Row } from './Row';
 
-interface SegmentsProps<Value extends OptionValue> {
+export interface SegmentsProps<Value extends OptionValue> {
   /** The accessible name of the group. */
   label: string;
   options: readonly Option<Value>[];

@@ -15,8 +15,6 @@ type InputProps = Pick<
   | 'autoFocus'
   | 'keyboardType'
   | 'maxLength'
-  | 'multiline'
-  | 'numberOfLines'
   | 'onBlur'
   | 'onSubmitEditing'
   | 'placeholder'
@@ -68,7 +66,7 @@ export function TextField({
             textVariant && typography[textVariant],
             unit ? { paddingRight: unitWidth } : null,
           ]}
-          style={[!inputProps.multiline && styles.singleLine, { backgroundColor: colors.control }]}
+          style={[styles.input, { backgroundColor: colors.control }]}
         />
         {/* Paper's own affix is hidden while the field is empty. */}
         {unit ? (
@@ -90,5 +88,5 @@ const styles = StyleSheet.create({
   unit: { position: 'absolute', right: 0, paddingLeft: 4, paddingRight: 12, pointerEvents: 'none' },
   outline: { borderRadius: radii.control },
   content: { minWidth: 0 },
-  singleLine: { height: MIN_TOUCH_SIZE },
+  input: { height: MIN_TOUCH_SIZE },
 });

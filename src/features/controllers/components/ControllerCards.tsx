@@ -4,8 +4,9 @@ import type { ControllerWithKey } from '@watthall/core/controllers/schemas';
 import { useController } from '../hooks/useControllers';
 import { ControllerSummaryCard } from './ControllerSummaryCard';
 import { DiscoveryCard } from './DiscoveryCard';
-import { FaultsCard, RejectionsCard } from './FaultCards';
+import { FaultsCard } from './FaultsCard';
 import { HealthTiles } from './HealthTiles';
+import { RejectionsCard } from './RejectionsCard';
 import { ServedLocationsCard } from './ServedLocationsCard';
 import { UnitSettingsCard } from './UnitSettingsCard';
 

@@ -17,8 +17,10 @@ import type { ControllerDetail, ControllerWithKey } from '@watthall/core/control
 
 import { useDeleteController } from '../hooks/useControllerMutations';
 import { useControllerStatus } from '../hooks/useControllerStatus';
-import { RenameControllerSheet, ReplaceControllerSheet } from './ControllerSheets';
-import { OperationButtons, OperationNotice } from './Operations';
+import { OperationButtons } from './OperationButtons';
+import { OperationNotice } from './OperationNotice';
+import { RenameControllerSheet } from './RenameControllerSheet';
+import { ReplaceControllerSheet } from './ReplaceControllerSheet';
 
 const SYNC_TONES = { synced: 'neutral', pending: 'warning', error: 'danger' } as const;
 

@@ -19,8 +19,8 @@ import type { Controller, ControllerWithKey } from '@watthall/core/controllers/s
 
 import { useControllerStatus } from '../hooks/useControllerStatus';
 import { NEW_CONTROLLER_ID } from '../services/controllerRoutes';
+import { AddControllerSheet } from './AddControllerSheet';
 import { ControllerCards } from './ControllerCards';
-import { AddControllerSheet } from './ControllerSheets';
 import { KeyCard } from './KeyCard';
 
 function ControllerRow({ controller, selected }: { controller: Controller; selected: boolean }) {

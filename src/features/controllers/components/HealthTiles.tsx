@@ -25,7 +25,7 @@ export function HealthTiles({ controller }: { controller: ControllerDetail }) {
 
   const { backlogCount, clockDriftMs, reportedAt } = health;
   const reachableCount = units.filter(({ reachable }) => reachable).length;
-  const silentCount = units.length - reachableCount;
+  const unreachableCount = units.length - reachableCount;
   const clockStatus = classifyClockDrift(clockDriftMs);
   const staleProps = isLive
     ? {}
@@ -41,7 +41,9 @@ export function HealthTiles({ controller }: { controller: ControllerDetail }) {
         value={controller.online ? formatNumber(reachableCount) : MISSING_VALUE}
         unit={t('health.ofTotal', { total: formatNumber(units.length) })}
         caption={
-          silentCount > 0 ? t('health.silent', { count: silentCount }) : t('health.noneSilent')
+          unreachableCount > 0
+            ? t('health.unreachable', { count: unreachableCount })
+            : t('health.allReachable')
         }
         {...staleProps}
       />

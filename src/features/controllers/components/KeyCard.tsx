@@ -32,7 +32,7 @@ function confirmKeySaved(): Promise<boolean> {
   });
 }
 
-/** Shows a newly issued key within the settings that the box needs. */
+/** Shows a newly issued key within the controller's environment file. */
 export function KeyCard({ controller, onDismiss }: KeyCardProps) {
   const { t } = useTranslation('controllers');
   const { colors } = useTheme();

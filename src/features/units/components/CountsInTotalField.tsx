@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Field, type CommonFieldProps } from '@/shared/components/Field';
-import { Segments } from '@/shared/components/Segments';
+import type { CommonFieldProps } from '@/shared/components/Field';
+import { SegmentsField } from '@/shared/components/SegmentsField';
 
 const ANSWERS = ['yes', 'no'] as const;
 
@@ -15,13 +15,11 @@ export function CountsInTotalField({ value, onChange, ...fieldProps }: CountsInT
   const { t } = useTranslation('units');
   const selectedAnswer = value ? 'yes' : 'no';
   return (
-    <Field {...fieldProps}>
-      <Segments
-        label={fieldProps.label}
-        options={ANSWERS.map((answer) => ({ value: answer, label: t(`meter.${answer}`) }))}
-        value={value === null ? null : selectedAnswer}
-        onChange={(answer) => onChange(answer === 'yes')}
-      />
-    </Field>
+    <SegmentsField
+      {...fieldProps}
+      options={ANSWERS.map((answer) => ({ value: answer, label: t(`meter.${answer}`) }))}
+      value={value === null ? null : selectedAnswer}
+      onChange={(answer) => onChange(answer === 'yes')}
+    />
   );
 }

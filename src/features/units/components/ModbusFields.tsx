@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { Form } from '@/lib/forms/useForm';
 import { Button } from '@/shared/components/Button';
 import { Columns } from '@/shared/components/Columns';
-import { Field } from '@/shared/components/Field';
 import { Notice } from '@/shared/components/Notice';
 import { NumberField } from '@/shared/components/NumberField';
 import { SectionHeader } from '@/shared/components/SectionHeader';
-import { Segments } from '@/shared/components/Segments';
+import { SegmentsField } from '@/shared/components/SegmentsField';
 import { TextField } from '@/shared/components/TextField';
 import type { Metric } from '@watthall/core/readings/metrics';
 import { listSupportedMetrics } from '@watthall/core/units/connectionCheck';
@@ -96,16 +95,14 @@ export function ModbusFields({ form }: { form: Form<UnitFormValues> }) {
         />
       </Columns>
       {form.values.type === 'meter' && (
-        <Field label={t('modbus.profile')}>
-          <Segments
-            label={t('modbus.profile')}
-            options={METER_PROFILES.map((value) => ({
-              value,
-              label: t(`modbus.profiles.${value}`),
-            }))}
-            {...form.getFieldProps('meterProfile')}
-          />
-        </Field>
+        <SegmentsField
+          label={t('modbus.profile')}
+          options={METER_PROFILES.map((value) => ({
+            value,
+            label: t(`modbus.profiles.${value}`),
+          }))}
+          {...form.getFieldProps('meterProfile')}
+        />
       )}
       {usesRegisterMap(form.values) && <RegisterMapFields form={form} />}
     </>

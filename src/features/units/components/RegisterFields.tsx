@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '@/lib/format/useFormatters';
 import type { FieldErrors } from '@/lib/forms/fieldErrors';
-import { radii, spacing, useTheme } from '@/lib/theme';
 import { Columns } from '@/shared/components/Columns';
-import { IconButton } from '@/shared/components/IconButton';
+import { FieldGroup } from '@/shared/components/FieldGroup';
 import { NumberField } from '@/shared/components/NumberField';
-import { Row } from '@/shared/components/Row';
 import { Select } from '@/shared/components/Select';
 import { Switch } from '@/shared/components/Switch';
 import { Text } from '@/shared/components/Text';
@@ -65,7 +62,6 @@ export function RegisterFields({
   onRemove,
 }: RegisterFieldsProps) {
   const { t } = useTranslation(['units', 'measurements']);
-  const { colors } = useTheme();
   const { formatNumber, formatQuantity } = useFormatters();
   const { metric, table, dataType, scale } = register;
   const title = t('registers.row', { number: index + 1 });
@@ -84,17 +80,7 @@ export function RegisterFields({
   }
 
   return (
-    <View role="group" aria-label={title} style={[styles.group, { borderColor: colors.track }]}>
-      {onRemove && (
-        <Row style={styles.header}>
-          <Text variant="strong">{title}</Text>
-          <IconButton
-            icon="trash-outline"
-            label={t('registers.remove', { number: index + 1 })}
-            onPress={onRemove}
-          />
-        </Row>
-      )}
+    <FieldGroup name={title} header={<Text variant="strong">{title}</Text>} onRemove={onRemove}>
       <Columns minColumnWidth={180}>
         <Select
           label={t('registers.metric')}
@@ -138,11 +124,6 @@ export function RegisterFields({
       {hasDataType && dataType.endsWith('32') && (
         <Switch label={t('registers.lowWordFirst')} {...getFieldProps('lowWordFirst')} />
       )}
-    </View>
+    </FieldGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { gap: spacing.md, padding: spacing.md, borderWidth: 1, borderRadius: radii.control },
-  header: { justifyContent: 'space-between' },
-});

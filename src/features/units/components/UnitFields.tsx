@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Form } from '@/lib/forms/useForm';
 import { Columns } from '@/shared/components/Columns';
-import { Field } from '@/shared/components/Field';
 import { NumberField } from '@/shared/components/NumberField';
-import { Segments } from '@/shared/components/Segments';
+import { SegmentsField } from '@/shared/components/SegmentsField';
 import { Select } from '@/shared/components/Select';
 import { TextField } from '@/shared/components/TextField';
 import { METRIC_FORMATS } from '@/shared/measurements/metricFormats';
@@ -65,16 +64,12 @@ export function UnitFields({ form, types, autoFocusName, children }: UnitFieldsP
           />
         </>
       )}
-      <Field
+      <SegmentsField
         label={t('fields.connection')}
         hint={driver === 'none' ? t('fields.noConnectionHint') : undefined}
-      >
-        <Segments
-          label={t('fields.connection')}
-          options={DRIVERS.map((value) => ({ value, label: t(`drivers.${value}`) }))}
-          {...form.getFieldProps('driver')}
-        />
-      </Field>
+        options={DRIVERS.map((value) => ({ value, label: t(`drivers.${value}`) }))}
+        {...form.getFieldProps('driver')}
+      />
       {driver === 'zigbee2mqtt' && <ZigbeeFields form={form} types={types} />}
       {driver === 'modbus' && <ModbusFields form={form} />}
     </>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { openAddController } from '@/features/controllers/services/controllerRoutes';
 import { useOrganizationControllers } from '@/features/controllers/hooks/useControllers';
+import { openAddController } from '@/features/controllers/services/controllerRoutes';
 import { useLive } from '@/features/live/hooks/useLive';
 import { useCurrentLocation } from '@/features/locations/hooks/useCurrentLocation';
 import { requestConfirmation } from '@/lib/confirmation';

@@ -59,7 +59,6 @@ export const unitsDe: Translation<typeof unitsEn> = {
     hint: 'Prüfen Sie jede Angabe im Handbuch des Herstellers. Adressen beginnen bei 0: 40001 im Handbuch ist Holding-Register 0.',
     row: 'Register {{number}}',
     add: 'Register hinzufügen',
-    remove: 'Register {{number}} entfernen',
     metric: 'Inhalt',
     table: 'Tabelle',
     tables: {

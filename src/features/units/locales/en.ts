@@ -55,7 +55,6 @@ export const unitsEn = {
     hint: 'Check each entry against the maker’s manual. Addresses start at 0: a manual’s 40001 is holding register 0.',
     row: 'Register {{number}}',
     add: 'Add register',
-    remove: 'Remove register {{number}}',
     metric: 'Holds',
     table: 'Table',
     tables: {
