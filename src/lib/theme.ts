@@ -90,6 +90,9 @@ export const opacities = { pressed: 0.6, disabled: 0.45 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** The 200 % of WCAG. Above it, the header and footer of a sheet leave no room for its fields. */
+export const MAX_FONT_SCALE = 2;
+
 /** Each weight is a family of its own, so styles set `fontFamily` and never `fontWeight`. */
 export const fonts = {
   regular: 'Inter_400Regular',

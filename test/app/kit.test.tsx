@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { LocationPage } from '@/features/locations/components/LocationPage';
 import { useForm } from '@/lib/forms/useForm';
+import { Button } from '@/shared/components/Button';
 import { DateField } from '@/shared/components/DateField';
 import { LevelSlider } from '@/shared/components/LevelSlider';
 import { ListRow } from '@/shared/components/ListRow';
@@ -20,16 +21,37 @@ import { advanceTime, setUpApp } from '../support/app/setUpApp';
 const app = setUpApp();
 const EDITOR_PATH = `/locations/${LOCATION_ID}/editor`;
 
-async function renderInLocation(element, { query = '', device = 'phone' } = {}) {
+async function renderInLocation(element, { query = '', device = 'phone', fontScale = 1 } = {}) {
   const routes = {
     './(main)/locations/[id]/editor.tsx': () => (
       <LocationPage scroll={false}>{element}</LocationPage>
     ),
   };
-  await app.launchSignedIn('/', { routes, device });
+  await app.launchSignedIn('/', { routes, device, fontScale });
   act(() => router.navigate(EDITOR_PATH + query));
   await advanceTime(1000);
 }
+
+const LONG_TEXT = 'Ground floor controller';
+
+test.each([
+  { name: 'button', element: <Button label={LONG_TEXT} onPress={jest.fn()} /> },
+  { name: 'list row', element: <ListRow title={LONG_TEXT} /> },
+  {
+    name: 'select',
+    element: (
+      <Select
+        label="Controller"
+        value={1}
+        options={[{ value: 1, label: LONG_TEXT }]}
+        onChange={jest.fn()}
+      />
+    ),
+  },
+])('a $name does not limit its lines with large system text', async ({ element }) => {
+  await renderInLocation(element, { fontScale: 2 });
+  expect(screen.getByText(LONG_TEXT).props.numberOfLines).toBeUndefined();
+});
 
 describe('fields', () => {
   test.each([

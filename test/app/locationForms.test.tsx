@@ -37,6 +37,12 @@ describe('onboarding', () => {
     app.server.account = buildAccount({ organization: null, role: null });
   });
 
+  test('does not treat a new user as a former member', async () => {
+    await app.launchSignedIn();
+    expect(screen).toHavePathname('/onboarding');
+    expect(screen.queryByText(/no longer a member/)).toBeNull();
+  });
+
   test('leads to the new location', async () => {
     app.server.setHandler(api.account.createOrganization, ({ body }) => {
       app.server.account = buildAccount();
@@ -68,6 +74,14 @@ describe('onboarding', () => {
     await pressButton('Join Harbour Estates');
     expect(screen).toHavePathname('/');
   });
+});
+
+test('onboarding tells a removed member why the team is gone', async () => {
+  await app.launchSignedIn();
+  app.server.account = buildAccount({ organization: null, role: null });
+  await advanceTime(30_000);
+  await advanceTime(1000);
+  expect(screen.getByText(/no longer a member/)).toBeOnTheScreen();
 });
 
 describe('the form that adds a location', () => {

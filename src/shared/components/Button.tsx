@@ -1,10 +1,13 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 
-import { MIN_TOUCH_SIZE, opacities, radii, spacing, typography } from '@/lib/theme';
+import { MIN_TOUCH_SIZE, opacities, radii, spacing } from '@/lib/theme';
 
 import { useButtonColors, type ButtonVariant } from './buttonColors';
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const ICON_SIZE = 18;
 
 export interface ButtonProps {
   label: string;
@@ -17,6 +20,7 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Unlike Paper's own button, it wraps a long or enlarged label instead of truncating it. */
 export function Button({
   label,
   onPress,
@@ -29,29 +33,42 @@ export function Button({
 }: ButtonProps) {
   const { foreground, background } = useButtonColors(variant);
   return (
-    <PaperButton
-      mode="contained"
-      icon={icon && (() => <Icon name={icon} size={18} color={foreground} />)}
-      loading={loading}
-      disabled={disabled || loading}
-      onPress={() => onPress()}
-      accessibilityLabel={accessibilityLabel ?? label}
-      buttonColor={background}
-      textColor={foreground}
-      theme={{ colors: { surfaceDisabled: background, onSurfaceDisabled: foreground } }}
-      style={[styles.button, disabled && styles.disabled, style]}
-      contentStyle={styles.content}
-      labelStyle={[styles.label, (icon || loading) && styles.labelAfterIcon]}
+    <View
+      style={[styles.button, { backgroundColor: background }, disabled && styles.disabled, style]}
     >
-      {label}
-    </PaperButton>
+      <TouchableRipple
+        borderless
+        role="button"
+        aria-label={accessibilityLabel ?? label}
+        disabled={disabled || loading}
+        onPress={() => onPress()}
+        theme={{ colors: { onSurface: foreground } }}
+        style={styles.ripple}
+      >
+        <View style={styles.content}>
+          {loading && <ActivityIndicator size={ICON_SIZE} color={foreground} />}
+          {icon && !loading && <Icon name={icon} size={ICON_SIZE} color={foreground} />}
+          <Text variant="label" selectable={false} style={[styles.label, { color: foreground }]}>
+            {label}
+          </Text>
+        </View>
+      </TouchableRipple>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radii.control, maxWidth: '100%' },
+  button: { borderRadius: radii.control, minWidth: 64, maxWidth: '100%' },
+  ripple: { borderRadius: radii.control },
   disabled: { opacity: opacities.disabled },
-  content: { minHeight: MIN_TOUCH_SIZE },
-  label: { ...typography.label, marginHorizontal: spacing.lg, flexShrink: 1 },
-  labelAfterIcon: { marginLeft: spacing.xxl },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: '100%',
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
   label: { flexShrink: 1 },

@@ -1,5 +1,5 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '@/shared/hooks/useLayout';
 
@@ -11,8 +11,7 @@ interface ColumnsProps {
 
 /** Equal-width columns for tiles, cards or fields. */
 export function Columns({ minColumnWidth = 136, children }: ColumnsProps) {
-  const { gap } = useLayout();
-  const { fontScale } = useWindowDimensions();
+  const { gap, fontScale } = useLayout();
   return (
     <View style={[styles.columns, { gap }]}>
       {Children.toArray(children)

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '@/lib/format/useFormatters';
 import { sortRows } from '@/lib/sorting';
+import { useLayout } from '@/shared/hooks/useLayout';
 
 import { DataTableHeader } from './DataTableHeader';
 import { DataTableRow } from './DataTableRow';
@@ -41,7 +42,8 @@ export function DataTable<Row>({
   fill,
 }: DataTableProps<Row>) {
   const { locale } = useFormatters();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const [sort, setSort] = useState(initialSort);
   const getSortValue = columns.find((column) => column.key === sort?.key)?.getSortValue;
   const sortedRows =

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider, TouchableRipple } from 'react-native-paper';
 
 import { radii, spacing, useTheme, type Tone } from '@/lib/theme';
+import { useLayout } from '@/shared/hooks/useLayout';
 
 import type { IconName } from './Icon';
 import { IconSquare } from './IconSquare';
@@ -16,6 +17,7 @@ interface ListRowProps {
   subtitle?: string;
   /** Further content below the title and subtitle. */
   details?: ReactNode;
+  /** Decorative: large text takes its place. */
   icon?: IconName;
   tone?: Tone;
   /** Badges and values, inside the pressable area. */
@@ -43,18 +45,19 @@ export function ListRow({
   testID,
 }: ListRowProps) {
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const selectedStyle = selected && { backgroundColor: colors.selectedRow };
   const content = (
-    <View style={styles.content}>
-      {icon && <IconSquare icon={icon} tone={tone} />}
-      <View style={styles.titles}>
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
+    <View style={[styles.content, hasLargeText && largeTextStyles.content]}>
+      {icon && !hasLargeText && <IconSquare icon={icon} tone={tone} />}
+      <View style={hasLargeText ? largeTextStyles.titles : styles.titles}>
+        <Text variant="strong">{title}</Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         {details}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing ? (
+        <View style={[styles.trailing, hasLargeText && largeTextStyles.trailing]}>{trailing}</View>
+      ) : null}
     </View>
   );
   return (
@@ -112,4 +115,11 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingRight: HIGHLIGHT_OUTSET,
   },
+});
+
+/** `trailing` wraps below the titles rather than making them narrower than `flexBasis`. */
+const largeTextStyles = StyleSheet.create({
+  content: { flexWrap: 'wrap', rowGap: spacing.xs },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '65%' },
+  trailing: { justifyContent: 'flex-start', maxWidth: '100%' },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { radii, spacing, useTheme } from '@/lib/theme';
+import { useLayout } from '@/shared/hooks/useLayout';
 
 import type { CommonFieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -28,6 +29,7 @@ export function PickerButton({
 }: PickerButtonProps) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
+  const { hasLargeText } = useLayout();
   const text = valueText ?? placeholder ?? t('select.placeholder');
   return (
     <Touchable
@@ -48,7 +50,7 @@ export function PickerButton({
       <Text
         variant="label"
         muted={disabled || valueText === undefined}
-        numberOfLines={1}
+        numberOfLines={hasLargeText ? undefined : 1}
         style={styles.text}
       >
         {text}
@@ -66,6 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     borderWidth: 2,
     borderRadius: radii.control,
   },

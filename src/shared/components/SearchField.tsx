@@ -6,6 +6,9 @@ import { fonts, MIN_TOUCH_SIZE, radii, useTheme } from '@/lib/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
+/** The limit that Paper applies to the text of a `TextField`. */
+const MAX_INPUT_FONT_SCALE = 1.5;
+
 interface SearchFieldProps {
   /** The placeholder and accessible name. */
   label: string;
@@ -30,6 +33,7 @@ export function SearchField({ label, value, onChange, style }: SearchFieldProps)
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
         value={value}
         onChangeText={onChange}
         style={[styles.input, { color: colors.text }]}

@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { typography, useTheme, type Tone } from '@/lib/theme';
+import { MAX_FONT_SCALE, typography, useTheme, type Tone } from '@/lib/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -13,5 +13,11 @@ export function Text({ variant = 'body', tone, muted, style, ...props }: TextPro
   const { colors, tones } = useTheme();
   const defaultColor = (muted ?? variant === 'caption') ? colors.textMuted : colors.text;
   const color = tone ? tones[tone].foreground : defaultColor;
-  return <NativeText {...props} style={[typography[variant], { color }, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[typography[variant], { color }, style]}
+    />
+  );
 }

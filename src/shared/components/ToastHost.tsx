@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { radii, shadows, spacing, useTheme, type Tone } from '@/lib/theme';
-import { displayActiveToast } from '@/lib/toast';
+import { displayActiveToast, hideToast } from '@/lib/toast';
 
 import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
@@ -16,8 +16,10 @@ function ToastCard({ text1 = '', text2, props }: ToastConfigParams<{ tone: Tone 
     AccessibilityInfo.announceForAccessibility(text1);
   }, [text1]);
   return (
-    <View
+    <Pressable
       role="alert"
+      // On a phone the toast covers the buttons of the page header.
+      onPress={hideToast}
       style={[styles.toast, { backgroundColor: colors.card, borderColor: colors.track }]}
     >
       <Icon name={TONE_ICONS[props.tone]} color={tones[props.tone].foreground} />
@@ -25,7 +27,7 @@ function ToastCard({ text1 = '', text2, props }: ToastConfigParams<{ tone: Tone 
         <Text variant="label">{text1}</Text>
         {text2 ? <Text variant="caption">{text2}</Text> : null}
       </View>
-    </View>
+    </Pressable>
   );
 }
 

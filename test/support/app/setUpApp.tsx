@@ -51,8 +51,11 @@ export async function killApp() {
 }
 
 /** Starts the app at `url` with whatever session is stored. `routes` adds components by path. */
-export async function launchApp(url = '/', { device = 'phone', services = {}, routes = {} } = {}) {
-  const size = { ...WINDOW_SIZES[device], scale: 2, fontScale: 1 };
+export async function launchApp(
+  url = '/',
+  { device = 'phone', fontScale = 1, services = {}, routes = {} } = {},
+) {
+  const size = { ...WINDOW_SIZES[device], scale: 2, fontScale };
   Dimensions.set({ window: size, screen: size });
   const appServices = { serverUrl: SERVER_URL, ...services };
   const launchTime = Date.now();

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type QueryFilters } from '@tanstack/react-query';
 import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { guardNavigation } from '@/lib/forms/unsavedChanges';
 import { queryClient } from '@/lib/queryClient';
 import { queryKeys } from '@/lib/queryKeys';
 import { Button } from '@/shared/components/Button';
+import { Notice } from '@/shared/components/Notice';
 import { OfflineBanner } from '@/shared/components/OfflineBanner';
 import { useIsOffline } from '@/shared/hooks/useIsOffline';
 import type { Account } from '@watthall/core/accounts/schemas';
@@ -19,11 +20,14 @@ import { InvitationList } from './InvitationList';
 import { OrganizationForm } from './OrganizationForm';
 import { WelcomePage } from './WelcomePage';
 
-/** Someone who left a team, or was removed, must not see its cached data in their next one. */
-function removeOrganizationQueries(): void {
-  queryClient.removeQueries({
-    predicate: ({ queryKey }) => queryKey[0] !== queryKeys.account.all[0],
-  });
+const ORGANIZATION_QUERY_FILTERS: QueryFilters = {
+  predicate: ({ queryKey }) => queryKey[0] !== queryKeys.account.all[0],
+};
+
+function hasCachedOrganizationData(): boolean {
+  return queryClient
+    .getQueriesData(ORGANIZATION_QUERY_FILTERS)
+    .some(([, data]) => data !== undefined);
 }
 
 function Onboarding({ account }: { account: Account }) {
@@ -31,14 +35,16 @@ function Onboarding({ account }: { account: Account }) {
   const isOffline = useIsOffline();
   const isInvited = account.invitations.length > 0;
   const [isFormOpen, setIsFormOpen] = useState(!isInvited);
+  const [isFormerMember] = useState(hasCachedOrganizationData);
   const showsForm = isFormOpen || !isInvited;
   const creation = useMutation({
     mutationFn: createOrganization,
     meta: { inlineError: true, invalidates: [queryKeys.account.all] },
   });
 
+  // A former member must not see their previous organization's data in the next one.
   useEffect(() => {
-    if (!account.organization) removeOrganizationQueries();
+    if (!account.organization) queryClient.removeQueries(ORGANIZATION_QUERY_FILTERS);
   }, [account.organization]);
 
   if (account.organization && !creation.isPending) {
@@ -54,6 +60,7 @@ function Onboarding({ account }: { account: Account }) {
       })}
     >
       {isOffline && <OfflineBanner />}
+      {isFormerMember && <Notice>{t('onboarding.membershipEnded')}</Notice>}
       {isInvited && <InvitationList invitations={account.invitations} />}
       {showsForm ? (
         <OrganizationForm onSubmit={creation.mutateAsync} />

@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
   column: { width: '100%', gap: spacing.lg },
   header: { alignItems: 'center', gap: spacing.sm, marginVertical: spacing.sm },
   logo: { width: 72, height: 72, marginBottom: spacing.sm },
-  centered: { textAlign: 'center' },
+  centered: { maxWidth: '100%', textAlign: 'center' },
   subtitle: { fontSize: 16, lineHeight: 23 },
 });

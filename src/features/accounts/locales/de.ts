@@ -27,6 +27,7 @@ export const accountsDe: Translation<typeof accountsEn> = {
   onboarding: {
     title: 'Organisation einrichten',
     subtitle: 'Sie möchten einem Team beitreten? Bitten Sie dessen Admin, {{email}} einzuladen.',
+    membershipEnded: 'Sie gehören Ihrem bisherigen Team nicht mehr an.',
     organizationName: 'Name der Organisation',
     firstLocation: 'Ihr erster Standort',
     create: 'Organisation anlegen',

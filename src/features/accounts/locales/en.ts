@@ -21,6 +21,7 @@ export const accountsEn = {
   onboarding: {
     title: 'Set up your organisation',
     subtitle: 'Joining a team instead? Ask its admin to invite {{email}}.',
+    membershipEnded: 'You are no longer a member of your previous team.',
     organizationName: 'Organisation name',
     firstLocation: 'Your first location',
     create: 'Create organisation',

@@ -24,7 +24,7 @@ export const unitsDe: Translation<typeof unitsEn> = {
     type: 'Typ',
     controller: 'Controller',
     channel: 'Kanal',
-    channelHint: 'Vorgeschlagen ist der nächste freie Kanal.',
+    channelHint: 'Vorschlag: der nächste freie Kanal.',
     fixedChannel: 'Kanal {{channel}} von {{controllerName}}. Das lässt sich nicht ändern.',
     connection: 'Anbindung',
     noConnectionHint: 'Sie können die Hardware auch später zuordnen.',
