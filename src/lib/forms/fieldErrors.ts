@@ -32,10 +32,7 @@ function translateInvalidType(issue: z.core.$ZodIssueInvalidType): string {
   return i18n.t(issue.expected === 'number' ? 'validation.number' : 'validation.invalid');
 }
 
-function translateInvalidFormat({
-  format,
-  input = '',
-}: z.core.$ZodIssueInvalidStringFormat): string {
+function translateInvalidFormat(format: string, input = ''): string {
   if (format === 'email' && ACCENTED_LETTER.test(input)) return i18n.t('validation.emailLetters');
   if (format === 'email' || format === 'date') return i18n.t(`validation.${format}`);
   return i18n.t(format === 'uuid' ? 'validation.choose' : 'validation.invalid');
@@ -51,7 +48,7 @@ function translateIssue(issue: z.core.$ZodIssue, { formatNumber }: Formatters): 
     case 'invalid_type':
       return translateInvalidType(issue);
     case 'invalid_format':
-      return translateInvalidFormat(issue);
+      return translateInvalidFormat(issue.format, issue.input);
     case 'invalid_value':
       return i18n.t('validation.choose');
     case 'custom':

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { DataTableHeader } from './DataTableHeader';
 import { DataTableRow } from './DataTableRow';
 import { DEFAULT_COLUMN_WIDTH, type Column, type TableSort } from './tableColumn';
 import { TableScrollView } from './TableScrollView';
+import { VirtualList } from './VirtualList';
 
 export type { Column };
 
@@ -70,7 +70,7 @@ export function DataTable<Row>({
         <DataTableHeader columns={columns} sort={sort} onSort={toggleSort} />
         {isVirtualized ? (
           <View style={fill ? styles.fill : { height: height * 0.55 }}>
-            <FlashList
+            <VirtualList
               // Recycled rows keep their old order for keyboards and screen readers.
               key={`${sort?.key}:${sort?.direction}`}
               role="rowgroup"
@@ -79,7 +79,6 @@ export function DataTable<Row>({
               data={sortedRows}
               keyExtractor={getRowKey}
               renderItem={({ item }) => renderRow(item)}
-              maintainVisibleContentPosition={{ disabled: true }}
               onEndReached={onEndReached}
             />
           </View>

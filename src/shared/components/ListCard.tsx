@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,13 +7,14 @@ import { useLayout } from '@/shared/hooks/useLayout';
 
 import { Card } from './Card';
 import type { SectionHeaderProps } from './SectionHeader';
+import { VirtualList } from './VirtualList';
 
 interface ListCardProps<Item> extends FlashListProps<Item>, Partial<SectionHeaderProps> {
   /** Stays fixed above the rows, for example a search field. */
   toolbar?: ReactNode;
 }
 
-/** A card that fills its parent and scrolls a FlashList. The parent must not scroll. */
+/** A card that fills its parent and scrolls a `VirtualList`. The parent must not scroll. */
 export function ListCard<Item>({
   title,
   subtitle,
@@ -26,10 +27,8 @@ export function ListCard<Item>({
     <Card title={title} subtitle={subtitle} actions={actions} style={styles.card}>
       {toolbar}
       <View style={[styles.list, { marginHorizontal: -cardPadding }]}>
-        <FlashList
-          keyboardShouldPersistTaps="handled"
+        <VirtualList
           keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{
             flexGrow: 1,
             paddingHorizontal: cardPadding,

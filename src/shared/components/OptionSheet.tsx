@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { OptionRow } from './OptionRow';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { VirtualList } from './VirtualList';
 
 interface OptionSheetProps<Value extends OptionValue> {
   title: string;
@@ -54,13 +54,11 @@ export function OptionSheet<Value extends OptionValue>({
         <Text muted>{t(options.length === 0 ? 'select.noOptions' : 'select.noMatches')}</Text>
       ) : (
         <View role={multiple ? 'group' : 'menu'} style={styles.list}>
-          <FlashList
+          <VirtualList
             // Remounting scrolls to the first match.
             key={searchText}
-            maintainVisibleContentPosition={{ disabled: true }}
             data={matches}
             extraData={selectedValues}
-            keyboardShouldPersistTaps="handled"
             keyExtractor={(option) => String(option.value)}
             renderItem={({ item }) => (
               <OptionRow

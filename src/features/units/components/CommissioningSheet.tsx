@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
@@ -18,6 +17,7 @@ import { Notice } from '@/shared/components/Notice';
 import { Row } from '@/shared/components/Row';
 import { KEYBOARD_OFFSET } from '@/shared/components/ScrollArea';
 import { SearchField } from '@/shared/components/SearchField';
+import { VirtualList } from '@/shared/components/VirtualList';
 import { useLayout } from '@/shared/hooks/useLayout';
 import type { Controller, DiscoveredUnit } from '@watthall/core/controllers/schemas';
 
@@ -162,7 +162,7 @@ export function CommissioningSheet({
         />
       </Row>
       <View style={styles.list}>
-        <FlashList
+        <VirtualList
           // Remounting scrolls to the top when the filter changes.
           key={`${invalidIndexes.size}:${searchText}`}
           data={visibleDrafts}
@@ -176,10 +176,8 @@ export function CommissioningSheet({
             />
           )}
           renderScrollComponent={renderScrollView}
-          keyboardShouldPersistTaps="handled"
           // A recycled row must not keep the focus, or typing would edit another unit.
           keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={listHeader}
           ListEmptyComponent={
             <EmptyState icon="search" tone="neutral" title={t('common:select.noMatches')} />
