@@ -11,7 +11,8 @@ export type FieldErrors = Partial<Record<string, string>>;
 const ACCENTED_LETTER = /[À-ž]/;
 
 function translateTooSmall(issue: z.core.$ZodIssueTooSmall, limit: string): string {
-  if (issue.origin === 'array') return i18n.t('validation.tooFew', { limit });
+  if (issue.origin === 'array')
+    return i18n.t('validation.tooFew', { count: Number(issue.minimum) });
   if (issue.origin === 'string') {
     return issue.minimum === 1
       ? i18n.t('validation.required')

@@ -116,7 +116,8 @@ export const commonDe: Translation<typeof commonEn> = {
     below: 'Geben Sie weniger als {{limit}} ein.',
     tooShort: 'Verwenden Sie mindestens {{limit}} Zeichen.',
     tooLong: 'Verwenden Sie höchstens {{limit}} Zeichen.',
-    tooFew: 'Wählen Sie mindestens {{limit}} aus.',
+    tooFew_one: 'Wählen Sie mindestens einen Eintrag aus.',
+    tooFew_other: 'Wählen Sie mindestens {{count}} Einträge aus.',
     tooMany: 'Höchstens {{limit}} sind erlaubt.',
   },
   problems: {

@@ -109,7 +109,8 @@ export const commonEn = {
     below: 'Enter less than {{limit}}.',
     tooShort: 'Use at least {{limit}} characters.',
     tooLong: 'Use at most {{limit}} characters.',
-    tooFew: 'Choose at least {{limit}}.',
+    tooFew_one: 'Choose at least {{count}}.',
+    tooFew_other: 'Choose at least {{count}}.',
     tooMany: 'At most {{limit}} are allowed.',
   },
   problems: {
