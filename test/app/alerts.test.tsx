@@ -49,6 +49,15 @@ test('the tab shortens a count above 99', async () => {
   expect(screen.getByRole('tab', { name: 'Alerts, 99+ unread' })).toBeOnTheScreen();
 });
 
+test.each([
+  [{ metric: 'co2', value: 1200 }, /14:20 · CO₂ 1,200 ppm$/],
+  [{ metric: 'state', value: 1 }, /14:20$/],
+])('an alert shows a measurement but no raw input state: %j', async (reading, expectedText) => {
+  addAlert({ reading });
+  await app.launchSignedIn('/alerts');
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 describe('the local alert channel', () => {
   let handler;
 

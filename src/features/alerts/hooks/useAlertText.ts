@@ -15,6 +15,7 @@ export function useAlertText() {
     ({ kind, subjectName, locationName, ts, reading }: Alert) => {
       const readingText =
         reading &&
+        reading.metric !== 'state' &&
         `${t(`measurements:metrics.${reading.metric}`)} ${formatReading(reading.metric, reading.value)}`;
       return {
         title: t(`titles.${kind}`, { name: subjectName }),

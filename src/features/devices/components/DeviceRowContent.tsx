@@ -97,9 +97,11 @@ export const DeviceRowContent = memo(function DeviceRowContent({
       trailing={
         <>
           {!isNarrow && badge}
-          <Text variant={isValueMuted ? 'caption' : 'strong'} style={styles.value}>
-            {valueText}
-          </Text>
+          {(valueText !== null || isNarrow) && (
+            <Text variant={isValueMuted ? 'caption' : 'strong'} style={styles.value}>
+              {valueText}
+            </Text>
+          )}
         </>
       }
       control={
@@ -124,5 +126,6 @@ const styles = StyleSheet.create({
   singleLine: { flexDirection: 'row', columnGap: spacing.xs },
   model: { flexShrink: 1 },
   lastSeen: { flexShrink: 0, maxWidth: '100%' },
+  // A narrow row reserves this width while a command is pending, so that its title does not rewrap.
   value: { minWidth: 28, textAlign: 'right' },
 });

@@ -23,7 +23,7 @@ export function useScheduleSummary() {
   const { formatTimeRange } = useSlotText();
   const { formatWeekdays } = useWeekdaysText();
 
-  /** For example "Mon–Fri 07:00–09:00, 17:00–21:00 · Sat 09:00–14:00". */
+  /** One line for the weekdays with the same times, such as "Mon–Fri 07:00–09:00, 17:00–21:00". */
   function summarizeSchedule({ slots }: Pick<Schedule, 'slots'>): string {
     const joinedSlots = joinOvernightSlots(slots);
     const weekdaysByTimes = new Map<string, number[]>();
@@ -35,7 +35,7 @@ export function useScheduleSummary() {
     }
     return [...weekdaysByTimes]
       .map(([times, weekdays]) => `${formatWeekdays(weekdays)} ${times}`)
-      .join(' · ');
+      .join('\n');
   }
 
   return { summarizeSchedule };
