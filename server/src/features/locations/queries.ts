@@ -1,6 +1,6 @@
 import { DEFAULT_HOURS, type Location, type LocationInput } from '@watthall/core/locations/schemas';
 
-import { queryRow, queryRows, type Database } from '../../lib/database';
+import { prepareStatement, queryRow, queryRows, type Database } from '../../lib/database';
 
 const DEFAULT_OUTDOOR_CO2_PPM = 400;
 
@@ -31,10 +31,10 @@ export function insertLocation(
   );
 }
 
+const SELECT_LOCATION = prepareStatement(`select ${LOCATION_COLUMNS} from locations where id = $1`);
+
 export function getLocation(database: Database, locationId: string): Promise<Location> {
-  return queryRow<Location>(database, `select ${LOCATION_COLUMNS} from locations where id = $1`, [
-    locationId,
-  ]);
+  return queryRow<Location>(database, SELECT_LOCATION, [locationId]);
 }
 
 export function listLocations(database: Database, locationIds: string[]): Promise<Location[]> {

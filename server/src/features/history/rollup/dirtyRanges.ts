@@ -19,16 +19,22 @@ const SELECT_UNITS = prepareStatement(`
     (select coalesce(json_agg(unit), '[]') from (
       select id, kind, counts_in_total as "countsInTotal", max_kw as "maxKw",
         ${SERIES_IDS_SQL} as "seriesIds"
-      from units where location_id = locations.id order by id) unit) as units
+      from units where location_id = locations.id) unit) as units
   from locations where id = any($1)`);
 
+/**
+ * In id order, so that sums over them are reproducible. A step disables sorts, so `order by id` would
+ * scan the units of every location.
+ */
 export async function listRollupUnits(
   client: pg.PoolClient,
   locationIds: string[],
 ): Promise<RollupUnit[]> {
   type Row = RollupLocation & { units: Omit<RollupUnit, 'location'>[] };
   const rows = await queryRows<Row>(client, SELECT_UNITS, [locationIds]);
-  return rows.flatMap(({ units, ...location }) => units.map((unit) => ({ ...unit, location })));
+  return rows
+    .flatMap(({ units, ...location }) => units.map((unit) => ({ ...unit, location })))
+    .sort((left, right) => (left.id < right.id ? -1 : 1));
 }
 
 interface DirtyRangeRow {
