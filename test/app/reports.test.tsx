@@ -75,6 +75,36 @@ describe('exports', () => {
     expect(await new File(CSV_URI).text()).toBe('locationName\r\n');
   });
 
+  test('the dialog closes once the file is shared', async () => {
+    await app.launchSignedIn('/reports');
+
+    await exportCsv('current');
+    await advanceTime(100);
+
+    expect(screen.queryByRole('button', { name: 'Export' })).toBeNull();
+  });
+
+  test('the export can be repeated when the share sheet never reports back', async () => {
+    jest.mocked(shareAsync).mockReturnValueOnce(new Promise(() => {}));
+    await app.launchSignedIn('/reports');
+
+    await exportCsv('current');
+    await advanceTime(100);
+
+    expect(screen.queryByText(/Exporting/)).toBeNull();
+    expect(screen.getByRole('button', { name: 'Export' })).toBeEnabled();
+  });
+
+  test('a share sheet that fails to open is reported', async () => {
+    jest.mocked(shareAsync).mockRejectedValueOnce(new Error('No view controller'));
+    await app.launchSignedIn('/reports');
+
+    await exportCsv('current');
+    await advanceTime(100);
+
+    expect(screen.getByText(/No file was exported/)).toBeOnTheScreen();
+  });
+
   test('an export replaces the cached file of the same name', async () => {
     new File(CSV_URI).write(Buffer.from('previous'));
     await app.launchSignedIn('/reports');

@@ -6,7 +6,7 @@ import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system
 
 import { getExportFile } from './exportedFiles';
 import { shareFile } from './shareFile';
-import type { DownloadRequest, FileMetadata } from './types';
+import type { DeliverFile, DownloadRequest, FileMetadata } from './types';
 
 /** An axios adapter that streams the response body to `file` natively, outside the JS heap. */
 function createFileAdapter(file: File, signal: AbortSignal): AxiosAdapter {
@@ -42,12 +42,12 @@ function createFileAdapter(file: File, signal: AbortSignal): AxiosAdapter {
   };
 }
 
-/** Streams a response to the cache and opens the share sheet. Only a complete file is kept. */
+/** Streams a response to the cache. Only a complete file is kept. */
 export async function downloadFile(
   metadata: FileMetadata,
   sendRequest: DownloadRequest,
   signal: AbortSignal,
-): Promise<void> {
+): Promise<DeliverFile> {
   const partialFile = getExportFile(`${randomUUID()}.part`);
   try {
     await sendRequest({ signal, adapter: createFileAdapter(partialFile, signal) });
@@ -58,5 +58,5 @@ export async function downloadFile(
   const completeFile = getExportFile(metadata.name);
   if (completeFile.exists) completeFile.delete();
   partialFile.move(completeFile);
-  await shareFile(completeFile, metadata);
+  return () => shareFile(completeFile, metadata);
 }

@@ -1,14 +1,14 @@
 import { saveFile } from './saveFile';
-import type { DownloadRequest, FileMetadata } from './types';
+import type { DeliverFile, DownloadRequest, FileMetadata } from './types';
 
 const NO_TIMEOUT = 0;
 
-/** Starts the browser's download only once the whole response has arrived. */
+/** Buffers the whole response, so that the browser never saves a partial file. */
 export async function downloadFile(
   metadata: FileMetadata,
   sendRequest: DownloadRequest,
   signal: AbortSignal,
-): Promise<void> {
+): Promise<DeliverFile> {
   const { data } = await sendRequest({ signal, responseType: 'arraybuffer', timeout: NO_TIMEOUT });
-  await saveFile({ ...metadata, bytes: new Uint8Array(data) });
+  return () => saveFile({ ...metadata, bytes: new Uint8Array(data) });
 }

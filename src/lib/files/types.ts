@@ -23,6 +23,9 @@ export type DownloadRequest = (
   options: Pick<AxiosRequestConfig, 'adapter' | 'responseType' | 'signal' | 'timeout'>,
 ) => Promise<AxiosResponse<ArrayBuffer>>;
 
+/** Hands a downloaded file to the share sheet, or to the browser's downloads. */
+export type DeliverFile = () => Promise<void>;
+
 export interface FileContent extends FileMetadata {
   bytes: Uint8Array<ArrayBuffer>;
 }

@@ -1,10 +1,11 @@
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { saveFile } from '@/lib/files/saveFile';
 import { queryKeys } from '@/lib/queryKeys';
 import type { ImportFormat } from '@watthall/core/bills/schemas';
 
-import { downloadImportTemplate, importBills } from '../services/bills.service';
+import { fetchImportTemplate, importBills } from '../services/bills.service';
 import { pickBillFile, type BillFile } from '../services/pickBillFile';
 import { BILL_DEPENDENT_KEYS } from './useBills';
 
@@ -56,5 +57,9 @@ export function useBillImport() {
 }
 
 export function useDownloadImportTemplate() {
-  return useMutation({ mutationFn: downloadImportTemplate });
+  const delivery = useMutation({ mutationFn: saveFile });
+  return useMutation({
+    mutationFn: fetchImportTemplate,
+    onSuccess: (template) => delivery.mutate(template),
+  });
 }

@@ -1,6 +1,5 @@
 import { callEndpoint, sendRequest } from '@/lib/api/client';
-import { saveFile } from '@/lib/files/saveFile';
-import { CSV_FILE_TYPE } from '@/lib/files/types';
+import { CSV_FILE_TYPE, type FileContent } from '@/lib/files/types';
 import type { Bill, BillInput, ImportQuery } from '@watthall/core/bills/schemas';
 import { api } from '@watthall/core/endpoints';
 
@@ -25,11 +24,11 @@ export function importBills(body: ArrayBuffer, query: ImportQuery, signal?: Abor
   return callEndpoint(api.bills.import, { body, query, headers, signal });
 }
 
-export async function downloadImportTemplate(locale: string): Promise<void> {
+export async function fetchImportTemplate(locale: string): Promise<FileContent> {
   const endpoint = api.bills.downloadTemplate;
   const { data } = await sendRequest<ArrayBuffer, typeof endpoint>(endpoint, {
     query: { locale },
     responseType: 'arraybuffer',
   });
-  await saveFile({ name: 'bills-template.csv', type: CSV_FILE_TYPE, bytes: new Uint8Array(data) });
+  return { name: 'bills-template.csv', type: CSV_FILE_TYPE, bytes: new Uint8Array(data) };
 }

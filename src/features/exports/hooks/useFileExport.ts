@@ -4,6 +4,10 @@ import { useEffect, useRef } from 'react';
 
 import { refetchAccount } from '@/lib/api/client';
 import { getErrorKind } from '@/lib/api/requestError';
+import type { DeliverFile } from '@/lib/files/types';
+
+/** In a browser, a cached mutation would keep the file's bytes in memory. */
+const MUTATION_OPTIONS = { gcTime: 0, meta: { inlineError: true } };
 
 interface ExportAttempt {
   exportId: string;
@@ -13,43 +17,51 @@ interface ExportAttempt {
 export interface FileExport {
   /** Identifies the running attempt; `undefined` while none runs. */
   exportId: string | undefined;
+  /** False once the file is complete, since the share sheet may never report back. */
   isRunning: boolean;
   error: Error | null;
   startExport: (onSuccess: () => void) => void;
   cancelExport: () => void;
 }
 
-/** Runs `download` on request, and aborts it on cancel and on unmount. */
-export function useFileExport(download: (attempt: ExportAttempt) => Promise<void>): FileExport {
+/** Runs `download` on request and delivers its file. Cancel and unmount abort the download. */
+export function useFileExport(
+  download: (attempt: ExportAttempt) => Promise<DeliverFile>,
+): FileExport {
   const abortController = useRef<AbortController>(null);
-  const mutation = useMutation({
+  const transfer = useMutation({
     mutationFn: download,
-    meta: { inlineError: true },
+    ...MUTATION_OPTIONS,
     onError: (error) => {
       // A broken transfer marks the app as offline; the account call shows whether it really is.
       if (getErrorKind(error) === 'unreachable') refetchAccount();
     },
+  });
+  const delivery = useMutation({
+    mutationFn: (deliverFile: DeliverFile) => deliverFile(),
+    ...MUTATION_OPTIONS,
   });
 
   useEffect(() => () => abortController.current?.abort(), []);
 
   function startExport(onSuccess: () => void) {
     abortController.current = new AbortController();
-    mutation.mutate(
+    delivery.reset();
+    transfer.mutate(
       { exportId: randomUUID(), signal: abortController.current.signal },
-      { onSuccess },
+      { onSuccess: (deliverFile) => delivery.mutate(deliverFile, { onSuccess }) },
     );
   }
 
   function cancelExport() {
     abortController.current?.abort();
-    mutation.reset();
+    transfer.reset();
   }
 
   return {
-    exportId: mutation.isPending ? mutation.variables.exportId : undefined,
-    isRunning: mutation.isPending,
-    error: mutation.error,
+    exportId: transfer.isPending ? transfer.variables.exportId : undefined,
+    isRunning: transfer.isPending,
+    error: transfer.error ?? delivery.error,
     startExport,
     cancelExport,
   };
