@@ -217,6 +217,32 @@ describe('editing social data', () => {
   });
 });
 
+test('a link to the social data of an earlier year edits that year', async () => {
+  await openSection('social&year=2025');
+  await pressButton('Edit Diversity');
+  expect(screen.getByText('Diversity 2025')).toBeOnTheScreen();
+});
+
+describe('a typed amount', () => {
+  beforeEach(async () => {
+    await openSection('social');
+    await pressButton('Edit Sustainability');
+  });
+
+  test('may end in its unit, and is quoted in the user’s number format', async () => {
+    fireEvent.changeText(screen.getByLabelText('Waste generated'), '1212.5 t');
+    fireEvent.changeText(screen.getByLabelText('Waste diverted from disposal'), '2000');
+    await pressButton('Save');
+    expect(screen.getByText('Cannot be more than “Waste generated” (1,212.5).')).toBeOnTheScreen();
+  });
+
+  test('is refused with another unit', async () => {
+    fireEvent.changeText(screen.getByLabelText('Waste generated'), '500 kg');
+    await pressButton('Save');
+    expect(screen.getByText('Enter a number.')).toBeOnTheScreen();
+  });
+});
+
 describe('bills', () => {
   beforeEach(() => openSection('bills'));
 
@@ -276,7 +302,7 @@ describe('bills', () => {
     };
     app.server.setHandler(api.bills.import, () => ({ bills: [], problems: [problem] }));
     await chooseFile(new Uint8Array(10));
-    expect(screen.getByText('Row 7, column “location”')).toBeOnTheScreen();
+    expect(screen.getByText('Row 7 · Location')).toBeOnTheScreen();
     expect(screen.getByText(/No location is called “Depot”/)).toBeOnTheScreen();
   });
 

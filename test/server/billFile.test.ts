@@ -28,6 +28,18 @@ function parseFile(content, format = {}) {
 
 describe('a file gives the same bills with', () => {
   test.each([
+    [
+      'the header that the German instructions name',
+      FILE.replace(HEADER, 'Standort;Von;Bis;Verbrauch (kWh);Referenz\n'),
+    ],
+    [
+      'the labels of the English bill form',
+      FILE.replace(HEADER, 'Location;First day;Last day;kWh;Reference\n'),
+    ],
+    [
+      'other German labels',
+      FILE.replace(HEADER, 'Standort;Erster Tag;Letzter Tag;Energie in kWh;Belegnummer\n'),
+    ],
     ['semicolons and decimal commas', FILE],
     [
       'commas and quotes',
@@ -121,6 +133,7 @@ describe('problems', () => {
 
   test.each([
     ['missingHeader', 1, ''],
+    ['workbookFile', 1, 'PK\x03\x04[Content_Types].xml'],
     ['missingColumn', 1, 'location;from;to;MWh\nBüro Süd;2024-01-01;2024-01-31;5'],
     ['repeatedColumn', 1, 'location;from;to;kwh;kWh\nBüro Süd;2024-01-01;2024-01-31;5;6'],
     ['tooManyColumns', 1, `location;from;to;kwh${';x'.repeat(200)}`],

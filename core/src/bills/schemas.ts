@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createTextSchema, dateRangeSchema, idSchema, versionSchema } from '../api/fields';
 
-export const MAX_BILL_KWH = 1_000_000_000;
+const MAX_BILL_KWH = 1_000_000_000;
 export const MAX_IMPORT_MEGABYTES = 1;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 5000;
@@ -39,7 +39,7 @@ export const DECIMAL_MARKS = ['point', 'comma'] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
 
 /** How to read values that the file leaves ambiguous, such as `01/02/2024` and `1.234`. */
-export const importFormatSchema = z.object({
+const importFormatSchema = z.object({
   dateOrder: z.enum(DATE_ORDERS).optional(),
   decimalMark: z.enum(DECIMAL_MARKS).optional(),
 });
@@ -53,7 +53,7 @@ export type ImportQuery = z.infer<typeof importQuerySchema>;
 export const IMPORT_COLUMNS = ['location', 'from', 'to', 'kwh', 'reference'] as const;
 export type ImportColumn = (typeof IMPORT_COLUMNS)[number];
 
-export const importProblemSchema = z.object({
+const importProblemSchema = z.object({
   /** As a spreadsheet numbers it: from 1, with title, header and empty rows counted. */
   row: z.int(),
   column: z.enum(IMPORT_COLUMNS).optional(),
@@ -63,7 +63,7 @@ export const importProblemSchema = z.object({
 });
 export type ImportProblem = z.infer<typeof importProblemSchema>;
 
-export const importedBillSchema = billSchema.omit({ id: true, version: true }).extend({
+const importedBillSchema = billSchema.omit({ id: true, version: true }).extend({
   row: z.int(),
   locationName: z.string(),
   /** A `duplicate` is already stored, or repeats an earlier row, and is skipped. */

@@ -8,7 +8,7 @@ import { ENERGY_SOURCE_KINDS } from './sources';
 export const MAX_SOURCES_PER_MIX = 10;
 const MAX_KG_CO2_PER_KWH = 2;
 
-export const energySourceSchema = z.object({
+const energySourceSchema = z.object({
   kind: z.enum(ENERGY_SOURCE_KINDS),
   sharePct: z.number().min(0).max(100.1),
   kgCO2PerKWh: z

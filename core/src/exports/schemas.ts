@@ -18,7 +18,7 @@ export const exportProgressSchema = z.object({ progressPct: z.int().min(0).max(1
 /** Below this share of the period, a location's data is reported as incomplete. */
 export const LOW_COVERAGE_PCT = 95;
 
-export const READINESS_ISSUE_KINDS = [
+const READINESS_ISSUE_KINDS = [
   'noEnergy',
   'lowEnergyCoverage',
   'noMix',

@@ -1,12 +1,9 @@
-import { z } from 'zod';
-
 import { AIR_METRICS, type AirMetric } from '../readings/metrics';
 import {
-  LIMIT_NOTES,
-  LIMIT_ORIGINS,
-  LIMIT_WINDOWS,
   STANDARD_DEFINITIONS,
   type BandRange,
+  type LimitNote,
+  type LimitWindow,
   type Standard,
 } from './standards';
 
@@ -14,22 +11,15 @@ import {
 export const BANDS = ['good', 'moderate', 'poor'] as const;
 export type Band = (typeof BANDS)[number];
 
-const bandRangeSchema = z.object({
-  min: z.number().nullable(),
-  max: z.number(),
-  origin: z.enum(LIMIT_ORIGINS),
-});
-
 /** A limit at one location: its bounds already include the outdoor CO2. */
-export const limitSchema = z.object({
-  metric: z.enum(AIR_METRICS),
-  window: z.enum(LIMIT_WINDOWS),
-  good: bandRangeSchema,
-  moderate: bandRangeSchema,
-  isAboveOutdoor: z.boolean(),
-  note: z.enum(LIMIT_NOTES).nullable(),
-});
-export type Limit = z.infer<typeof limitSchema>;
+export interface Limit {
+  metric: AirMetric;
+  window: LimitWindow;
+  good: BandRange;
+  moderate: BandRange;
+  isAboveOutdoor: boolean;
+  note: LimitNote | null;
+}
 
 /** Returns null when `standard` does not rate `metric`. */
 export function getLimit(

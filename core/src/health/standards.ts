@@ -20,7 +20,7 @@ export type LimitWindow = (typeof LIMIT_WINDOWS)[number];
 
 /** Whether a bound is the standard's own or Watthall's convention. */
 export const LIMIT_ORIGINS = ['standard', 'convention'] as const;
-export type LimitOrigin = (typeof LIMIT_ORIGINS)[number];
+type LimitOrigin = (typeof LIMIT_ORIGINS)[number];
 
 export const LIMIT_NOTES = [
   'ashrae55Comfort',
@@ -39,7 +39,7 @@ export interface BandRange {
   origin: LimitOrigin;
 }
 
-export interface LimitDefinition {
+interface LimitDefinition {
   window: LimitWindow;
   good: BandRange;
   moderate: BandRange;

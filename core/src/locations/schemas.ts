@@ -22,7 +22,7 @@ function isValidTimeZone(timeZone: string): boolean {
 }
 
 /** A `close` before `open` means that the location closes after midnight. */
-export const dayHoursSchema = z
+const dayHoursSchema = z
   .object({
     weekday: weekdaySchema,
     open: clockTimeSchema,

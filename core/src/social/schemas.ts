@@ -37,7 +37,7 @@ const socialEntryFieldsSchema = z.object({
   value: z.union([z.number().min(-MAX_VALUE).max(MAX_VALUE), createTextSchema(500).min(1)]),
 });
 
-export const socialEntrySchema = socialEntryFieldsSchema.superRefine((entry, context) => {
+const socialEntrySchema = socialEntryFieldsSchema.superRefine((entry, context) => {
   if (isSocialField(entry.indicator)) {
     const { category, unit } = SOCIAL_FIELDS[entry.indicator];
     const schema = z.object({ category: z.literal(category), value: VALUE_SCHEMA_BY_UNIT[unit] });

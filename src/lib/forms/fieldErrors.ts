@@ -41,6 +41,7 @@ function translateInvalidFormat(format: string, input = ''): string {
 
 /** `issue` must come from a parse with `reportInput: true`. */
 function translateIssue(issue: z.core.$ZodIssue, { formatNumber }: Formatters): string {
+  if (Number.isNaN(issue.input)) return i18n.t('validation.number');
   switch (issue.code) {
     case 'too_small':
       return translateTooSmall(issue, formatNumber(Number(issue.minimum)));

@@ -14,7 +14,7 @@ import { interpretKwh } from './numbers';
 export type NamedLocation = Pick<Location, 'id' | 'name'>;
 
 type CellProblem = Omit<ImportProblem, 'row' | 'column'>;
-export type CellResult<Value> =
+type CellResult<Value> =
   { value: Value; problem?: undefined } | { value?: undefined; problem: CellProblem };
 export type CellParser<Value> = (text: string) => CellResult<Value>;
 

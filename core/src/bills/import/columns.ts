@@ -10,10 +10,11 @@ export interface TableRow {
 // a column in MWh or a price per kWh is never taken for it.
 const HEADER_PATTERNS: Record<ImportColumn, RegExp> = {
   location: /^(location|site|building|standort|gebäude|liegenschaft)(name|id)?$/,
-  from: /^(period|date|zeitraum|datum)?(from|start|von|beginn)(date|datum)?$/,
-  to: /^(period|date|zeitraum|datum)?(to|until|end|bis|ende)(date|datum)?$/,
-  kwh: /^((consumption|usage|energy|electricity|verbrauch|stromverbrauch)(in)?)?kwh$/,
-  reference: /^(reference|ref|invoice(number|no)?|referenz|rechnung(snummer|snr)?|beleg)$/,
+  from: /^(period|date|zeitraum|datum)?(from|start|firstday|von|beginn|erstertag)(date|datum)?$/,
+  to: /^(period|date|zeitraum|datum)?(to|until|end|lastday|bis|ende|letztertag)(date|datum)?$/,
+  kwh: /^((consumption|usage|energy|electricity|energie|verbrauch|stromverbrauch)(in)?)?kwh$/,
+  reference:
+    /^(reference|ref|invoice(number|no)?|referenz|rechnung(snummer|snr)?|beleg(nummer|nr)?)$/,
 };
 
 export const REQUIRED_COLUMNS = ['location', 'from', 'to', 'kwh'] as const;

@@ -26,7 +26,7 @@ export const energyOriginShape = {
 };
 
 /** The step between two readings that is a gap or a register reset. */
-export const gapSchema = sourceRefSchema.extend({
+const gapSchema = sourceRefSchema.extend({
   metric: z.enum(METRICS),
   kind: z.enum(['gap', 'reset']),
   start: timestampSchema,

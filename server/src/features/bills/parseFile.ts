@@ -14,6 +14,9 @@ const DELIMITER = /[,;\t|]/;
 const MAX_ROWS_ABOVE_HEADER = 50;
 const MAX_COLUMNS = 200;
 
+/** The first four bytes of a ZIP archive (.xlsx, .ods) and of a compound file (.xls), in hex. */
+const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
+
 interface CsvRow extends TableRow {
   hasBrokenQuotes: boolean;
 }
@@ -67,6 +70,9 @@ export async function parseBillFile(
   locations: NamedLocation[],
   format: ImportFormat,
 ): Promise<ParsedRows> {
+  if (WORKBOOK_SIGNATURES.includes(Buffer.from(bytes.subarray(0, 4)).toString('hex'))) {
+    return rejectFile(1, 'workbookFile', 'The body is a workbook; save the sheet as CSV');
+  }
   const lines = (await decodeText(bytes)).split(/\r\n|\r|\n/);
   // Each stage takes long for a large file, so other requests are served in between.
   await yieldToEventLoop();

@@ -35,7 +35,11 @@ export function ImportInstructions() {
       </Row>
       <View>
         {IMPORT_COLUMNS.map((column) => (
-          <ListRow key={column} title={column} subtitle={t(`import.columns.${column}`)} />
+          <ListRow
+            key={column}
+            title={t(`import.headers.${column}`)}
+            subtitle={t(`import.columns.${column}`)}
+          />
         ))}
       </View>
       <Text variant="caption">

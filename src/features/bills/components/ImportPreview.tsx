@@ -5,6 +5,7 @@ import { useFormatters } from '@/lib/format/useFormatters';
 import { Badge } from '@/shared/components/Badge';
 import { DataTable, type Column } from '@/shared/components/DataTable';
 import { Notice } from '@/shared/components/Notice';
+import { Text } from '@/shared/components/Text';
 import { listNewBills } from '@watthall/core/bills/import/planImport';
 import type { ImportedBill, ImportResult } from '@watthall/core/bills/schemas';
 
@@ -22,6 +23,7 @@ export function ImportPreview({ result }: { result: ImportResult }) {
   if (result.problems.length > 0) return <Notice tone="warning">{t('import.answerFirst')}</Notice>;
 
   const newBills = listNewBills(result);
+  const skippedCount = result.bills.length - newBills.length;
   const totalKwh = newBills.reduce((total, bill) => total + bill.kwh, 0);
   const locationCount = new Set(newBills.map((bill) => bill.locationId)).size;
   const columns: Column<ImportedBill>[] = [
@@ -74,6 +76,9 @@ export function ImportPreview({ result }: { result: ImportResult }) {
           kwh: formatNumber(totalKwh),
         })}
       </Notice>
+      {newBills.length > 0 && skippedCount > 0 && (
+        <Text variant="caption">{t('import.skipped', { count: skippedCount })}</Text>
+      )}
       <DataTable
         label={t('import.preview')}
         columns={columns}

@@ -16,7 +16,8 @@ export function ImportProblemList({ problems }: { problems: ImportProblem[] }) {
   const hiddenCount = problems.length - MAX_VISIBLE_PROBLEMS;
 
   function describePosition({ row, column }: ImportProblem): string {
-    return column ? t('import.cellPosition', { row, column }) : t('import.rowPosition', { row });
+    const position = t('import.rowPosition', { row });
+    return column ? `${position} · ${t(`fields.${column}`)}` : position;
   }
 
   function describeCause({ code, message, details }: ImportProblem): string {

@@ -4,13 +4,13 @@ import type { billsEn } from './en';
 
 export const billsDe: Translation<typeof billsEn> = {
   title: 'Stromrechnungen',
-  subtitle: 'Berichte nutzen eine Rechnung an jedem Tag, für den die Zähler keine Energie liefern.',
+  subtitle: 'Berichte verwenden Rechnungen für alle Tage ohne Zählerwerte.',
   add: 'Neue Rechnung',
   edit: 'Rechnung bearbeiten',
   empty: 'Noch keine Rechnungen',
   emptyHint:
     'Mit Rechnungen berichten Sie über die Zeit vor dem Einbau der Zähler oder über einen Standort ohne Zähler.',
-  emptyViewerHint: 'Wer Standorte bearbeiten darf, kann Rechnungen hinzufügen.',
+  emptyViewerHint: 'Bediener und Admins können Rechnungen hinzufügen.',
   dayCount_one: '{{count}} Tag',
   dayCount_other: '{{count}} Tage',
   kwhPerDay: '{{kwh}} kWh pro Tag',
@@ -25,17 +25,24 @@ export const billsDe: Translation<typeof billsEn> = {
     'Beginnt eine Rechnung an dem Tag, an dem eine andere endet, zählt dieser Tag zur späteren.',
   referenceHint: 'Optional. Mit der Rechnungsnummer lässt sich der Beleg bei einer Prüfung finden.',
   deleteTitle: 'Diese Rechnung löschen?',
-  deleteMessage: 'Berichte zählen sie für {{period}} dann nicht mehr.',
+  deleteMessage: 'Der Verbrauch ({{period}}) zählt dann in keinem Bericht mehr.',
   deleteConfirm: 'Rechnung löschen',
   import: {
     open: 'Import',
     title: 'Rechnungen importieren',
     introduction:
       'Eine CSV-Datei kann die Rechnungen aller Standorte enthalten. Sie sehen zuerst eine Vorschau; bereits gespeicherte Rechnungen werden übersprungen.',
-    template: 'Vorlage laden',
+    template: 'Vorlage herunterladen',
+    headers: {
+      location: '„Standort“ oder „location“',
+      from: '„Von“ oder „from“',
+      to: '„Bis“ oder „to“',
+      kwh: '„Verbrauch (kWh)“ oder „kwh“',
+      reference: '„Referenz“ oder „reference“',
+    },
     columns: {
       location: 'Der Name des Standorts in Watthall',
-      from: 'Der erste Tag, etwa 2025-01-01 oder 1. Jan. 2025',
+      from: 'Der erste Tag, etwa 01.01.2025',
       to: 'Der letzte Tag',
       kwh: 'Der Stromverbrauch in kWh',
       reference: 'Optional, etwa die Rechnungsnummer',
@@ -57,9 +64,8 @@ export const billsDe: Translation<typeof billsEn> = {
       'Der Import ist noch nicht möglich. Beheben Sie dieses Problem in der Datei und wählen Sie sie erneut.',
     problemCount_other:
       'Der Import ist noch nicht möglich. Beheben Sie diese {{count}} Probleme in der Datei und wählen Sie sie erneut.',
-    moreProblems: 'Und {{count}} mehr.',
+    moreProblems: 'Und {{count}} weitere.',
     rowPosition: 'Zeile {{row}}',
-    cellPosition: 'Zeile {{row}}, Spalte „{{column}}“',
     preview: 'Rechnungen in der Datei',
     period: 'Zeitraum',
     status: 'Status',
@@ -69,6 +75,8 @@ export const billsDe: Translation<typeof billsEn> = {
     summary_zero: 'Alle Rechnungen dieser Datei sind bereits gespeichert.',
     summary_one: '{{count}} neue Rechnung mit {{kwh}} kWh.',
     summary_other: '{{count}} neue Rechnungen für {{locations}}, insgesamt {{kwh}} kWh.',
+    skipped_one: '{{count}} bereits vorhandene Rechnung wird übersprungen.',
+    skipped_other: '{{count}} bereits vorhandene Rechnungen werden übersprungen.',
     submit_zero: 'Importieren',
     submit_one: '{{count}} importieren',
     submit_other: '{{count}} importieren',
@@ -78,7 +86,8 @@ export const billsDe: Translation<typeof billsEn> = {
   problems: {
     ambiguousLocation:
       'Mehrere Standorte heißen „{{value}}“. Benennen Sie einen um oder nutzen Sie die ID aus der Vorlage.',
-    billOverlap: 'Das überschneidet sich mit der gespeicherten Rechnung vom {{from}} bis {{to}}.',
+    billOverlap:
+      'Der Zeitraum überschneidet sich mit der gespeicherten Rechnung vom {{from}} bis {{to}}.',
     brokenQuotes: 'Ein Anführungszeichen ist nicht richtig geschlossen.',
     emptyCell: 'Die Zelle ist leer.',
     extraCells:
@@ -86,8 +95,7 @@ export const billsDe: Translation<typeof billsEn> = {
     formatMismatch: '„{{value}}“ passt nicht zum gewählten Format.',
     importRejected:
       'Es wurde nichts importiert, weil sich die gespeicherten Daten geändert haben. Prüfen Sie die Vorschau.',
-    invalidDate:
-      '„{{value}}“ ist kein Datum. Formatieren Sie die Zelle als Datum, etwa 31.01.2025.',
+    invalidDate: '„{{value}}“ ist kein gültiges Datum. Erwartet wird zum Beispiel 31.01.2025.',
     invalidNumber: '„{{value}}“ ist keine Zahl in kWh.',
     kwhOutOfRange: 'Der Verbrauch muss zwischen 0 und 1 Milliarde kWh liegen.',
     missingColumn: 'In der Kopfzeile fehlt diese Spalte.',
@@ -95,13 +103,15 @@ export const billsDe: Translation<typeof billsEn> = {
       'Es gibt keine Kopfzeile mit location, from, to und kwh. Speichern Sie die Tabelle als CSV oder nutzen Sie die Vorlage.',
     noBills: 'Unter der Kopfzeile stehen keine Rechnungen.',
     overlapsRow:
-      'Das überschneidet sich mit der Rechnung in Zeile {{otherRow}} vom {{from}} bis {{to}}.',
+      'Der Zeitraum überschneidet sich mit der Rechnung in Zeile {{otherRow}} vom {{from}} bis {{to}}.',
     referenceTooLong: 'Verwenden Sie höchstens 100 Zeichen.',
     repeatedColumn: 'Die Kopfzeile enthält diese Spalte mehrfach.',
-    tooManyBills: 'Diese Datei hat mehr als {{limit}} Zeilen. Teilen Sie sie auf.',
+    tooManyBills: 'Diese Datei hat mehr als {{limit, number}} Zeilen. Teilen Sie sie auf.',
     tooManyColumns: 'Diese Datei hat mehr als {{limit}} Spalten. Entfernen Sie die überflüssigen.',
     unsupportedEncoding:
       'Der Text dieser Datei ist nicht lesbar. Speichern Sie sie als „CSV UTF-8“.',
     unknownLocation: 'Kein Standort heißt „{{value}}“. Die Vorlage enthält alle Namen.',
+    workbookFile:
+      'Das ist eine Arbeitsmappe. Speichern Sie das Tabellenblatt als „CSV UTF-8“ und wählen Sie diese Datei.',
   },
 };

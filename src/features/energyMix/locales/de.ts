@@ -10,7 +10,7 @@ export const energyMixDe: Translation<typeof energyMixEn> = {
   empty: 'Noch kein Energiemix',
   emptyHint:
     'Geben Sie an, woher der Strom kommt, um eine CO₂-Bilanz für diesen Standort zu erhalten.',
-  emptyViewerHint: 'Eine CO₂-Bilanz gibt es, sobald jemand mit Schreibrechten den Mix festlegt.',
+  emptyViewerHint: 'Eine CO₂-Bilanz gibt es, sobald ein Bediener oder Admin den Mix festlegt.',
   kinds: {
     grid: 'Netz',
     solar: 'Solar',
@@ -28,7 +28,7 @@ export const energyMixDe: Translation<typeof energyMixEn> = {
   validFrom: 'Ab {{date}}',
   validUntil: 'Bis {{date}}',
   coversEarlierDates: 'Gilt auch für die Zeit davor',
-  noNote: 'Keine Quelle angegeben',
+  noNote: 'Ohne Quellenangabe',
   blendedFactor: 'Gesamter Mix',
   factor: '{{factor}} kg CO₂/kWh',
   editMix: 'Mix ab {{date}} bearbeiten',
@@ -46,7 +46,7 @@ export const energyMixDe: Translation<typeof energyMixEn> = {
   },
   firstMixHint: 'Der erste Mix gilt auch für die gesamte Zeit davor.',
   sharesExplanation:
-    'Die Anteile beschreiben, was die mitgezählten Zähler messen. Bei einem Zähler am Netzanschluss sind es 100 % Netz, egal was auf dem Dach ist.',
+    'Die Anteile beschreiben, was die Zähler messen, die in die Summe eingehen. Ein Zähler am Netzanschluss misst 100 % Netzstrom, auch mit Solaranlage auf dem Dach.',
   fields: {
     validFrom: 'Gültig ab',
     kind: 'Energiequelle',
@@ -64,12 +64,13 @@ export const energyMixDe: Translation<typeof energyMixEn> = {
   notePlaceholder: 'Herausgeber und Jahr',
   estimate: 'Schätzwert',
   estimateNote: 'Schätzwert für einen typischen Generator',
-  addSource: 'Quelle hinzufügen',
+  addSource: 'Energiequelle hinzufügen',
   shareTotal: '{{total}} %',
   problems: {
-    factorInGrams: 'Geben Sie Kilogramm ein, höchstens 2. 380 g sind zum Beispiel 0,38 kg.',
+    factorInGrams: 'Geben Sie höchstens 2 kg ein. Beispiel: 380 g sind 0,38 kg.',
     mixDateInUse:
-      'An diesem Tag beginnt bereits ein Mix. Wählen Sie einen anderen Tag oder korrigieren Sie jenen Mix.',
-    shareTotal: 'Die Anteile müssen zusammen 100 % ergeben.',
+      'An diesem Tag beginnt bereits ein Mix. Wählen Sie einen anderen Tag oder korrigieren Sie den vorhandenen Mix.',
+    shareTotal:
+      'Die Anteile müssen zusammen 100 % ergeben, derzeit sind es {{totalPct, number}} %.',
   },
 };

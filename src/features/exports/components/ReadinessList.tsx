@@ -10,6 +10,7 @@ import { Notice } from '@/shared/components/Notice';
 import { QueryBoundary } from '@/shared/components/QueryBoundary';
 import { Text } from '@/shared/components/Text';
 import type { ReadinessIssue } from '@watthall/core/exports/schemas';
+import { getYear } from '@watthall/core/reports/periods';
 import type { ReportQueryInput } from '@watthall/core/reports/schemas';
 
 import { usePackReadiness } from '../hooks/usePartnerPack';
@@ -41,7 +42,7 @@ export function ReadinessList({ query, disabled, onNavigate }: ReadinessListProp
   function openDestination({ kind, locationId }: ReadinessIssue) {
     const { tab, section } = ISSUE_DESTINATIONS[kind];
     onNavigate();
-    openLocation(locationId, tab, section);
+    openLocation(locationId, tab, section, section === 'social' ? { year: getYear(query.to) } : {});
   }
 
   return (

@@ -9,7 +9,7 @@ export const exportsDe: Translation<typeof exportsEn> = {
   finished: 'Export abgeschlossen',
   failed: 'Es wurde keine Datei exportiert. {{cause}}',
   interrupted:
-    'Der Download ist abgebrochen. Prüfen Sie Verbindung und freien Speicher und versuchen Sie es erneut.',
+    'Der Download wurde unterbrochen. Prüfen Sie Verbindung und freien Speicher und versuchen Sie es erneut.',
   cancel: 'Export abbrechen',
   cancelTitle: 'Export abbrechen?',
   cancelMessage: 'Er läuft noch. Es wird keine Datei gespeichert.',

@@ -5,7 +5,7 @@ import type { locationSettingsEn } from './en';
 export const locationSettingsDe: Translation<typeof locationSettingsEn> = {
   sections: {
     general: 'Allgemein',
-    hours: 'Betriebszeiten',
+    hours: 'Öffnungszeiten',
     closedDays: 'Schließtage',
     energyMix: 'Energiemix',
     bills: 'Rechnungen',
@@ -13,11 +13,11 @@ export const locationSettingsDe: Translation<typeof locationSettingsEn> = {
     controllers: 'Controller',
   },
   summaries: {
-    noFloorArea: 'keine Fläche',
-    hours: '{{hours}} h pro Woche geöffnet',
-    closedDays_zero: 'Keine anstehend',
-    closedDays_one: '{{count}} anstehend',
-    closedDays_other: '{{count}} anstehend',
+    noFloorArea: 'Fläche fehlt',
+    hours: '{{hours}} Std. pro Woche',
+    closedDays_zero: 'Keine geplant',
+    closedDays_one: '{{count}} geplant',
+    closedDays_other: '{{count}} geplant',
     noMix: 'Fehlt für die CO₂-Bilanz',
     bills: 'Bis {{date}}',
     social: 'Bis {{year}}',
@@ -36,7 +36,7 @@ export const locationSettingsDe: Translation<typeof locationSettingsEn> = {
   },
   hours: {
     historyNote:
-      'Diese Zeiten gelten für den gesamten Verlauf des Standorts. Eine Änderung wirkt auch auf frühere Auslastung und Luftbewertungen.',
+      'Diese Zeiten gelten auch rückwirkend: Nach einer Änderung werden Auslastung und Raumklima für die Vergangenheit neu berechnet.',
     opens: '{{weekday}} öffnet',
     closes: '{{weekday}} schließt',
     closed: 'Geschlossen',
@@ -52,14 +52,14 @@ export const locationSettingsDe: Translation<typeof locationSettingsEn> = {
     edit: 'Schließtage bearbeiten',
     empty: 'Keine Schließtage',
     emptyHint: 'Tragen Sie Feiertage und Betriebsferien ein, damit im leeren Gebäude nichts läuft.',
-    emptyViewerHint: 'Wer Standorte bearbeiten darf, kann Feiertage und Betriebsferien eintragen.',
+    emptyViewerHint: 'Bediener und Admins können Feiertage und Betriebsferien eintragen.',
     name: 'Anlass',
-    namePlaceholder: 'Ostern',
+    namePlaceholder: 'z. B. Ostern',
     from: 'Erster Tag',
     to: 'Letzter Tag',
     past: 'Vorbei',
     removeTitle: '„{{name}}“ entfernen?',
-    removeMessage: 'Für {{period}} gelten dann wieder die üblichen Zeiten.',
+    removeMessage: '{{period}}: Es gelten dann wieder die üblichen Öffnungszeiten.',
     removeConfirm: 'Entfernen',
   },
   deletion: {

@@ -16,8 +16,13 @@ const LOCATION_PATHNAMES = {
 export type LocationTab = keyof typeof LOCATION_PATHNAMES;
 
 /** Opens a tab of a location, with the item `selectedId` selected. */
-export function openLocation(id: string, tab: LocationTab = 'overview', selectedId?: string): void {
-  const params = selectedId ? { id, selected: selectedId } : { id };
+export function openLocation(
+  id: string,
+  tab: LocationTab = 'overview',
+  selectedId?: string,
+  otherParams: Record<string, string | number> = {},
+): void {
+  const params = { id, ...(selectedId && { selected: selectedId }), ...otherParams };
   void guardNavigation(() => router.navigate({ pathname: LOCATION_PATHNAMES[tab], params }));
 }
 

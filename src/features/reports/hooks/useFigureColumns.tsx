@@ -47,9 +47,9 @@ export function useFigureColumns() {
   );
 
   const originColumns = [
-    createFigureColumn('measuredKwh', `${t('origins.measuredKwh')} kWh`),
-    createFigureColumn('estimatedKwh', `${t('origins.estimatedKwh')} kWh`),
-    createFigureColumn('billedKwh', `${t('origins.billedKwh')} kWh`),
+    createFigureColumn('measuredKwh', t('origins.measuredKwh')),
+    createFigureColumn('estimatedKwh', t('origins.estimatedKwh')),
+    createFigureColumn('billedKwh', t('origins.billedKwh')),
   ];
 
   return { createFigureColumn, locationColumn, coverageColumn, originColumns };

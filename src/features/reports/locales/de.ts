@@ -21,7 +21,7 @@ export const reportsDe: Translation<typeof reportsEn> = {
   noLocationsHint: 'Berichte erscheinen, sobald Ihre Organisation einen Standort hat.',
   goToLocations: 'Zu den Standorten',
   noEnergyHint:
-    'Keine Energie in diesem Zeitraum. Fügen Sie einen Zähler hinzu oder importieren Sie Rechnungen.',
+    'Keine Verbrauchsdaten in diesem Zeitraum. Fügen Sie einen Zähler hinzu oder importieren Sie Rechnungen.',
   byLocation: 'Je Standort',
   byMonth: 'Je Monat',
   total: 'Gesamt',
@@ -46,13 +46,14 @@ export const reportsDe: Translation<typeof reportsEn> = {
     location: 'Standort',
     coverage: 'Gemessen',
     change: 'Änderung',
-    exportKwh: 'Eingespeist kWh',
-    closedKwh: 'Schließzeit kWh',
-    closedPct: 'Anteil Schließzeit',
-    peakKw: 'Spitze kW',
+    totalKwh: 'kWh gesamt',
+    exportKwh: 'kWh eingespeist',
+    closedKwh: 'kWh in der Schließzeit',
+    closedPct: 'Anteil der Schließzeit',
+    peakKw: 'Lastspitze in kW',
     co2Kg: 'kg CO₂',
-    meanFactor: 'Mittel kg/kWh',
-    source: 'Quelle',
+    meanFactor: 'kg/kWh im Mittel',
+    source: 'Energiequelle',
     scope: 'Scope',
     metric: 'Messgröße',
     window: 'Bewertet wird',
@@ -66,11 +67,11 @@ export const reportsDe: Translation<typeof reportsEn> = {
   origins: {
     title: 'Energie im Detail',
     explanation:
-      'Geschätzt ist der Zähleranstieg über eine Lücke. Rechnungen gelten an Tagen ohne Zählerwerte.',
+      'Der Verbrauch während einer Messlücke gilt als geschätzt. Für Tage ohne Zählerwerte zählen Rechnungen.',
     importBills: 'Rechnungen importieren',
-    measuredKwh: 'Gemessen',
-    estimatedKwh: 'Geschätzt',
-    billedKwh: 'Laut Rechnung',
+    measuredKwh: 'kWh gemessen',
+    estimatedKwh: 'kWh geschätzt',
+    billedKwh: 'kWh laut Rechnung',
     tileLabels: {
       measuredKwh: 'Gemessene Energie',
       estimatedKwh: 'Geschätzte Energie',
@@ -83,23 +84,25 @@ export const reportsDe: Translation<typeof reportsEn> = {
     },
   },
   missing: {
-    noEnergy: 'Nicht erfasst, da im Zeitraum ohne Zählerwerte oder Rechnungen: {{names}}.',
-    noAirReadings: 'Nicht erfasst, da im Zeitraum ohne bewertete Luftmesswerte: {{names}}.',
-    noData: 'Nicht erfasst, da im Zeitraum ohne Daten: {{names}}.',
+    noEnergy:
+      'Nicht enthalten, weil Zählerwerte und Rechnungen für den Zeitraum fehlen: {{names}}.',
+    noAirReadings:
+      'Nicht enthalten, weil bewertete Luftmesswerte für den Zeitraum fehlen: {{names}}.',
+    noData: 'Nicht enthalten, weil Daten für den Zeitraum fehlen: {{names}}.',
     noMix: '{{name}} hat keinen Energiemix und fehlt daher in der Bilanz.',
     noMixForViewer:
-      '{{name}} hat keinen Energiemix und fehlt daher in der Bilanz. Bitten Sie jemanden mit Schreibrechten, ihn festzulegen.',
-    noSocialData: 'Keine Sozialkennzahlen für {{year}} von {{names}}.',
+      '{{name}} hat keinen Energiemix und fehlt daher in der Bilanz. Bitten Sie einen Bediener oder Admin, ihn festzulegen.',
+    noSocialData: 'Für {{year}} fehlen Sozialdaten: {{names}}.',
   },
   gaps: {
     title: 'Lücken und Rücksetzungen',
     explanation:
-      'Der Zähleranstieg über eine Lücke gilt als geschätzt. Der Sprung bei einer Rücksetzung zählt nicht.',
-    showAll: 'Alle {{gapCount}} zeigen',
+      'Der Verbrauch während einer Messlücke gilt als geschätzt. Der Sprung bei einer Rücksetzung zählt nicht.',
+    showAll: 'Alle {{gapCount}} anzeigen',
     truncated: 'Dies sind {{listedCount}} von {{gapCount}}. Das Partnerpaket enthält alle.',
     kinds: { gap: 'Lücke', reset: 'Rücksetzung' },
     notices: {
-      gap: '{{location}} hat keine Messwerte von {{start}} bis {{end}} ({{source}}).',
+      gap: '{{location}}: Es fehlen Messwerte vom {{start}} bis {{end}} ({{source}}).',
       reset: '{{location}}: Ein Zähler wurde am {{end}} zurückgesetzt ({{source}}).',
     },
   },
@@ -107,7 +110,7 @@ export const reportsDe: Translation<typeof reportsEn> = {
     monthSoFar: '{{month}} bisher',
     usedWhileClosed: '{{share}} in der Schließzeit verbraucht',
     change: 'Änderung {{change}}',
-    likeForLike: 'vergleichbar {{change}}',
+    likeForLike: 'bereinigt {{change}}',
     sameDaysChange: 'gleiche Tage {{change}}',
     noComparison: 'Kein Vergleich möglich',
     intensity: 'Intensität',
@@ -115,31 +118,31 @@ export const reportsDe: Translation<typeof reportsEn> = {
     floorAreaCount: '{{includedCount}} von {{locationCount}} Standorten mit Fläche',
     floorAreaAndEnergyCount:
       '{{includedCount}} von {{locationCount}} Standorten mit Fläche und Energie',
-    noFloorArea: 'Braucht eine Fläche in den Standorteinstellungen',
+    noFloorArea: 'Die Fläche fehlt in den Einstellungen des Standorts',
     last12Months: 'Letzte 12 Monate',
-    chartKey: '{{unit}} · geöffnet, geschlossen in Grau',
+    chartKey: '{{unit}} · Schließzeit in Grau',
     series: { openKwh: 'Geöffnet', closedKwh: 'Geschlossen', billedKwh: 'Laut Rechnung' },
     runningHint: 'Der bisherige Monat im Vergleich zum ganzen Vormonat',
     sameDays: 'Gleiche Tage des Vormonats',
     sameDaysHint:
       'Die abgeschlossenen Tage dieses Monats im Vergleich zu denselben Tagen des Vormonats. Die Summe umfasst nur Standorte mit beiden Werten.',
     detailFootnote:
-      'Einspeisung wird nie abgezogen. Der Anteil der Schließzeit bezieht sich auf die gezählte Energie. Die Spitze ist die höchste Viertelstunde eines einzelnen Standorts.',
+      'Einspeisung wird nie abgezogen. Der Anteil der Schließzeit bezieht sich auf die von Zählern erfasste Energie. Die Lastspitze ist der höchste Viertelstundenwert eines einzelnen Standorts.',
   },
   co2: {
     footprint: 'CO₂-Bilanz',
     electricityOnly: 'Umfasst nur Strom',
-    scopes: { scope1Kg: 'Scope 1', scope2Kg: 'Scope 2', unscopedKg: 'Solar, andere' },
+    scopes: { scope1Kg: 'Scope 1', scope2Kg: 'Scope 2', unscopedKg: 'Solar, Sonstige' },
     scope1Hint: 'Gas- und Dieselgeneratoren',
     scope2Hint: 'Netz, standortbasiert',
     noMixHint: 'Ohne Energiemix gibt es keine Bilanz.',
-    bySource: 'Je Quelle',
+    bySource: 'Je Energiequelle',
     calculation: 'So wird gerechnet',
     calculationHint:
-      'Der Energieanteil jeder Quelle mal ihrem Faktor, mit dem am jeweiligen Tag gültigen Mix. Ein Monat mit einem Mixwechsel zeigt das gewichtete Mittel.',
+      'Verbrauch × Anteil × CO₂-Faktor je Energiequelle, mit dem am jeweiligen Tag gültigen Mix. Ein Monat mit einem Mixwechsel zeigt das gewichtete Mittel.',
   },
   health: {
-    gaugeTitle: 'Raumluft, {{period}}',
+    gaugeTitle: 'Raumklima {{period}}',
     gaugeCaption: 'der Öffnungszeit gut',
     measuredShare: '{{share}} der seit {{date}} gemessenen Stunden',
     notMeasured: 'Nicht gemessen',
@@ -151,19 +154,20 @@ export const reportsDe: Translation<typeof reportsEn> = {
     byMetric: 'Je Messgröße',
     worstSensors: 'Sensoren mit den schlechtesten Werten',
     worstSensorsHint:
-      'Der gute Anteil der gemessenen Stunden und die Messgröße, die am häufigsten nicht gut war',
+      'Anteil der gemessenen Stunden mit guter Luft und die Messgröße, die am häufigsten nicht gut war',
     goodShare: '{{share}} gut',
     limits: 'Grenzwerte',
-    limitsHint: 'Alles andere ist schlecht. Eine Bewertung ist keine Zertifizierung.',
+    limitsHint: 'Alle anderen Werte gelten als schlecht. Eine Bewertung ist keine Zertifizierung.',
     aboveOutdoor: '≤ Außenluft + {{offset}}',
     outdoorLevels: 'CO₂ der Außenluft: {{levels}}.',
   },
   social: {
-    reporting: '{{reportingCount}} von {{locationCount}} Standorten gemeldet',
+    reporting: '{{reportingCount}} von {{locationCount}} Standorten',
     enterData: 'Daten eingeben',
     methods: {
       sum: 'Die Summe umfasst die Standorte mit einer Angabe. Ein leeres Feld zählt nicht als 0.',
-      ratio: 'Der Gesamtwert ergibt sich aus den Zahlen der Standorte, die beide angegeben haben.',
+      ratio:
+        'Der Gesamtwert ergibt sich aus den Standorten, die beide Ausgangswerte angegeben haben.',
       byLocation: 'Dies lässt sich nicht über Standorte zusammenfassen.',
     },
     indicators: {
@@ -189,6 +193,7 @@ export const reportsDe: Translation<typeof reportsEn> = {
     startDate: 'Ab',
     flaggedOnly: 'Nur auffällige',
     bill: 'Rechnung',
+    registers: { kWh: 'Zählerstand', kWhExport: 'Zählerstand Einspeisung' },
     flags: { spike: 'Ignoriert: Spitze', dip: 'Ignoriert: Einbruch', reset: 'Rücksetzung' },
     empty: 'Keine Einzelwerte',
     emptyHint:
@@ -197,7 +202,7 @@ export const reportsDe: Translation<typeof reportsEn> = {
   },
   saved: {
     title: 'Gespeicherte Berichte',
-    sharedHint: 'Alle in Ihrer Organisation sehen sie, stets mit den neuesten Zahlen.',
+    sharedHint: 'Für alle in Ihrer Organisation sichtbar, stets mit den neuesten Zahlen.',
     empty: 'Noch keine gespeicherten Berichte',
     emptyHint:
       'Speichern Sie den angezeigten Bericht, um ihn mit derselben Auswahl wieder zu öffnen.',
@@ -205,7 +210,7 @@ export const reportsDe: Translation<typeof reportsEn> = {
     saveCurrent: 'Diesen Bericht speichern',
     name: 'Name',
     relativePeriod: 'Immer mit „{{preset}}“ öffnen',
-    relativePeriodHint: 'Sonst bleibt er bei {{period}}.',
+    relativePeriodHint: 'Sonst bleibt der Zeitraum fest: {{period}}.',
     replace: 'Ersetzen',
     replaceHint: 'Dies ersetzt den gespeicherten Bericht mit demselben Namen.',
     delete: '{{name}} löschen',

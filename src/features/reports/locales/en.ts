@@ -41,6 +41,7 @@ export const reportsEn = {
     location: 'Location',
     coverage: 'Measured',
     change: 'Change',
+    totalKwh: 'Total kWh',
     exportKwh: 'Exported kWh',
     closedKwh: 'kWh while closed',
     closedPct: 'Share while closed',
@@ -63,9 +64,9 @@ export const reportsEn = {
     explanation:
       'Estimated is a meter’s rise over a gap. Billed stands in on days without meter readings.',
     importBills: 'Import bills',
-    measuredKwh: 'Measured',
-    estimatedKwh: 'Estimated',
-    billedKwh: 'Billed',
+    measuredKwh: 'Measured kWh',
+    estimatedKwh: 'Estimated kWh',
+    billedKwh: 'Billed kWh',
     tileLabels: {
       measuredKwh: 'Measured energy',
       estimatedKwh: 'Estimated energy',
@@ -182,6 +183,7 @@ export const reportsEn = {
     startDate: 'From',
     flaggedOnly: 'Skipped and resets',
     bill: 'Bill',
+    registers: { kWh: 'Meter reading', kWhExport: 'Export meter reading' },
     flags: { spike: 'Skipped: spike', dip: 'Skipped: dip', reset: 'Reset' },
     empty: 'No samples',
     emptyHint: 'Nothing was recorded for this selection. Try other dates or locations.',

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { usePermissions } from '@/features/accounts/hooks/usePermissions';
 import { Button } from '@/shared/components/Button';
@@ -35,7 +36,7 @@ export function CategoryCard(props: CategoryData) {
     {
       key: 'indicator',
       title: t('indicator'),
-      minWidth: 112,
+      minWidth: 160,
       renderCell: (indicator) => (
         <Text>{isSocialField(indicator) ? t(`fields.${indicator}`) : indicator}</Text>
       ),
@@ -45,14 +46,22 @@ export function CategoryCard(props: CategoryData) {
       title: String(year),
       align: 'right',
       minWidth: 76,
-      renderCell: (indicator) => <Text variant="strong">{formatValue(entries, indicator)}</Text>,
+      renderCell: (indicator) => (
+        <Text variant="strong" style={styles.value}>
+          {formatValue(entries, indicator)}
+        </Text>
+      ),
     },
     {
       key: 'previousYear',
       title: String(year - 1),
       align: 'right',
       minWidth: 76,
-      renderCell: (indicator) => <Text muted>{formatValue(previousEntries, indicator)}</Text>,
+      renderCell: (indicator) => (
+        <Text muted style={styles.value}>
+          {formatValue(previousEntries, indicator)}
+        </Text>
+      ),
     },
   ];
 
@@ -80,3 +89,7 @@ export function CategoryCard(props: CategoryData) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  value: { textAlign: 'right' },
+});

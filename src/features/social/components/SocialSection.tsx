@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLive } from '@/features/live/hooks/useLive';
@@ -7,17 +6,20 @@ import { Card } from '@/shared/components/Card';
 import { IconButton } from '@/shared/components/IconButton';
 import { QueryBoundary } from '@/shared/components/QueryBoundary';
 import { Text } from '@/shared/components/Text';
+import { useRouteParam } from '@/shared/hooks/useRouteParam';
 import { SOCIAL_CATEGORIES } from '@watthall/core/social/catalogue';
-import { MIN_SOCIAL_YEAR } from '@watthall/core/social/schemas';
+import { MIN_SOCIAL_YEAR, socialYearSchema } from '@watthall/core/social/schemas';
 
 import { useSocialRecords } from '../hooks/useSocialRecords';
 import { CategoryCard } from './CategoryCard';
 
+/** Shows the route's `?year=`, so that a report can link to the year that it lacks. */
 export function SocialSection() {
   const { t } = useTranslation('social');
   const recordsQuery = useSocialRecords(useCurrentLocation().id);
   const currentYear = Number(useLive().localTime.slice(0, 4));
-  const [year, setYear] = useState(currentYear);
+  const [yearParam, setYearParam] = useRouteParam('year');
+  const year = socialYearSchema.safeParse(Number(yearParam)).data ?? currentYear;
 
   const yearStepper = (
     <>
@@ -25,7 +27,7 @@ export function SocialSection() {
         icon="chevron-back"
         label={t('previousYear')}
         disabled={year <= MIN_SOCIAL_YEAR}
-        onPress={() => setYear(year - 1)}
+        onPress={() => setYearParam(String(year - 1))}
       />
       <Text variant="heading" aria-live="polite">
         {year}
@@ -34,7 +36,7 @@ export function SocialSection() {
         icon="chevron-forward"
         label={t('nextYear')}
         disabled={year >= currentYear}
-        onPress={() => setYear(year + 1)}
+        onPress={() => setYearParam(String(year + 1))}
       />
     </>
   );

@@ -4,12 +4,12 @@ import type { socialEn } from './en';
 
 export const socialDe: Translation<typeof socialEn> = {
   title: 'Sozialdaten',
-  subtitle: 'Zahlen für jedes Jahr. Die Anteile berechnet der Sozialbericht.',
+  subtitle: 'Absolute Zahlen je Jahr. Die Anteile berechnet der Bericht „Soziales“.',
   previousYear: 'Vorheriges Jahr',
   nextYear: 'Nächstes Jahr',
   indicator: 'Kennzahl',
   editCategory: '{{category}} bearbeiten',
-  blankHint: 'Lassen Sie leer, was Sie nicht wissen. Leer zählt nicht als 0.',
+  blankHint: 'Lassen Sie unbekannte Werte leer. Ein leeres Feld zählt nicht als 0.',
   previousValue: 'Vorjahr: {{value}}',
   clearDate: 'Datum entfernen',
   categories: {
@@ -30,7 +30,7 @@ export const socialDe: Translation<typeof socialEn> = {
     agedOver50: 'Über 50 Jahre',
     employeesWithDisabilities: 'Beschäftigte mit Behinderung',
     entitledToFamilyLeave: 'Mit Anspruch auf Familienzeit',
-    discriminationIncidents: 'Fälle von Diskriminierung',
+    discriminationIncidents: 'Diskriminierungsfälle',
     genderPayGapPct: 'Gender-Pay-Gap',
     entrances: 'Eingänge',
     stepFreeEntrances: 'Stufenlose Eingänge',
@@ -40,12 +40,12 @@ export const socialDe: Translation<typeof socialEn> = {
     hoursWorked: 'Arbeitsstunden',
     recordableInjuries: 'Meldepflichtige Unfälle',
     workRelatedDeaths: 'Arbeitsbedingte Todesfälle',
-    wasteGeneratedTonnes: 'Angefallener Abfall',
+    wasteGeneratedTonnes: 'Abfallaufkommen',
     wasteDivertedTonnes: 'Verwerteter Abfall',
     waterWithdrawnM3: 'Wasserentnahme',
     surveyRespondents: 'Befragte',
     satisfiedWithComfort: 'Mit dem Komfort zufrieden',
-    healthProgrammeAccess: 'Mit Zugang zur Vorsorge',
+    healthProgrammeAccess: 'Mit Zugang zur Gesundheitsvorsorge',
     trainingHours: 'Schulungsstunden',
   },
   custom: {
@@ -61,10 +61,12 @@ export const socialDe: Translation<typeof socialEn> = {
     },
   },
   problems: {
-    ageGroupsAboveTotal: 'Die Altersgruppen ergeben {{sum}}, es gibt aber {{total}} Beschäftigte.',
+    ageGroupsAboveTotal:
+      'Die Altersgruppen ergeben {{sum, number}}, es gibt aber {{total, number}} Beschäftigte.',
     categoryMismatch: 'Diese Kennzahl gehört zu einer anderen Kategorie.',
     duplicateIndicator: 'Eine andere Kennzahl dieses Jahres hat diesen Namen.',
     reservedIndicator: 'Diesen Namen verwendet der Bericht. Wählen Sie einen anderen.',
-    subsetAboveTotal: 'Darf „$t(social:fields.{{totalField}})“ ({{total}}) nicht übersteigen.',
+    subsetAboveTotal:
+      'Darf „$t(social:fields.{{totalField}})“ ({{total, number}}) nicht übersteigen.',
   },
 };

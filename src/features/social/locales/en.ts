@@ -57,10 +57,11 @@ export const socialEn = {
     },
   },
   problems: {
-    ageGroupsAboveTotal: 'The age groups add up to {{sum}}, but there are {{total}} employees.',
+    ageGroupsAboveTotal:
+      'The age groups add up to {{sum, number}}, but there are {{total, number}} employees.',
     categoryMismatch: 'This indicator belongs to another category.',
     duplicateIndicator: 'Another indicator of this year has this name.',
     reservedIndicator: 'The report uses this name. Choose another.',
-    subsetAboveTotal: 'Cannot be more than “$t(social:fields.{{totalField}})” ({{total}}).',
+    subsetAboveTotal: 'Cannot be more than “$t(social:fields.{{totalField}})” ({{total, number}}).',
   },
 } as const;

@@ -17,6 +17,7 @@ export function SourcesCard({ sources }: Pick<Co2Report, 'sources'>) {
     {
       key: 'source',
       title: t('columns.source'),
+      minWidth: 132,
       renderCell: (row) => t(`energyMix:kinds.${row.source}`),
     },
     createFigureColumn('co2Kg', t('columns.co2Kg')),
@@ -57,7 +58,7 @@ export function CalculationCard({ rows }: Pick<Co2Report, 'rows'>) {
     {
       key: 'source',
       title: t('columns.source'),
-      minWidth: 120,
+      minWidth: 132,
       renderCell: (row) => (row.source ? t(`energyMix:kinds.${row.source}`) : MISSING_VALUE),
     },
     createFigureColumn('sharePct', t('energyMix:fields.share'), (sharePct) =>
@@ -83,7 +84,7 @@ export function CalculationCard({ rows }: Pick<Co2Report, 'rows'>) {
       <DataTable
         label={t('co2.calculation')}
         columns={columns}
-        rows={rows.filter((row) => row.kwh !== null)}
+        rows={rows.filter((row) => row.co2Kg !== null)}
         getRowKey={(row) => `${row.locationId}:${row.from}:${row.source}`}
       />
     </Card>

@@ -42,7 +42,7 @@ export function Co2View({ report }: ReportViewProps<'co2'>) {
     coverageColumn,
   ];
   const energyColumns: Column<Co2Sum>[] = [
-    createFigureColumn('kwh', 'kWh'),
+    createFigureColumn('kwh', t('columns.totalKwh')),
     ...originColumns,
     createFigureColumn('kgCO2PerKWh', t('columns.meanFactor'), (factor) => formatNumber(factor, 3)),
   ];

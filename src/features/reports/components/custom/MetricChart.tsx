@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { createClosedBands } from '@/features/history/lineData';
 import { useFormatters } from '@/lib/format/useFormatters';
 import { BarChart } from '@/shared/charts/BarChart';
+import { getSeriesColor } from '@/shared/charts/chartColors';
 import { LineChart } from '@/shared/charts/LineChart';
 import { groupBy } from '@watthall/core/reports/groupBy';
 import type { CustomReport, CustomRow } from '@watthall/core/reports/responses/custom';
@@ -32,16 +33,19 @@ function getLocalDate({ periodStart }: { periodStart: string }): string {
   return periodStart.slice(0, 10);
 }
 
-/** One series for each location with data, aligned with `totals` by local date. */
+/**
+ * One series for each location with data, aligned with `totals` by local date. While there are
+ * enough colors, a location has the same one in every chart.
+ */
 function listLocationSeries(rows: CustomRow[], totals: CustomReport['total']) {
-  const rowsByLocation = groupBy(
-    rows.filter(({ value }) => value !== null),
-    (row) => row.locationId,
-  );
-  return [...rowsByLocation.values()].map((locationRows) => {
+  const rowsByLocation = [...groupBy(rows, (row) => row.locationId).values()];
+  const hasEnoughColors = rowsByLocation.length <= MAX_LOCATION_SERIES_COUNT;
+  return rowsByLocation.flatMap((locationRows, index) => {
+    if (locationRows.every(({ value }) => value === null)) return [];
     const valueByDate = new Map(locationRows.map((row) => [getLocalDate(row), row.value]));
     return {
       label: locationRows[0].locationName,
+      color: hasEnoughColors ? getSeriesColor({}, index) : undefined,
       values: totals.map((total) => valueByDate.get(getLocalDate(total)) ?? null),
     };
   });
@@ -74,8 +78,8 @@ export function MetricChart({ metric, interval, rows, totals, closedIntervals }:
         bands={createClosedBands(closedIntervals)}
         scale={isSummed || metric === 'kW' ? 'zero' : 'fit'}
         formatTimestamp={formatPeriodStart}
-        series={series.map(({ label, values }) => ({
-          label,
+        series={series.map(({ values, ...appearance }) => ({
+          ...appearance,
           points: totals.map(({ periodStart }, index) => ({
             ts: periodStart,
             value: values[index] ?? null,

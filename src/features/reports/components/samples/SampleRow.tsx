@@ -19,11 +19,15 @@ function ReadingRow({ sample }: { sample: ReadingSample }) {
   const { t } = useTranslation(['reports', 'measurements']);
   const { formatDate, formatTime, formatDecimalInput } = useFormatters();
   const { ts, locationName, sourceName, metric, value, flag, skipped } = sample;
+  const metricLabel =
+    metric === 'kWh' || metric === 'kWhExport'
+      ? t(`samples.registers.${metric}`)
+      : t(`measurements:metrics.${metric}`);
   return (
     <ListRow
       testID="sample-row"
       title={`${formatDate(ts)} ${formatTime(ts, 'seconds')}`}
-      subtitle={[locationName, sourceName, t(`measurements:metrics.${metric}`)].join(' · ')}
+      subtitle={[locationName, sourceName, metricLabel].join(' · ')}
       trailing={
         <>
           {flag && <Badge tone={skipped ? 'warning' : 'info'} label={t(`samples.flags.${flag}`)} />}

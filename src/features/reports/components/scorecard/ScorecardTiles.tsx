@@ -34,7 +34,8 @@ export function ScorecardTiles({
         t('scorecard.likeForLike', { change: formatPercentChange(total.likeForLikeChangePct) }),
       );
     }
-    return parts.join(' · ');
+    // No-break spaces keep each label with its value and unit.
+    return parts.map((part) => part.replaceAll(' ', '\u00a0')).join(' · ');
   }
 
   function describeFloorArea(): string {

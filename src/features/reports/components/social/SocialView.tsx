@@ -35,7 +35,8 @@ export function SocialView({ report, settings, locations }: ReportViewProps<'soc
             canOperate
               ? {
                   label: t('social.enterData'),
-                  onPress: () => openLocation(firstMissingLocation.id, 'settings', 'social'),
+                  onPress: () =>
+                    openLocation(firstMissingLocation.id, 'settings', 'social', { year }),
                 }
               : undefined
           }
