@@ -31,6 +31,12 @@ function getKeyboardType(integer?: boolean, signed?: boolean) {
   return integer ? 'number-pad' : 'decimal-pad';
 }
 
+/** A typed or pasted value may end in the field's own unit, as in "6.4 %". */
+function removeUnit(text: string, unit: string | undefined): string {
+  const trimmedText = text.trim();
+  return unit && trimmedText.endsWith(unit) ? trimmedText.slice(0, -unit.length) : text;
+}
+
 export function NumberField({
   value = null,
   onChange,
@@ -44,7 +50,8 @@ export function NumberField({
 }: NumberFieldProps) {
   const { formatDecimalInput, parseDecimal } = useFormatters();
   const [typedText, setTypedText] = useState<string | null>(null);
-  const parseText = parseCustomText ?? (grouping ? parseDecimal : parseUngroupedDecimal);
+  const parseNumber = parseCustomText ?? (grouping ? parseDecimal : parseUngroupedDecimal);
+  const parseText = (text: string) => parseNumber(removeUnit(text, props.unit));
   const showsTypedText = typedText !== null && Object.is(parseText(typedText), value);
 
   return (

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/lib/format/useFormatters';
-import { Field } from '@/shared/components/Field';
-import { Segments } from '@/shared/components/Segments';
+import { SegmentsField } from '@/shared/components/SegmentsField';
 import {
   DATE_ORDERS,
   DECIMAL_MARKS,
@@ -35,9 +34,7 @@ function Question<Convention extends string>({
       : [{ value: convention, label: formatCandidate(candidate, convention) }];
   });
   return (
-    <Field label={label}>
-      <Segments label={label} options={options} value={value ?? null} onChange={onChange} />
-    </Field>
+    <SegmentsField label={label} options={options} value={value ?? null} onChange={onChange} />
   );
 }
 

@@ -7,11 +7,10 @@ import { useForm } from '@/lib/forms/useForm';
 import { Badge } from '@/shared/components/Badge';
 import { Button } from '@/shared/components/Button';
 import { DateField } from '@/shared/components/DateField';
-import { Field } from '@/shared/components/Field';
 import { FormSheet } from '@/shared/components/FormSheet';
 import { Notice, TONE_ICONS } from '@/shared/components/Notice';
 import { Row } from '@/shared/components/Row';
-import { Segments } from '@/shared/components/Segments';
+import { SegmentsField } from '@/shared/components/SegmentsField';
 import { isCompleteShareTotal } from '@watthall/core/energyMix/mixes';
 import { MAX_SOURCES_PER_MIX, type EnergyMix } from '@watthall/core/energyMix/schemas';
 
@@ -89,18 +88,14 @@ export function MixSheet({ mix, storedMixes, today, onClose }: MixSheetProps) {
       }
     >
       {mix && (
-        <Field
+        <SegmentsField
           label={t('modeQuestion')}
           hint={mode ? t(`modeHints.${mode}`) : undefined}
           error={form.errors.mode}
-        >
-          <Segments
-            label={t('modeQuestion')}
-            options={SAVE_MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
-            value={mode}
-            onChange={(newMode) => form.setValues({ mode: newMode })}
-          />
-        </Field>
+          options={SAVE_MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
+          value={mode}
+          onChange={(newMode) => form.setValues({ mode: newMode })}
+        />
       )}
       {mode === 'startNew' && (
         <DateField
