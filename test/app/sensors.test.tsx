@@ -2,9 +2,17 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { useSelectedStandard } from '@/features/sensors/hooks/useSelectedStandard';
 
+import { sendTelemetry } from '../support/app/controllerHandlers';
+import { LIVE_POLL_INTERVAL_MS } from '../support/app/devicesScreen';
 import { addHistoryHandlers } from '../support/app/historyHandlers';
 import { buildInput } from '../support/app/liveRecords';
-import { buildLive, buildLocation, buildSensor, LOCATION_ID } from '../support/app/records';
+import {
+  buildLive,
+  buildLocation,
+  buildSensor,
+  LOCAL_TIME,
+  LOCATION_ID,
+} from '../support/app/records';
 import { advanceTime, killApp, setUpApp } from '../support/app/setUpApp';
 
 const app = setUpApp();
@@ -33,6 +41,14 @@ it('rates a reading against the selected standard and the outdoor level', async 
   await openSensor({ co2Ppm: 1250 });
   await selectStandard('EN 16798-1');
   expect(screen.getByRole('img', { name: 'CO₂: 1,250 ppm, Good' })).toBeOnTheScreen();
+});
+
+it('rates a new reading after the next poll', async () => {
+  await openSensor({ channel: 2, co2Ppm: 650 });
+  const readings = [{ sourceChannel: 2, metric: 'co2', value: 1200 }];
+  sendTelemetry(app.server, { controllerSerial: 'WH-1', ts: LOCAL_TIME, readings });
+  await advanceTime(LIVE_POLL_INTERVAL_MS);
+  expect(screen.getByRole('img', { name: 'CO₂: 1,200 ppm, Poor' })).toBeOnTheScreen();
 });
 
 it('says when the standard does not rate a pollutant', async () => {

@@ -58,9 +58,9 @@ export const DeviceRowContent = memo(function DeviceRowContent({
 }: DeviceRowContentProps) {
   const { t } = useTranslation('devices');
   const { selectItem } = useSelection();
-  const { isPhone, isWide } = useLayout();
+  const { isPhone, isWide, hasLargeText } = useLayout();
   const { width } = useWindowDimensions();
-  const isNarrow = isPhone || (isWide && width < MIN_SINGLE_LINE_WINDOW_WIDTH);
+  const isNarrow = isPhone || hasLargeText || (isWide && width < MIN_SINGLE_LINE_WINDOW_WIDTH);
   const badge = badgeKind && (
     <Badge tone={BADGE_TONES[badgeKind]} label={t(`badges.${badgeKind}`)} />
   );

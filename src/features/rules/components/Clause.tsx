@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Form } from '@/lib/forms/useForm';
 import { spacing } from '@/lib/theme';
@@ -17,8 +17,7 @@ export interface RuleFieldsProps {
 
 /** One line of the rule's sentence: "When", "Then" or "For", followed by its fields. */
 export function Clause({ label, children }: { label: string; children: ReactNode }) {
-  const { isPhone } = useLayout();
-  const { fontScale } = useWindowDimensions();
+  const { isPhone, fontScale } = useLayout();
   return (
     <View role="group" aria-label={label} style={[styles.clause, !isPhone && styles.inline]}>
       <Text

@@ -4,11 +4,10 @@ import { StyleSheet } from 'react-native';
 import { WeekdayPicker } from '@/features/automation/components/WeekdayPicker';
 import { useForm } from '@/lib/forms/useForm';
 import { Columns } from '@/shared/components/Columns';
-import { Field } from '@/shared/components/Field';
 import { FormSheet } from '@/shared/components/FormSheet';
 import { IconButton } from '@/shared/components/IconButton';
 import { NumberField } from '@/shared/components/NumberField';
-import { Segments } from '@/shared/components/Segments';
+import { SegmentsField } from '@/shared/components/SegmentsField';
 import { TimeField } from '@/shared/components/TimeField';
 import { ACTIONS } from '@watthall/core/devices/control';
 import type { DraftOverlap } from '@watthall/core/schedules/draftOverlaps';
@@ -101,16 +100,12 @@ export function SlotSheet({
         />
       </Columns>
       <OverlapNotice overlaps={overlaps} />
-      <Field
+      <SegmentsField
         label={t('automation:action')}
         hint={t(form.values.action === 'off' ? 'slot.offHint' : 'slot.onHint')}
-      >
-        <Segments
-          label={t('automation:action')}
-          options={availableActions.map((value) => ({ value, label: t(`slot.actions.${value}`) }))}
-          {...form.getFieldProps('action')}
-        />
-      </Field>
+        options={availableActions.map((value) => ({ value, label: t(`slot.actions.${value}`) }))}
+        {...form.getFieldProps('action')}
+      />
       {form.values.action === 'setLevel' && (
         <NumberField
           integer
