@@ -23,16 +23,19 @@ test('an organization without a controller is led to add one', async () => {
   expect(screen.getByLabelText('Serial')).toBeOnTheScreen();
 });
 
-test('a channel conflict names the unit that has the channel', async () => {
+test.each([
+  ['channelInUse', /Channel 3 is taken by “Stairs”/],
+  ['connectionInUse', /“Stairs” already has this connection/],
+])('the conflict %s names the other unit', async (code, expectedText) => {
   app.server.setHandler(api.devices.create, ({ body }) => {
-    throw new ResponseError(409, 'channelInUse', {
+    throw new ResponseError(409, code, {
       details: { channel: body.channel, unitName: 'Stairs' },
     });
   });
   await openDeviceForm('Add device');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Porch');
   await pressControl('button', 'Save');
-  expect(screen.getByText(/Channel 3 is taken by “Stairs”/)).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('an invalid register address is reported at its field', async () => {

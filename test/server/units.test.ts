@@ -30,6 +30,58 @@ function callOnRecord(endpoint, { id }) {
   return site.admin.call(endpoint, { params: { id } });
 }
 
+describe('a connection', () => {
+  const meterConnection = { driver: 'modbus', host: '127.0.0.1', profile: 'sdm630' };
+  const plugConnection = { driver: 'zigbee2mqtt', name: 'plug' };
+
+  function sendNewDevices(...fieldLists) {
+    const body = { devices: fieldLists.map((fields) => site.buildUnit(fields)) };
+    return site.admin.send(api.controllers.addUnits, { params: site.params, body });
+  }
+
+  test('of a counted meter is refused for a second one', async () => {
+    await site.addMeter({ name: 'Main meter', connection: meterConnection });
+    const meter = { type: 'meter', countsInTotal: true, connection: meterConnection };
+    expect(await readError(sendNewDevices(meter))).toMatchObject({
+      status: 409,
+      code: 'connectionInUse',
+      details: { unitName: 'Main meter' },
+    });
+  });
+
+  test('of a counted meter keeps a second one from becoming counted', async () => {
+    await site.addMeter({ connection: meterConnection });
+    const meter = await site.addMeter({ countsInTotal: false, connection: meterConnection });
+    expect(await readError(sendDeviceUpdate(meter, { countsInTotal: true }))).toMatchObject({
+      code: 'connectionInUse',
+    });
+  });
+
+  test('is refused for two switchable devices that are added together', async () => {
+    const devices = ['relay', 'light'].map((type) => ({ type, connection: plugConnection }));
+    expect(await readError(sendNewDevices(...devices))).toMatchObject({ code: 'connectionInUse' });
+  });
+
+  test('may be shared by the relay and the meter of a plug', async () => {
+    const response = await sendNewDevices(
+      { type: 'relay', connection: plugConnection },
+      { type: 'meter', countsInTotal: true, connection: plugConnection },
+    );
+    expect(response.status).toBe(201);
+  });
+
+  test('is free again once its unit is deleted', async () => {
+    const relay = { type: 'relay', connection: plugConnection };
+    await callOnRecord(api.devices.delete, await site.addDevice(relay));
+    expect((await sendNewDevices(relay)).status).toBe(201);
+  });
+
+  test('does not conflict with itself when its unit is renamed', async () => {
+    const meter = await site.addMeter({ connection: meterConnection });
+    expect((await sendDeviceUpdate(meter, { name: 'Renamed' })).status).toBe(200);
+  });
+});
+
 describe('adding', () => {
   test('of two units added to one channel at once, one is refused', async () => {
     const responses = await Promise.all([1, 2].map(() => sendNewSensor({ channel: 7 })));

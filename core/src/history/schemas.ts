@@ -4,7 +4,7 @@ import { dateRangeSchema, idSchema, timestampSchema } from '../api/fields';
 import { METRICS } from '../readings/metrics';
 
 /** A week starts on Monday. */
-export const HISTORY_INTERVALS = ['quarterHour', 'hour', 'day', 'week', 'month', 'year'] as const;
+const HISTORY_INTERVALS = ['quarterHour', 'hour', 'day', 'week', 'month', 'year'] as const;
 export type HistoryInterval = (typeof HISTORY_INTERVALS)[number];
 
 /** The longest range of one query, in days. */
@@ -24,7 +24,7 @@ export const readingsQuerySchema = dateRangeSchema.safeExtend({
 });
 export type ReadingsQuery = z.infer<typeof readingsQuerySchema>;
 
-export const periodValueSchema = z.object({
+const periodValueSchema = z.object({
   periodStart: timestampSchema,
   value: z.number().nullable(),
   /** The measured share of the period so far; null for a period that has not started. */

@@ -19,7 +19,6 @@ export const METER_METRICS = [
   'powerFactor',
   'frequencyHz',
 ] as const;
-export type MeterMetric = (typeof METER_METRICS)[number];
 
 export const METRICS = [...METER_METRICS, ...AIR_METRICS, 'state', 'level'] as const;
 export type Metric = (typeof METRICS)[number];

@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import type { Mailer } from './mailer';
 import type { Notifications } from './notifications';
 
-export interface Clock {
+interface Clock {
   /** Epoch milliseconds. */
   now(): number;
 }

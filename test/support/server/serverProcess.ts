@@ -10,13 +10,13 @@ import { startMailCatcher } from '../../../dev/server/mailCatcher';
 import { createTestDatabase } from './testDatabase';
 import { TEST_SESSION_SECRET } from './testServer';
 
-export const SOURCE_SERVER_ARGUMENTS = ['--import', 'tsx', 'server/src/main.ts'];
+const SOURCE_SERVER_ARGUMENTS = ['--import', 'tsx', 'server/src/main.ts'];
 export const BUILT_SERVER_ARGUMENTS = [
   path.join(process.env.DIST_DIR ?? 'dist', 'server/main.mjs'),
 ];
 
 /** Runs the server's production entry point as a child process, and waits until it listens. */
-export async function spawnServer(nodeArguments, settings) {
+async function spawnServer(nodeArguments, settings) {
   const child = spawn(process.execPath, nodeArguments, { env: { ...process.env, ...settings } });
   const exited = once(child, 'close');
   let output = '';

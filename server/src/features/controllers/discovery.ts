@@ -1,15 +1,9 @@
 import type { DiscoveredUnit } from '@watthall/core/controllers/schemas';
 import type pg from 'pg';
 
-import { listControllerUnits, type UnitRow } from '../units/queries';
+import { getHardwareKey } from '../units/hardwareKey';
+import { listControllerUnits } from '../units/queries';
 import { listDiscoveredUnits } from './queries';
-
-/** A metering plug is two units with one connection, and a relay may be registered as a light. */
-function getHardwareKey({ kind, type, connection }: DiscoveredUnit | UnitRow): string {
-  const address =
-    connection?.driver === 'zigbee2mqtt' ? [connection.name, connection.endpoint] : connection;
-  return JSON.stringify([kind, type === 'meter', address]);
-}
 
 export async function listUnregisteredUnits(
   pool: pg.Pool,

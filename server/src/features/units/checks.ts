@@ -1,10 +1,13 @@
+import { isSwitchable } from '@watthall/core/devices/types';
+import { groupBy } from '@watthall/core/reports/groupBy';
 import { checkConnection } from '@watthall/core/units/connectionCheck';
 import { z } from 'zod';
 
 import type { Database } from '../../lib/database';
 import { ApiError, parseInput } from '../../lib/errors';
 import { listOrganizationControllers } from '../controllers/queries';
-import { listChannelOwners, type NewUnit, type UnitRow } from './queries';
+import { getHardwareKey } from './hardwareKey';
+import { listChannelOwners, listControllerUnits, type NewUnit, type UnitRow } from './queries';
 
 export async function assertKnownControllers(
   database: Database,
@@ -41,6 +44,36 @@ export async function assertFreeChannels(database: Database, units: NewUnit[]): 
       });
     }
     ownersByChannel.set(getChannelKey(unit), unit);
+  }
+}
+
+/** Two such units on the same hardware would count its energy twice, or switch it against each other. */
+function needsOwnHardware({ type, connection, countsInTotal }: NewUnit): boolean {
+  return connection !== null && type !== null && (countsInTotal || isSwitchable(type));
+}
+
+/** Checks `units` against one another and against the stored units, apart from `changedUnitId`. */
+export async function assertFreeConnections(
+  database: Database,
+  units: NewUnit[],
+  changedUnitId?: string,
+): Promise<void> {
+  const unitsByController = groupBy(units.filter(needsOwnHardware), (unit) => unit.controllerId);
+  for (const [controllerId, checkedUnits] of unitsByController) {
+    const storedUnits = await listControllerUnits(database, controllerId);
+    const ownersByHardware = new Map<string, NewUnit>(
+      storedUnits
+        .filter((unit) => unit.id !== changedUnitId && needsOwnHardware(unit))
+        .map((unit) => [getHardwareKey(unit), unit]),
+    );
+    for (const unit of checkedUnits) {
+      const owner = ownersByHardware.get(getHardwareKey(unit));
+      if (owner) {
+        const message = `connection of "${unit.name}" is in use by "${owner.name}"`;
+        throw new ApiError(409, 'connectionInUse', message, { details: { unitName: owner.name } });
+      }
+      ownersByHardware.set(getHardwareKey(unit), unit);
+    }
   }
 }
 

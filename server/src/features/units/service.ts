@@ -11,7 +11,12 @@ import {
   type ChangeScope,
 } from '../controllers/configuration';
 import { invalidateDayTotals, rebuildMeterHistory } from '../history/invalidation';
-import { assertFreeChannels, assertKnownControllers, assertValidUnitChange } from './checks';
+import {
+  assertFreeChannels,
+  assertFreeConnections,
+  assertKnownControllers,
+  assertValidUnitChange,
+} from './checks';
 import {
   getUnit,
   insertUnits,
@@ -45,6 +50,7 @@ export function addUnits(
   return changeConfiguration(pool, scope, async (client) => {
     await assertKnownControllers(client, scope.caller.orgId, units);
     await assertFreeChannels(client, units);
+    await assertFreeConnections(client, units);
     const unitIds = await insertUnits(client, scope.location.id, units);
     const controllerIds = units.map((unit) => unit.controllerId);
     await publishConfiguration(client, controllerIds);
@@ -83,6 +89,7 @@ export function changeUnit(
     assertCurrentVersion(unit, changes.version);
     const changedUnit = applyChanges(unit, changes);
     assertValidUnitChange(unit, changedUnit);
+    await assertFreeConnections(client, [changedUnit], unit.id);
 
     await updateUnit(client, changedUnit);
     if (changedUnit.maxKw !== unit.maxKw) await rebuildMeterHistory(client, unit.id);

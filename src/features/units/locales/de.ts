@@ -105,6 +105,8 @@ export const unitsDe: Translation<typeof unitsEn> = {
   problems: {
     channelInUse:
       'Kanal {{channel}} ist von „{{unitName}}“ belegt. Wählen Sie einen anderen; auch Kanäle gelöschter Komponenten bleiben belegt.',
+    connectionInUse:
+      '„{{unitName}}“ hat bereits diese Anbindung. Prüfen Sie den Zigbee-Namen oder Host und Unit-ID.',
     duplicateChannel: 'Schon für „{{unitName}}“ gewählt.',
     channelFixed:
       'Controller und Kanal lassen sich nicht ändern. Fügen Sie stattdessen eine neue Komponente hinzu.',

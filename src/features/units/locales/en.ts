@@ -101,6 +101,8 @@ export const unitsEn = {
   problems: {
     channelInUse:
       'Channel {{channel}} is taken by “{{unitName}}”. Choose another; deleted units keep theirs.',
+    connectionInUse:
+      '“{{unitName}}” already has this connection. Check the Zigbee name, or the host and unit ID.',
     duplicateChannel: 'Same as “{{unitName}}”.',
     channelFixed: 'The controller and channel cannot be changed. Add a new unit instead.',
     meterTypeFixed:
