@@ -53,6 +53,11 @@ test.each([
   expect(screen.getByText(LONG_TEXT).props.numberOfLines).toBeUndefined();
 });
 
+test('tabs keep their labels on a tablet with large system text', async () => {
+  await renderInLocation(null, { device: 'tablet', fontScale: 1.5 });
+  expect(screen.getByRole('tab', { name: 'Schedules' })).toHaveTextContent(/Schedules/);
+});
+
 describe('fields', () => {
   test.each([
     { time: '08:30', isEndTime: false, expected: '08:30' },

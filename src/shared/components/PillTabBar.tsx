@@ -10,14 +10,15 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const BAR_HEIGHT = 56;
-const INLINE_TAB_WIDTH = 136;
+const ICON_AND_PADDING_WIDTH = 57;
+const INLINE_LABEL_WIDTH = 79;
 const STACKED_TAB_WIDTH = 100;
 /** A larger label does not fit below its icon. */
 const MAX_STACKED_FONT_SCALE = 1.2;
 
 /** The label is beside the icon, below it, or left out. */
 function getTabLayout(widthPerTab: number, fontScale: number) {
-  if (widthPerTab >= INLINE_TAB_WIDTH * fontScale) return 'inline';
+  if (widthPerTab >= ICON_AND_PADDING_WIDTH + INLINE_LABEL_WIDTH * fontScale) return 'inline';
   return widthPerTab >= STACKED_TAB_WIDTH && fontScale <= MAX_STACKED_FONT_SCALE
     ? 'stacked'
     : 'iconOnly';
