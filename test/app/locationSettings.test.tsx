@@ -306,6 +306,13 @@ describe('bills', () => {
     expect(screen.getByText(/No location is called “Depot”/)).toBeOnTheScreen();
   });
 
+  test('a missing column is named by the header that it needs', async () => {
+    const problem = { row: 1, column: 'kwh', code: 'missingColumn', message: '', details: {} };
+    app.server.setHandler(api.bills.import, () => ({ bills: [], problems: [problem] }));
+    await chooseFile(new Uint8Array(10));
+    expect(screen.getByText('The header lacks the column “kwh”.')).toBeOnTheScreen();
+  });
+
   test('a file above the size limit is refused on the device', async () => {
     await chooseFile(new Uint8Array(MAX_IMPORT_BYTES + 1));
     expect(screen.getByText(/larger than 1 MB/)).toBeOnTheScreen();

@@ -20,10 +20,11 @@ export function ImportProblemList({ problems }: { problems: ImportProblem[] }) {
     return column ? `${position} · ${t(`fields.${column}`)}` : position;
   }
 
-  function describeCause({ code, message, details }: ImportProblem): string {
+  function describeCause({ code, column, message, details }: ImportProblem): string {
     const { from, to } = details;
     const period = from && to ? { from: formatDate(String(from)), to: formatDate(String(to)) } : {};
-    return translateProblem(code, { ...details, ...period }) ?? message;
+    const header = column && t(`import.headers.${column}`);
+    return translateProblem(code, { ...details, ...period, header }) ?? message;
   }
 
   return (

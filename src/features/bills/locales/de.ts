@@ -98,9 +98,9 @@ export const billsDe: Translation<typeof billsEn> = {
     invalidDate: '„{{value}}“ ist kein gültiges Datum. Erwartet wird zum Beispiel 31.01.2025.',
     invalidNumber: '„{{value}}“ ist keine Zahl in kWh.',
     kwhOutOfRange: 'Der Verbrauch muss zwischen 0 und 1 Milliarde kWh liegen.',
-    missingColumn: 'In der Kopfzeile fehlt diese Spalte.',
+    missingColumn: 'In der Kopfzeile fehlt die Überschrift {{header}}.',
     missingHeader:
-      'Es gibt keine Kopfzeile mit location, from, to und kwh. Speichern Sie die Tabelle als CSV oder nutzen Sie die Vorlage.',
+      'Es gibt keine Kopfzeile mit „Standort“, „Von“, „Bis“ und „kWh“. Speichern Sie die Tabelle als CSV oder nutzen Sie die Vorlage.',
     noBills: 'Unter der Kopfzeile stehen keine Rechnungen.',
     overlapsRow:
       'Der Zeitraum überschneidet sich mit der Rechnung in Zeile {{otherRow}} vom {{from}} bis {{to}}.',

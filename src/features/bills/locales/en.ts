@@ -85,7 +85,7 @@ export const billsEn = {
     invalidDate: '“{{value}}” is not a valid date. Write it like 2025-01-31.',
     invalidNumber: '“{{value}}” is not a number of kWh.',
     kwhOutOfRange: 'The amount must be between 0 and 1 billion kWh.',
-    missingColumn: 'The header lacks this column.',
+    missingColumn: 'The header lacks the column “{{header}}”.',
     missingHeader:
       'No header with location, from, to and kwh was found. Save the sheet as CSV, or start from the template.',
     noBills: 'There are no bills below the header.',

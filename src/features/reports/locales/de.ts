@@ -110,7 +110,7 @@ export const reportsDe: Translation<typeof reportsEn> = {
     monthSoFar: '{{month}} bisher',
     usedWhileClosed: '{{share}} in der Schließzeit verbraucht',
     change: 'Änderung {{change}}',
-    likeForLike: 'bereinigt {{change}}',
+    likeForLike: 'vergleichbar {{change}}',
     sameDaysChange: 'gleiche Tage {{change}}',
     noComparison: 'Kein Vergleich möglich',
     intensity: 'Intensität',
