@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { openLocation } from '@/features/locations/services/locationRoutes';
+import { spacing } from '@/lib/theme';
 import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
@@ -24,12 +25,12 @@ export function WorstSensorsCard({ sensors }: { sensors: SensorHealth[] }) {
             title={sensor.sourceName}
             subtitle={`${sensor.locationName} · ${t('coverage.share', { share: formatShare(sensor.coveragePct) })}`}
             trailing={
-              <>
+              <View style={styles.rating}>
                 <Badge tone="warning" label={t(`measurements:metrics.${sensor.worstMetric}`)} />
                 <Text variant="strong">
                   {t('health.goodShare', { share: formatShare(sensor.measuredGoodPct) })}
                 </Text>
-              </>
+              </View>
             }
             onPress={() => openLocation(sensor.locationId, 'sensors', sensor.sourceId)}
           />
@@ -38,3 +39,7 @@ export function WorstSensorsCard({ sensors }: { sensors: SensorHealth[] }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  rating: { alignItems: 'flex-end', gap: spacing.xs },
+});
