@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import { useLive } from '@/features/live/hooks/useLive';
@@ -6,6 +5,7 @@ import { spacing } from '@/lib/theme';
 import { Button } from '@/shared/components/Button';
 import { QueryBoundary } from '@/shared/components/QueryBoundary';
 import { Sheet } from '@/shared/components/Sheet';
+import { VirtualList } from '@/shared/components/VirtualList';
 import { useIsOffline } from '@/shared/hooks/useIsOffline';
 import type { Device } from '@watthall/core/devices/schemas';
 
@@ -30,7 +30,7 @@ export function ActivitySheet({ device, onClose }: { device: Device; onClose: ()
     <Sheet title={t('activity.title')} subtitle={device.name} scroll={false} onClose={onClose}>
       <QueryBoundary query={query}>
         {(entries) => (
-          <FlashList
+          <VirtualList
             data={entries}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <ActivityRow entry={item} now={localTime} />}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { QueryBoundary } from '@/shared/components/QueryBoundary';
+import { VirtualList } from '@/shared/components/VirtualList';
 import type { ReportKind } from '@watthall/core/reports/schemas';
 
 import { useSamples } from '../../hooks/useSamples';
@@ -33,7 +33,7 @@ export function SampleList({ kind, query, emptyMessage }: SampleListProps) {
             message={emptyMessage}
           />
         ) : (
-          <FlashList
+          <VirtualList
             testID="sample-list"
             tabIndex={0}
             data={samples}
