@@ -19,18 +19,15 @@ export const LIMIT_WINDOWS = ['quarter', 'hour', 'day'] as const;
 export type LimitWindow = (typeof LIMIT_WINDOWS)[number];
 
 /** Whether a bound is the standard's own or Watthall's convention. */
-export const LIMIT_ORIGINS = ['standard', 'convention'] as const;
-type LimitOrigin = (typeof LIMIT_ORIGINS)[number];
+type LimitOrigin = 'standard' | 'convention';
 
-export const LIMIT_NOTES = [
-  'ashrae55Comfort',
-  'outdoorAqi',
-  'ventilationControlValue',
-  'confirmedFor2002Edition',
-  'categoriesIIAndIII',
-  'who2005',
-] as const;
-export type LimitNote = (typeof LIMIT_NOTES)[number];
+export type LimitNote =
+  | 'ashrae55Comfort'
+  | 'outdoorAqi'
+  | 'ventilationControlValue'
+  | 'confirmedFor2002Edition'
+  | 'categoriesIIAndIII'
+  | 'who2005';
 
 /** Both bounds are included; `min` is null for a pollutant. */
 export interface BandRange {
