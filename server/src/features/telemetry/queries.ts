@@ -8,10 +8,12 @@ import { prepareStatement, type Database } from '../../lib/database';
 import { getMetricGroup } from '../history/rollup/tasks';
 import { encodeFloat8Array } from './binaryArray';
 
-export interface SeriesReading extends Reading {
+export interface SeriesBatch {
   seriesId: number;
   locationId: string;
   metric: Metric;
+  /** In time order, with distinct timestamps, and not empty. */
+  readings: Reading[];
 }
 
 /** Expands the three parameters of `encodeReadings`, which start at `position`. */
@@ -20,12 +22,18 @@ function buildReadingsSql(position: number): string {
     to_timestamp(unnest($${position + 1}::float8[]) / 1000), unnest($${position + 2}::float8[])`;
 }
 
-function encodeReadings(readings: SeriesReading[]): Buffer[] {
-  return [
-    encodeFloat8Array(readings.map(({ seriesId }) => seriesId)),
-    encodeFloat8Array(readings.map(({ ts }) => ts)),
-    encodeFloat8Array(readings.map(({ value }) => value)),
-  ];
+function encodeReadings(batches: Pick<SeriesBatch, 'seriesId' | 'readings'>[]): Buffer[] {
+  const seriesIds: number[] = [];
+  const timestamps: number[] = [];
+  const values: number[] = [];
+  for (const { seriesId, readings } of batches) {
+    for (const { ts, value } of readings) {
+      seriesIds.push(seriesId);
+      timestamps.push(ts);
+      values.push(value);
+    }
+  }
+  return [seriesIds, timestamps, values].map(encodeFloat8Array);
 }
 
 /** `$7` is the result of `encodeDirtyRanges`. */
@@ -37,33 +45,25 @@ const INSERT_DIRTY_RANGES_SQL = `
   from json_to_recordset($7) as range
     ("locationId" uuid, "metricGroup" text, "seriesIds" integer[], start float8, "end" float8)`;
 
-function encodeDirtyRanges(readings: SeriesReading[]): string {
+function encodeDirtyRanges(batches: SeriesBatch[]): string {
   const ranges = [];
-  for (const [locationId, locationReadings] of groupBy(readings, (item) => item.locationId)) {
-    const groups = groupBy(locationReadings, ({ metric }) => getMetricGroup(metric));
+  for (const [locationId, locationBatches] of groupBy(batches, (batch) => batch.locationId)) {
+    const groups = groupBy(locationBatches, (batch) => getMetricGroup(batch.metric));
     for (const [metricGroup, group] of groups) {
       ranges.push({
         locationId,
         metricGroup,
-        seriesIds: [...new Set(group.map(({ seriesId }) => seriesId))],
-        start: group.reduce((start, { ts }) => Math.min(start, ts), Infinity),
-        end: group.reduce((end, { ts }) => Math.max(end, ts + 1), -Infinity),
+        seriesIds: group.map(({ seriesId }) => seriesId),
+        start: Math.min(...group.map(({ readings }) => readings[0]!.ts)),
+        end: Math.max(...group.map(({ readings }) => readings.at(-1)!.ts)) + 1,
       });
     }
   }
   return JSON.stringify(ranges);
 }
 
-/** Sorts by series and time, and keeps the greatest of the values that share both. */
-function sortAndDeduplicate(readings: SeriesReading[]): SeriesReading[] {
-  const sorted = readings.toSorted(
-    (left, right) =>
-      left.seriesId - right.seriesId || left.ts - right.ts || left.value - right.value,
-  );
-  return sorted.filter(({ seriesId, ts }, index) => {
-    const next = sorted[index + 1];
-    return seriesId !== next?.seriesId || ts !== next.ts;
-  });
+function sortBySeries(batches: SeriesBatch[]): SeriesBatch[] {
+  return batches.toSorted((left, right) => left.seriesId - right.seriesId);
 }
 
 // Both statements lock a series' row of latest_readings before they write its readings, and take
@@ -82,10 +82,13 @@ const UPSERT_READINGS = prepareStatement(`
   where excluded.value > readings.value`);
 
 /** Stores any readings, keeps the latest values and marks the ranges dirty, in one statement. */
-export async function upsertReadings(database: Database, readings: SeriesReading[]): Promise<void> {
-  if (readings.length === 0) return;
-  const sorted = sortAndDeduplicate(readings);
-  const latest = sorted.filter(({ seriesId }, index) => seriesId !== sorted[index + 1]?.seriesId);
+export async function upsertReadings(database: Database, batches: SeriesBatch[]): Promise<void> {
+  if (batches.length === 0) return;
+  const sorted = sortBySeries(batches);
+  const latest = sorted.map(({ seriesId, readings }) => ({
+    seriesId,
+    readings: readings.slice(-1),
+  }));
   await database.query(UPSERT_READINGS, [
     ...encodeReadings(sorted),
     ...encodeReadings(latest),
@@ -114,11 +117,10 @@ const APPEND_READINGS = prepareStatement(`
 export async function appendReadings(
   pool: pg.Pool,
   sender: ControllerCaller,
-  readings: SeriesReading[],
+  batches: SeriesBatch[],
 ): Promise<boolean> {
-  const seriesCount = new Set(readings.map(({ seriesId }) => seriesId)).size;
-  if (seriesCount === 0 || seriesCount < readings.length) return false;
-  const sorted = sortAndDeduplicate(readings);
+  if (batches.length === 0 || batches.some(({ readings }) => readings.length > 1)) return false;
+  const sorted = sortBySeries(batches);
   const { rowCount } = await pool.query(APPEND_READINGS, [
     sender.keyHash,
     sender.serial,
@@ -126,5 +128,5 @@ export async function appendReadings(
     ...encodeReadings(sorted),
     encodeDirtyRanges(sorted),
   ]);
-  return rowCount === readings.length;
+  return rowCount === batches.length;
 }

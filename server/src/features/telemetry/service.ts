@@ -1,5 +1,6 @@
 import { MAX_BATCH_LENGTH, type BatchResult } from '@watthall/core/protocol/messages';
 import { METRICS, type Metric } from '@watthall/core/readings/metrics';
+import type { Reading } from '@watthall/core/readings/reading';
 import {
   checkTimestamp,
   countReadings,
@@ -8,12 +9,13 @@ import {
   type Rejection,
   type ValidReading,
 } from '@watthall/core/readings/validation';
+import { groupBy } from '@watthall/core/reports/groupBy';
 import type pg from 'pg';
 
 import { verifyControllerKey, type ControllerCaller } from '../../lib/controllerKeys';
 import type { Database } from '../../lib/database';
 import { assertWithinLimit } from '../../lib/limits';
-import { appendReadings, upsertReadings, type SeriesReading } from './queries';
+import { appendReadings, upsertReadings, type SeriesBatch } from './queries';
 import { recordRejections } from './rejections';
 import { cacheSender } from './senders';
 import {
@@ -25,11 +27,24 @@ import {
   type UnitsByChannel,
 } from './series';
 
-function assignSeries(
-  { metric, ts, value }: MetricReading,
+/** Sorts by time, and keeps the greatest of the values that share a timestamp. */
+function sortAndDeduplicate(readings: Reading[]): Reading[] {
+  if (readings.length === 1) return readings;
+  return readings
+    .sort((left, right) => left.ts - right.ts || left.value - right.value)
+    .filter((reading, index) => reading.ts !== readings[index + 1]?.ts);
+}
+
+function createBatches(
   { locationId, seriesIds }: ReportingUnit,
-): SeriesReading {
-  return { seriesId: seriesIds[metric]!, locationId, metric, ts, value };
+  unitReadings: MetricReading[],
+): SeriesBatch[] {
+  return [...groupBy(unitReadings, ({ metric }) => metric)].map(([metric, readings]) => ({
+    seriesId: seriesIds[metric]!,
+    locationId,
+    metric,
+    readings: sortAndDeduplicate(readings),
+  }));
 }
 
 /** Stores values that a unit reported outside telemetry, unless telemetry would reject their `ts`. */
@@ -45,11 +60,7 @@ export async function storeUnitReadings(
   });
   if (readings.length === 0 || checkTimestamp(ts, now)) return;
   const unit = await prepareUnit(database, unitId, readings);
-  if (!unit) return;
-  await upsertReadings(
-    database,
-    readings.map((reading) => assignSeries(reading, unit)),
-  );
+  if (unit) await upsertReadings(database, createBatches(unit, readings));
 }
 
 function rejectUnknownChannel({ index, sourceChannel, metric }: ValidReading): Rejection {
@@ -58,25 +69,12 @@ function rejectUnknownChannel({ index, sourceChannel, metric }: ValidReading): R
 }
 
 function matchChannels(readings: ValidReading[], unitsByChannel: UnitsByChannel) {
-  const matched: SeriesReading[] = [];
-  const unmatched: ValidReading[] = [];
-  for (const reading of readings) {
-    const unit = unitsByChannel.get(reading.sourceChannel);
-    if (unit) matched.push(assignSeries(reading, unit));
-    else unmatched.push(reading);
+  const readingsByUnit = groupBy(readings, (reading) => unitsByChannel.get(reading.sourceChannel));
+  const batches: SeriesBatch[] = [];
+  for (const [unit, unitReadings] of readingsByUnit) {
+    if (unit) batches.push(...createBatches(unit, unitReadings));
   }
-  return { matched, unmatched };
-}
-
-/** The fast path, for the message that a controller sends every few seconds. */
-async function tryAppend(
-  pool: pg.Pool,
-  sender: ControllerCaller,
-  readings: ValidReading[],
-): Promise<boolean> {
-  const units = findCachedUnits(sender, readings);
-  if (!units) return false;
-  return appendReadings(pool, sender, matchChannels(readings, units).matched);
+  return { batches, unmatchedReadings: readingsByUnit.get(undefined) ?? [] };
 }
 
 /** `sender` may be outdated; both paths verify it before they store anything. */
@@ -89,24 +87,30 @@ export async function ingestTelemetry(
   assertWithinLimit('messages', entries.length, MAX_BATCH_LENGTH);
   assertWithinLimit('readings', countReadings(entries), MAX_BATCH_READINGS);
   const { readings, rejections } = validateTelemetry(entries, sender.serial, now);
-  if (rejections.length === 0 && (await tryAppend(pool, sender, readings))) {
+  const cachedUnits = findCachedUnits(sender, readings);
+  const cachedMatch = cachedUnits && matchChannels(readings, cachedUnits);
+
+  // The fast path, for the message that a controller sends every few seconds.
+  const mayAppend = cachedMatch && rejections.length === 0;
+  if (mayAppend && (await appendReadings(pool, sender, cachedMatch.batches))) {
     cacheSender(sender);
     return { accepted: readings.length, rejected: [] };
   }
 
   const controller = await verifyControllerKey(pool, sender.keyHash);
-  if (controller.serial !== sender.serial) return ingestTelemetry(pool, controller, entries, now);
+  if (controller.serial !== sender.serial || controller.configVersion !== sender.configVersion) {
+    return ingestTelemetry(pool, controller, entries, now);
+  }
   cacheSender(controller);
 
-  const units =
-    findCachedUnits(controller, readings) ??
-    (await prepareControllerUnits(pool, controller, readings));
-  const { matched, unmatched } = matchChannels(readings, units);
-  await upsertReadings(pool, matched);
+  const { batches, unmatchedReadings } =
+    cachedMatch ??
+    matchChannels(readings, await prepareControllerUnits(pool, controller, readings));
+  await upsertReadings(pool, batches);
 
   const rejected = rejections
-    .concat(unmatched.map(rejectUnknownChannel))
+    .concat(unmatchedReadings.map(rejectUnknownChannel))
     .sort((left, right) => left.index - right.index);
   await recordRejections(pool, controller.controllerId, rejected, now);
-  return { accepted: matched.length, rejected };
+  return { accepted: readings.length - unmatchedReadings.length, rejected };
 }
