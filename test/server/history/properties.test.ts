@@ -60,12 +60,10 @@ function createBatchesArbitrary(readings) {
         (left, right) => left - right,
       );
       const runs = starts.map((start, index) => readings.slice(start, starts[index + 1]));
-      const lowerValues = runs
-        .at(-1)
-        .map((reading) => ({
-          ...reading,
-          value: Math.min(reading.value, Math.trunc(reading.value / 2)),
-        }));
+      const lowerValues = runs.at(-1).map((reading) => ({
+        ...reading,
+        value: Math.min(reading.value, Math.trunc(reading.value / 2)),
+      }));
       const batches = [...runs, runs[0].toReversed(), lowerValues];
       return fc.shuffledSubarray(batches, { minLength: batches.length });
     });
