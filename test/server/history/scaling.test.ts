@@ -9,6 +9,8 @@ import { setUpTestServer } from '../../support/server/setUpTestServer';
 
 const NOW = Date.parse('2025-01-06T12:00Z');
 const OTHER_UNIT_COUNT = 300;
+const COUNT_ROWS_READ =
+  'select sum(seq_tup_read + idx_tup_fetch) as count from pg_stat_xact_user_tables';
 
 // The readings are so recent that the background job leaves them to the test.
 const server = setUpTestServer({ clock: { now: () => NOW } });
@@ -31,31 +33,33 @@ async function createReportingSite(meterCount) {
   return site;
 }
 
-/** Rolls up a location, and returns the number of rows that its transaction read from tables. */
-async function countRowsRead(locationId) {
-  const pool = createPool(server.database.url);
+/** A pool of one connection that records how many table rows its last transaction read. */
+function createCountingPool() {
+  const pool = createPool(server.database.url, { max: 1 });
   onTestFinished(() => pool.end());
   let rowCount;
   pool.on('connect', (client) => {
     const query = client.query.bind(client);
+    const countRowsRead = async () => (await query(COUNT_ROWS_READ)).rows[0].count;
+    let initialCount;
     client.query = async (statement, ...queryArguments) => {
-      if (String(statement).startsWith('commit')) {
-        const { rows } = await query(
-          'select sum(seq_tup_read + idx_tup_fetch) as count from pg_stat_xact_user_tables',
-        );
-        rowCount = rows[0].count;
-      }
-      return query(statement, ...queryArguments);
+      if (String(statement).startsWith('commit')) rowCount = (await countRowsRead()) - initialCount;
+      const result = await query(statement, ...queryArguments);
+      if (String(statement).includes('begin')) initialCount = await countRowsRead();
+      return result;
     };
   });
-  await refreshHistory(pool, [locationId]);
-  return rowCount;
+  return { pool, getRowCount: () => rowCount };
 }
 
-test("the rollup of a location does not read other locations' rows", async () => {
-  const otherSite = await createReportingSite(OTHER_UNIT_COUNT);
-  await refreshHistory(server.pool, [otherSite.location.id]);
-  const site = await createReportingSite(1);
+test("a rollup does not read other locations' rows, even with plans made for empty tables", async () => {
+  const { pool, getRowCount } = createCountingPool();
+  const sites = [];
+  for (const meterCount of [1, OTHER_UNIT_COUNT, 1])
+    sites.push(await createReportingSite(meterCount));
+  await server.pool.query('vacuum analyze');
 
-  expect(await countRowsRead(site.location.id)).toBeLessThan(OTHER_UNIT_COUNT);
+  for (const site of sites) await refreshHistory(pool, [site.location.id]);
+
+  expect(getRowCount()).toBeLessThan(OTHER_UNIT_COUNT);
 });

@@ -87,9 +87,13 @@ export async function listUnitDays(
   return rows.map(parseDayRow);
 }
 
-const SELECT_DAYS_BY_KEY = prepareStatement(
-  `select ${DAY_COLUMNS} from ${KEYS_SQL} join unit_days using (unit_id, metric, date)`,
-);
+// The limit forces one index look-up for each key. A join that is planned while the table is empty
+// scans the whole table instead, also once it has grown.
+const SELECT_DAYS_BY_KEY = prepareStatement(`
+  select day.* from (select * from ${KEYS_SQL}) requested
+  cross join lateral (
+    select ${DAY_COLUMNS} from unit_days
+    where (unit_id, metric, date) = (requested.unit_id, requested.metric, requested.date) limit 1) day`);
 
 export async function findUnitDays(database: Database, keys: UnitDayKey[]): Promise<UnitDay[]> {
   const rows = await queryRows<DayRow>(database, SELECT_DAYS_BY_KEY, listKeyParameters(keys));

@@ -105,9 +105,10 @@ function aggregateMetric(metric: Metric, sources: Source[], range: Interval): Qu
   );
 }
 
+// `any($1)` bounds the scan of reading_gaps whichever join order the planner takes.
 const DELETE_GAPS = prepareStatement(`
   delete from reading_gaps gap using ${SERIES_RANGES_SQL}
-  where gap.series_id = request.series_id
+  where gap.series_id = any($1) and gap.series_id = request.series_id
     and gap.start_ts >= request.start_ts and gap.start_ts < request.end_ts`);
 
 const INSERT_GAPS = `insert into reading_gaps select series_id, start_ts, end_ts from ${SERIES_RANGES_SQL}`;

@@ -28,13 +28,15 @@ function createLocationDayRow(day: ChangedDay, cache: DayCache) {
   };
 }
 
+// `any(…)` bounds the scan of location_days whichever join order the planner takes.
 const REPLACE_LOCATION_DAYS = prepareStatement(`
   with day as (
     select *, coalesce(kwh, export_kwh) is not null as has_data
     from json_populate_recordset(null::location_days, $1)
   ), deleted as (
     delete from location_days
-    where (location_id, date) in (select location_id, date from day where not has_data)
+    where location_id = any(array(select location_id from day where not has_data))
+      and (location_id, date) in (select location_id, date from day where not has_data)
   )
   insert into location_days
     (location_id, date, kwh, estimated_kwh, closed_kwh, export_kwh, peak_kw, meter_covered_seconds)
