@@ -96,7 +96,7 @@ export async function upsertReadings(database: Database, batches: SeriesBatch[])
   ]);
 }
 
-// A reading that is newer than its series' latest cannot be stored yet, so it needs no conflict check.
+// A reading that is newer than its series' latest is not in the table, so it needs no conflict check.
 const APPEND_READINGS = prepareStatement(`
   with seen as (${UPDATE_LAST_SEEN_SQL}), sender as (
     select from controllers

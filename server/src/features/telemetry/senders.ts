@@ -2,7 +2,7 @@ import { getBearerToken, type Authenticator } from '../../lib/authentication';
 import { verifyControllerKey, type ControllerCaller } from '../../lib/controllerKeys';
 import { hashSecret } from '../../lib/secrets';
 
-/** By key hash, each controller as it was at its last successful telemetry request. */
+/** By key hash, each controller as it was when a telemetry request last verified it. */
 const cachedSenders = new Map<string, ControllerCaller>();
 
 export function cacheSender(sender: ControllerCaller): void {
